@@ -1,0 +1,74 @@
+import { type } from 'arktype';
+import { Id, PageQuery } from '../api';
+import { SeatInput } from '../salons/schema';
+import { defineText } from '../validation/text-fields';
+import { SlotCount, SlotInstantField } from '../validation/time-fields';
+
+export const BookingStatus = type(
+  "'confirmed' | 'cancelled_by_hairdresser' | 'cancelled_by_salon' | 'completed'",
+);
+export type BookingStatus = typeof BookingStatus.infer;
+
+const SeatTimeInput = type({ seatId: Id, startAt: SlotInstantField, slots: SlotCount });
+
+/** `expectedPriceYen` is the total that the user saw; a different current total is refused. */
+export const BookingInput = SeatTimeInput.merge({ 'expectedPriceYen?': 'number.integer >= 0' });
+export type BookingInput = typeof BookingInput.infer;
+
+export const CancelReason = defineText({ maxLength: 500, multiline: true });
+
+/** Staff must give `reason`. */
+export const CancelInput = type({ 'reason?': CancelReason });
+export type CancelInput = typeof CancelInput.infer;
+
+/**
+ * The answer to a `conflicting_bookings` refusal. Listing the ids guarantees that a booking made
+ * after staff saw the list is never cancelled unseen.
+ */
+export const ConflictCancellation = type({
+  bookingIds: Id.array().atMostLength(5000),
+  reason: CancelReason,
+});
+export type ConflictCancellation = typeof ConflictCancellation.infer;
+
+export const BlockInput = SeatTimeInput.merge({
+  'note?': defineText({ maxLength: 100, allowEmpty: true }),
+  'cancelBookings?': ConflictCancellation,
+});
+export type BlockInput = typeof BlockInput.infer;
+
+export const SeatPatch = SeatInput.partial().merge({
+  'active?': 'boolean',
+  'cancelBookings?': ConflictCancellation,
+});
+export type SeatPatch = typeof SeatPatch.infer;
+
+/** `upcoming`, the default, is confirmed and not ended. `past` is completed or cancelled. */
+export const BookingQuery = PageQuery.merge({ 'period?': "'upcoming' | 'past'" });
+export type BookingQuery = typeof BookingQuery.infer;
+
+const SeatTime = type({
+  id: 'string',
+  seatId: 'string',
+  startAt: 'string',
+  endAt: 'string',
+  slots: 'number.integer',
+});
+
+export const Booking = SeatTime.merge({
+  salonId: 'string',
+  hairdresserId: 'string',
+  status: BookingStatus,
+  pricePerSlotYen: 'number.integer',
+  priceYen: 'number.integer',
+  businessDate: 'string',
+  cancelDeadlineAt: 'string',
+  cancelReason: 'string | null',
+  salonName: 'string',
+  seatLabel: 'string',
+  hairdresserName: 'string',
+});
+export type Booking = typeof Booking.infer;
+
+export const Block = SeatTime.merge({ note: 'string' });
+export type Block = typeof Block.infer;

@@ -1,0 +1,70 @@
+/** Milliseconds since the Unix epoch. Rules do arithmetic on this type. */
+export type EpochMs = number;
+/** An ISO 8601 timestamp with an offset. The API and database rows carry this type. */
+export type Instant = string;
+/** A JST calendar date as `YYYY-MM-DD`. */
+export type IsoDate = string;
+/** A JST time as `HH:MM`, from `00:00` to `24:00`. */
+export type TimeOfDay = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// JST has no daylight saving time. A fixed offset avoids `Intl` time zones, which Hermes has
+// implemented incorrectly, and makes every result independent of the process time zone.
+const JST_OFFSET_MS = 9 * HOUR_MS;
+
+function toJstIsoString(time: EpochMs): string {
+  return new Date(time + JST_OFFSET_MS).toISOString();
+}
+
+export function toInstant(time: EpochMs): Instant {
+  return toJstIsoString(time).replace(/(\.000)?Z$/, '+09:00');
+}
+
+export function getJstDate(time: EpochMs): IsoDate {
+  return toJstIsoString(time).slice(0, 10);
+}
+
+export function getJstTimeOfDay(time: EpochMs): TimeOfDay {
+  return toJstIsoString(time).slice(11, 16);
+}
+
+export function getStartOfDay(date: IsoDate): EpochMs {
+  return Date.parse(date) - JST_OFFSET_MS;
+}
+
+export function roundDownToDay(time: EpochMs): EpochMs {
+  return Math.floor((time + JST_OFFSET_MS) / DAY_MS) * DAY_MS - JST_OFFSET_MS;
+}
+
+export function combineDateAndTime(date: IsoDate, timeOfDay: TimeOfDay): EpochMs {
+  const hours = Number(timeOfDay.slice(0, 2));
+  const minutes = Number(timeOfDay.slice(3));
+  return getStartOfDay(date) + hours * HOUR_MS + minutes * MINUTE_MS;
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return getJstDate(getStartOfDay(date) + dayCount * DAY_MS);
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function getDateParts(date: IsoDate): { year: number; month: number; day: number } {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+export function isValidDate(text: string): boolean {
+  // `Date.parse` rolls February 30 over into March, so the round trip is the actual check.
+  const startOfDay = getStartOfDay(text);
+  return !Number.isNaN(startOfDay) && getJstDate(startOfDay) === text;
+}
