@@ -1,0 +1,31 @@
+import { type } from 'arktype';
+import { SetupError } from './setup-error';
+
+export interface Config {
+  /** The origin that users open, without a trailing slash. Emailed links start with it. */
+  publicUrl: string;
+  mailFrom: string;
+  /** The directory of the exported web app, or null to serve the API alone. */
+  webDirectory: string | null;
+}
+
+const Environment = type({
+  DATABASE_URL: type(/^postgres(ql)?:\/\//).describe('a postgres:// URL'),
+  JWT_SECRET: type('string >= 32').describe('a random string of at least 32 characters'),
+  PUBLIC_URL: type(/^https?:\/\/[^/\s]+\/?$/).describe('an origin such as https://example.com'),
+  SMTP_URL: type(/^smtps?:\/\/\S+$/).describe('an smtp:// or smtps:// URL'),
+  MAIL_FROM: type(/\S@\S/).describe('a sender address'),
+  HOST: "string = '0.0.0.0'",
+  PORT: "string.integer.parse = '3000'",
+  DATABASE_POOL_SIZE: "string.integer.parse = '16'",
+  LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
+});
+export type Environment = typeof Environment.infer;
+
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const environment = Environment({ ...variables });
+  if (!(environment instanceof type.errors)) return environment;
+  // Only `expected` is printed, because the actual value may be a secret.
+  const lines = [...environment].map(({ path, expected }) => `Set ${path.join()} to ${expected}.`);
+  throw new SetupError(lines.join('\n'));
+}

@@ -1,0 +1,88 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './db-types.gen';
+
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+const CONNECTION_TIMEOUT_MS = 3000;
+
+const SESSION_SETTINGS = {
+  timezone: 'Asia/Tokyo',
+  datestyle: 'ISO',
+  lock_timeout: '3s',
+  statement_timeout: '15s',
+  idle_in_transaction_session_timeout: '30s',
+  // JIT compilation takes longer than any statement of this server.
+  jit: 'off',
+};
+
+// Dates and timestamps stay ISO strings, identical to how PostgreSQL writes them inside JSON. The
+// default parsers would create `Date` objects in the process time zone.
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => `${text.replace(' ', 'T')}:00`);
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createPool(databaseUrl: string, log: Logger, size = 10): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: typeParsers,
+    options: Object.entries(SESSION_SETTINGS)
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
+  });
+  // An `error` event without a listener ends the process. The pool emits it for idle clients, and
+  // a checked-out client emits it itself.
+  const logError = (error: Error): void => log.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(sqlText: string): string {
+  const name = statementNames.get(sqlText) ?? `statement_${statementNames.size}`;
+  statementNames.set(sqlText, name);
+  return name;
+}
+
+/**
+ * Names every statement that has parameters, so that each connection parses and plans it once.
+ * SQL text must therefore not vary with the data: pass a list as one array with `isAnyOf`.
+ */
+function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({
+          text,
+          values,
+          name: values.length > 0 ? getStatementName(text) : undefined,
+        });
+      // The cast drops the cursor overload of `query`; no cursor is configured.
+      return { query, release: client.release.bind(client) } as unknown as PostgresPoolClient;
+    },
+  };
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

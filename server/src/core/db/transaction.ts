@@ -1,0 +1,29 @@
+import { Refusal } from '@stylist/domain/refusals';
+import type { EpochMs } from '@stylist/domain/time/jst';
+import type { Actor } from '../actor';
+import type { Deps } from '../deps';
+import type { Transaction } from './database';
+
+/**
+ * Runs an action's writes in one transaction that holds a lock on the actor's session. Account
+ * deletion and suspension delete sessions first, so they wait for writes in progress and no write
+ * commits after them.
+ *
+ * Lock order: sessions, users, salons, applications, contracts, seats, seat_times.
+ */
+export function runTransaction<Result>(
+  deps: Deps,
+  actor: Actor,
+  work: (tx: Transaction, now: EpochMs) => Promise<Result>,
+): Promise<Result> {
+  return deps.db.transaction().execute(async (tx) => {
+    const session = await tx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', actor.sessionId)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (!session) throw new Refusal('unauthenticated');
+    return work(tx, deps.clock.now());
+  });
+}

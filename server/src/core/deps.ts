@@ -1,0 +1,24 @@
+import type { EpochMs } from '@stylist/domain/time/jst';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Database } from './db/database';
+import type { FileStore } from './file-store';
+import type { Mailer } from './mail/mailer';
+import type { PdfRenderer } from './pdf/document';
+import type { TokenCodec } from './tokens';
+
+export interface Clock {
+  now: () => EpochMs;
+}
+
+/** Everything that an action needs from outside. Entry points and tests construct it. */
+export interface Deps {
+  config: Config;
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  tokens: TokenCodec;
+  mailer: Mailer;
+  files: FileStore;
+  pdf: PdfRenderer;
+}

@@ -1,0 +1,14 @@
+import { Refusal } from '@stylist/domain/refusals';
+import { createValidator, type Schema } from '@stylist/domain/validation/validate';
+
+const MAX_REPORTED_ERRORS = 50;
+
+/** Returns a function that outputs the validated input or throws `validation_failed`. */
+export function createInputParser<Output>(schema: Schema<Output>): (input: unknown) => Output {
+  const validate = createValidator(schema);
+  return (input) => {
+    const result = validate(input);
+    if (result.isValid) return result.value;
+    throw new Refusal('validation_failed', { errors: result.errors.slice(0, MAX_REPORTED_ERRORS) });
+  };
+}

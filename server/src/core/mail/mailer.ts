@@ -1,0 +1,12 @@
+export interface Mail {
+  from: string;
+  /** One recipient: an SMTP send can succeed while some of several recipients are rejected. */
+  to: string;
+  subject: string;
+  html: string;
+  text: string;
+}
+
+export interface Mailer {
+  send: (mail: Mail) => Promise<void>;
+}

@@ -1,0 +1,37 @@
+import type { Language } from '@stylist/domain/text/language';
+import { htmlEscape } from 'escape-goat';
+import type { Deps } from '../deps';
+
+/** With exponential back-off, the last attempt is about a day after the first. */
+export const MAIL_MAX_ATTEMPTS = 14;
+
+export interface Recipient {
+  email: string;
+  language: Language;
+}
+
+/** All fields are plain text. `sendMail` escapes them. */
+export interface MailContent {
+  subject: string;
+  paragraphs: string[];
+  /** `path` is an app route. */
+  link?: { label: string; path: string };
+}
+
+export function sendMail(deps: Deps, recipient: Recipient, content: MailContent): Promise<void> {
+  const { subject, paragraphs, link } = content;
+  const htmlParts = paragraphs.map((paragraph) => htmlEscape`<p>${paragraph}</p>`);
+  const textParts = [...paragraphs];
+  if (link) {
+    const url = deps.config.publicUrl + link.path;
+    htmlParts.push(htmlEscape`<p><a href="${url}">${link.label}</a></p>`);
+    textParts.push(`${link.label}\n${url}`);
+  }
+  return deps.mailer.send({
+    from: deps.config.mailFrom,
+    to: recipient.email,
+    subject,
+    html: `<!doctype html><html lang="${recipient.language}"><body style="font-family:sans-serif;line-height:1.7">${htmlParts.join('')}</body></html>`,
+    text: textParts.join('\n\n'),
+  });
+}

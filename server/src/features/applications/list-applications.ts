@@ -1,0 +1,76 @@
+import type { Page } from '@stylist/domain/api';
+import type {
+  Application,
+  ApplicationQuery,
+  ApplicationStage,
+} from '@stylist/domain/applications/schema';
+import { requireFound } from '@stylist/domain/refusals';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { getPartyFilter, type PartyActor } from '../../core/actor';
+import type { Database } from '../../core/db/database';
+import type { DB } from '../../core/db/db-types.gen';
+import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import { SALON_SUMMARY_COLUMNS } from '../salons/salon-columns';
+
+const STAGE = sql<ApplicationStage>`
+  case
+    when applications.closed_at is not null then 'closed'
+    when applications.status = 'contracted' then 'contracted'
+    else 'pending'
+  end`;
+
+export function selectApplications(
+  db: Database,
+  actor: PartyActor,
+): SelectQueryBuilder<DB, 'applications', Application> {
+  const party = getPartyFilter(actor);
+  return db
+    .selectFrom('applications')
+    .select(['id', 'hairdresserId', 'salonId', 'status', 'createdAt'])
+    .select(['resumeVersion', 'resumeSnapshot', STAGE.as('stage')])
+    .select((eb) => [
+      jsonObjectFrom(
+        eb
+          .selectFrom('salons')
+          .select(SALON_SUMMARY_COLUMNS)
+          .whereRef('salons.id', '=', 'applications.salonId'),
+      )
+        .$notNull()
+        .as('salon'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('contracts')
+          .select(['contracts.id', 'contracts.status', 'offeredAt', 'signedAt', 'voidedAt'])
+          .whereRef('contracts.applicationId', '=', 'applications.id')
+          .orderBy('contracts.sortOrder', 'desc')
+          .limit(1),
+      ).as('contract'),
+    ])
+    .where(party.column, '=', party.id);
+}
+
+export function getApplication(
+  db: Database,
+  actor: PartyActor,
+  applicationId: string,
+): Promise<Application> {
+  return selectApplications(db, actor)
+    .where('id', '=', applicationId)
+    .executeTakeFirst()
+    .then(requireFound);
+}
+
+export async function listApplications(
+  db: Database,
+  actor: PartyActor,
+  { stage, cursor }: ApplicationQuery,
+): Promise<Page<Application>> {
+  let query = selectApplications(db, actor).orderBy('sortOrder', 'desc').limit(PAGE_QUERY_LIMIT);
+  if (stage) query = query.where(STAGE, '=', stage);
+  if (cursor) {
+    const cursorRow = db.selectFrom('applications').select('sortOrder').where('id', '=', cursor);
+    query = query.where('sortOrder', '<', cursorRow);
+  }
+  return toPage(await query.execute());
+}

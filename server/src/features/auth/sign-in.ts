@@ -1,0 +1,31 @@
+import type { SignInInput } from '@stylist/domain/auth/schema';
+import { Refusal } from '@stylist/domain/refusals';
+import type { Deps } from '../../core/deps';
+import { verifyPassword } from './passwords';
+import { startSession, type SessionTokens } from './sessions';
+
+export async function signIn(
+  deps: Deps,
+  input: SignInInput,
+  userAgent: string,
+): Promise<SessionTokens> {
+  const user = await deps.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', input.email)
+    .executeTakeFirst();
+  const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, input.password);
+  if (!user || !isPasswordCorrect) throw new Refusal('invalid_credentials');
+
+  return deps.db.transaction().execute(async (tx) => {
+    // The password may have been changed, or the account deleted, during the verification.
+    const current = await tx
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', user.id)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (current.passwordHash !== user.passwordHash) throw new Refusal('invalid_credentials');
+    return startSession(deps, tx, user.id, userAgent);
+  });
+}

@@ -1,0 +1,60 @@
+import {
+  calculatePriceYen,
+  getBookingStatus,
+  getCancelDeadline,
+} from '@stylist/domain/bookings/rules';
+import type { Booking } from '@stylist/domain/bookings/schema';
+import { requireFound } from '@stylist/domain/refusals';
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import { getPartyFilter, type PartyActor } from '../../core/actor';
+import type { Database } from '../../core/db/database';
+import type { DB } from '../../core/db/db-types.gen';
+
+export type BookingRow = Omit<Booking, 'priceYen' | 'cancelDeadlineAt'> & {
+  cancelCutoffHours: number;
+};
+
+type BookingOnlyColumn = 'hairdresserId' | 'pricePerSlotYen' | 'cancelCutoffHours' | 'businessDate';
+
+// The profile of a deleted hairdresser is erased, but the signed contract still has the name.
+const HAIRDRESSER_NAME = sql<string>`coalesce(
+  (select name from profiles where user_id = seat_times.hairdresser_id),
+  (select signed_name from contracts where id = seat_times.contract_id))`;
+
+export function selectBookings(db: Database): SelectQueryBuilder<DB, 'seatTimes', BookingRow> {
+  return db
+    .selectFrom('seatTimes')
+    .select(['id', 'seatId', 'salonId', 'hairdresserId', 'status', 'startAt', 'endAt', 'slots'])
+    .select(['pricePerSlotYen', 'cancelCutoffHours', 'businessDate', 'cancelReason'])
+    .select([
+      sql<string>`(select name from salons where id = seat_times.salon_id)`.as('salonName'),
+      sql<string>`(select label from seats where id = seat_times.seat_id)`.as('seatLabel'),
+      HAIRDRESSER_NAME.as('hairdresserName'),
+    ])
+    .where('kind', '=', sql.lit('booking' as const))
+    .$narrowType<Record<BookingOnlyColumn, NotNull>>();
+}
+
+export function toBooking(row: BookingRow, now: EpochMs): Booking {
+  return {
+    ...row,
+    status: getBookingStatus(row, now),
+    priceYen: calculatePriceYen(row.slots, row.pricePerSlotYen),
+    cancelDeadlineAt: toInstant(getCancelDeadline(Date.parse(row.startAt), row.cancelCutoffHours)),
+  };
+}
+
+export async function getBooking(
+  db: Database,
+  actor: PartyActor,
+  bookingId: string,
+  now: EpochMs,
+): Promise<Booking> {
+  const party = getPartyFilter(actor);
+  const row = await selectBookings(db)
+    .where('id', '=', bookingId)
+    .where(party.column, '=', party.id)
+    .executeTakeFirst();
+  return toBooking(requireFound(row), now);
+}

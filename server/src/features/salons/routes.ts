@@ -1,0 +1,54 @@
+import { IdParams } from '@stylist/domain/api';
+import { Salon, SalonInput, SalonPatch, Seat, SeatInput } from '@stylist/domain/salons/schema';
+import { defineRoute, type Route } from '../../core/http/route';
+import { addSeat } from './add-seat';
+import { createSalon } from './create-salon';
+import { getSalon } from './get-salon';
+import { updateSalon } from './update-salon';
+
+export const salonRoutes: Route[] = [
+  defineRoute({
+    method: 'POST',
+    path: '/salons',
+    summary: 'Create a salon and become its owner',
+    access: 'staff',
+    body: SalonInput,
+    idempotent: true,
+    status: 201,
+    response: Salon,
+    handle: ({ deps, actor, body, idempotencyKey }) =>
+      createSalon(deps, actor, body, idempotencyKey),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/salons/:id',
+    summary: 'Get a salon',
+    access: 'user',
+    params: IdParams,
+    response: Salon,
+    handle: ({ deps, actor, params }) => getSalon(deps.db, actor, params.id),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    path: '/salons/:id',
+    summary: 'Change a salon',
+    access: 'salon',
+    params: IdParams,
+    body: SalonPatch,
+    response: Salon,
+    handle: ({ deps, actor, params, body }) => updateSalon(deps, actor, params.id, body),
+  }),
+  defineRoute({
+    method: 'POST',
+    path: '/salons/:id/seats',
+    summary: 'Add a seat',
+    access: 'salon',
+    params: IdParams,
+    body: SeatInput,
+    idempotent: true,
+    status: 201,
+    response: Seat,
+    handle: ({ deps, actor, params, body, idempotencyKey }) =>
+      addSeat(deps, actor, params.id, body, idempotencyKey),
+  }),
+];

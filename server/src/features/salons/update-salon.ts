@@ -1,0 +1,33 @@
+import type { Salon, SalonPatch } from '@stylist/domain/salons/schema';
+import type { SalonActor } from '../../core/actor';
+import { runTransaction } from '../../core/db/transaction';
+import type { Deps } from '../../core/deps';
+import { assertOwnSalon } from '../../core/http/access';
+import { getSalon } from './get-salon';
+import { lockSalon } from './lock-salon';
+import { assertSalonPrintable, resolvePhotoIds } from './salon-input';
+
+/** Existing bookings keep their price and cutoff, and stay valid outside the new hours. */
+export function updateSalon(
+  deps: Deps,
+  actor: SalonActor,
+  salonId: string,
+  patch: SalonPatch,
+): Promise<Salon> {
+  const { photos, hours, ...fields } = patch;
+  return runTransaction(deps, actor, async (tx) => {
+    assertOwnSalon(actor, salonId);
+    assertSalonPrintable(patch);
+    const { photoIds } = await lockSalon(tx, salonId);
+    await tx
+      .updateTable('salons')
+      .set({
+        ...fields,
+        hours: hours && JSON.stringify(hours),
+        photoIds: photos ? await resolvePhotoIds(tx, actor, photos, photoIds) : photoIds,
+      })
+      .where('id', '=', salonId)
+      .execute();
+    return getSalon(tx, actor, salonId);
+  });
+}

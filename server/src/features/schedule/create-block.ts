@@ -1,0 +1,40 @@
+import type { Block, BlockInput } from '@stylist/domain/bookings/schema';
+import { toInstant } from '@stylist/domain/time/jst';
+import { serializeRange } from '@stylist/domain/time/ranges';
+import { createSlotRange } from '@stylist/domain/time/slots';
+import type { SalonActor } from '../../core/actor';
+import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
+import { runTransaction } from '../../core/db/transaction';
+import type { Deps } from '../../core/deps';
+import { claimSeatTime } from '../bookings/claim-seat-time';
+import { occupiesRange } from '../bookings/seat-time-filters';
+import { selectBookings } from '../bookings/select-bookings';
+import { lockSeat } from '../salons/seats';
+import { resolveConflicts } from './resolve-conflicts';
+
+export function createBlock(
+  deps: Deps,
+  actor: SalonActor,
+  input: BlockInput,
+  idempotencyKey: IdempotencyKey | null = null,
+): Promise<Block> {
+  const { salonId } = actor;
+  const { seatId, slots, note = '' } = input;
+  const { startAt, endAt } = serializeRange(createSlotRange(Date.parse(input.startAt), slots));
+  const block = { seatId, startAt, endAt, note };
+
+  return runTransaction(deps, actor, async (tx, now) => {
+    const [id] = await createOnce(tx, idempotencyKey, async () => {
+      await lockSeat(tx, salonId, seatId);
+      const conflicts = await selectBookings(tx)
+        .where((eb) => eb.and({ salonId, seatId }))
+        .where(occupiesRange(startAt, endAt))
+        .orderBy('startAt')
+        .execute();
+      await resolveConflicts(tx, conflicts, input.cancelBookings, now);
+      const createdAt = toInstant(now);
+      return [await claimSeatTime(tx, { ...block, kind: 'block', salonId, createdAt })];
+    });
+    return { ...block, id, slots };
+  });
+}

@@ -1,0 +1,33 @@
+import type { Booking } from '@stylist/domain/bookings/schema';
+import { isInsideOpeningHours } from '@stylist/domain/salons/opening-hours';
+import { toInstant } from '@stylist/domain/time/jst';
+import { parseRange } from '@stylist/domain/time/ranges';
+import type { SalonActor } from '../../core/actor';
+import type { Deps } from '../../core/deps';
+import { assertOwnSalon } from '../../core/http/access';
+import { endsAfter } from '../bookings/seat-time-filters';
+import { selectBookings, toBooking } from '../bookings/select-bookings';
+import { selectOpeningCalendar } from '../salons/salon-columns';
+
+/** Lists the upcoming bookings that were left outside the opening hours when those changed. */
+export async function listBookingsOutsideHours(
+  { db, clock }: Deps,
+  actor: SalonActor,
+  salonId: string,
+): Promise<Booking[]> {
+  assertOwnSalon(actor, salonId);
+  const now = clock.now();
+  const { calendar } = await db
+    .selectFrom('salons')
+    .select(selectOpeningCalendar().as('calendar'))
+    .where('id', '=', salonId)
+    .executeTakeFirstOrThrow();
+  const rows = await selectBookings(db)
+    .where((eb) => eb.and({ salonId, status: 'confirmed' }))
+    .where(endsAfter(toInstant(now)))
+    .orderBy('startAt')
+    .execute();
+  return rows
+    .filter((row) => !isInsideOpeningHours(calendar, parseRange(row)))
+    .map((row) => toBooking(row, now));
+}

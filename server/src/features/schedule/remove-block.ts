@@ -1,0 +1,15 @@
+import { requireFound } from '@stylist/domain/refusals';
+import type { SalonActor } from '../../core/actor';
+import { runTransaction } from '../../core/db/transaction';
+import type { Deps } from '../../core/deps';
+
+export function removeBlock(deps: Deps, actor: SalonActor, blockId: string): Promise<void> {
+  return runTransaction(deps, actor, async (tx) => {
+    await tx
+      .deleteFrom('seatTimes')
+      .where((eb) => eb.and({ id: blockId, kind: 'block', salonId: actor.salonId }))
+      .returning('id')
+      .executeTakeFirst()
+      .then(requireFound);
+  });
+}

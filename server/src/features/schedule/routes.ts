@@ -1,0 +1,63 @@
+import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
+import { GridQuery, Schedule } from '@stylist/domain/bookings/grid-schema';
+import { Block, BlockInput, Booking, SeatPatch } from '@stylist/domain/bookings/schema';
+import { Seat } from '@stylist/domain/salons/schema';
+import { defineRoute, type Route } from '../../core/http/route';
+import { createBlock } from './create-block';
+import { getSchedule } from './get-schedule';
+import { listBookingsOutsideHours } from './list-bookings-outside-hours';
+import { removeBlock } from './remove-block';
+import { updateSeat } from './update-seat';
+
+export const scheduleRoutes: Route[] = [
+  defineRoute({
+    method: 'GET',
+    path: '/salons/:id/schedule',
+    summary: 'Get the bookings and blocks of a date',
+    access: 'salon',
+    params: IdParams,
+    query: GridQuery,
+    response: Schedule,
+    handle: ({ deps, actor, params, query }) => getSchedule(deps, actor, params.id, query.date),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/salons/:id/bookings-outside-hours',
+    summary: 'List the upcoming bookings that lie outside the current opening hours',
+    access: 'salon',
+    params: IdParams,
+    response: definePage(Booking),
+    handle: ({ deps, actor, params }) =>
+      listBookingsOutsideHours(deps, actor, params.id).then(toSinglePage),
+  }),
+  defineRoute({
+    method: 'POST',
+    path: '/blocks',
+    summary: 'Block time on a seat',
+    access: 'salon',
+    body: BlockInput,
+    idempotent: true,
+    status: 201,
+    response: Block,
+    handle: ({ deps, actor, body, idempotencyKey }) =>
+      createBlock(deps, actor, body, idempotencyKey),
+  }),
+  defineRoute({
+    method: 'DELETE',
+    path: '/blocks/:id',
+    summary: 'Remove a block',
+    access: 'salon',
+    params: IdParams,
+    handle: ({ deps, actor, params }) => removeBlock(deps, actor, params.id),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    path: '/seats/:id',
+    summary: 'Rename, deactivate or reactivate a seat',
+    access: 'salon',
+    params: IdParams,
+    body: SeatPatch,
+    response: Seat,
+    handle: ({ deps, actor, params, body }) => updateSeat(deps, actor, params.id, body),
+  }),
+];

@@ -1,0 +1,85 @@
+import type { Prefecture } from '@stylist/domain/directory/prefectures';
+import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
+import type { SalonListing, Seat } from '@stylist/domain/salons/schema';
+import type { Instant, IsoDate } from '@stylist/domain/time/jst';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
+import { limitToOpeningDay, occupiesRange } from '../bookings/seat-time-filters';
+import { selectTakenTimes, type TakenTime } from '../bookings/taken-times';
+import {
+  IS_SALON_LISTED,
+  SALON_SUMMARY_COLUMNS,
+  selectOpenApplication,
+  selectOpeningCalendar,
+  selectSeats,
+} from '../salons/salon-columns';
+
+export interface SalonOccupancy {
+  calendar: OpeningCalendar;
+  cancelCutoffHours: number;
+  seats: Seat[];
+  takenTimes: TakenTime[];
+}
+
+export interface Candidate extends SalonListing {
+  /** Null unless the filter has a date. */
+  occupancy: SalonOccupancy | null;
+}
+
+interface CandidateFilter {
+  userId: string;
+  limit: number;
+  cursor?: string;
+  prefecture?: Prefecture;
+  municipality?: string;
+  ward?: string;
+  /** `date`, `startAt` and `endAt` are given together, and bound the taken times that are read. */
+  date?: IsoDate;
+  startAt?: Instant;
+  endAt?: Instant;
+  /** Skips salons that have no seat free from `startAt` to `endAt`. */
+  requireFreeSeat?: true;
+}
+
+function hasFreeSeat(
+  startAt: Expression<Instant>,
+  endAt: Expression<Instant>,
+): RawBuilder<boolean> {
+  return sql`not array(select id from seats where salon_id = salons.id and active) <@ array(
+    select seat_id from seat_times where salon_id = salons.id and ${occupiesRange(startAt, endAt)})`;
+}
+
+/** Selects salons in listing order. Whether a time is bookable is left to the domain rules. */
+export const selectCandidates = precompileQuery<CandidateFilter, Candidate>(
+  (db, filter: Placeholders<CandidateFilter>) => {
+    const { date, startAt, endAt, cursor } = filter;
+    const occupancy: RawBuilder<SalonOccupancy | null> =
+      date && startAt && endAt
+        ? jsonBuildObject({
+            calendar: selectOpeningCalendar(),
+            cancelCutoffHours: sql<number>`salons.cancel_cutoff_hours`,
+            seats: selectSeats(),
+            takenTimes: selectTakenTimes(startAt, limitToOpeningDay(date, endAt)),
+          })
+        : sql`null`;
+
+    let query = db
+      .selectFrom('salons')
+      .select(SALON_SUMMARY_COLUMNS)
+      .select([selectOpenApplication(filter.userId).as('application'), occupancy.as('occupancy')])
+      .where(IS_SALON_LISTED)
+      .orderBy('sortOrder')
+      .limit(filter.limit);
+    if (filter.prefecture) query = query.where('prefecture', '=', filter.prefecture);
+    if (filter.municipality) query = query.where('municipality', '=', filter.municipality);
+    if (filter.ward) query = query.where('city', '=', filter.ward);
+    if (filter.requireFreeSeat && startAt && endAt)
+      query = query.where(hasFreeSeat(startAt, endAt));
+    if (cursor) {
+      const cursorRow = db.selectFrom('salons').select('sortOrder').where('id', '=', cursor);
+      query = query.where('sortOrder', '>', cursorRow);
+    }
+    return query;
+  },
+);

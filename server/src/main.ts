@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { postgresFileStore } from './adapters/postgres-file-store';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createThreadedPdfRenderer } from './adapters/threaded-pdf-renderer';
+import { parseEnvironment } from './core/config';
+import { createDatabase, createPool } from './core/db/database';
+import { migrateDatabase } from './core/db/migrate';
+import type { Deps } from './core/deps';
+import { createLogger } from './core/logger';
+import { runCommand } from './core/setup-error';
+import { createTokenCodec } from './core/tokens';
+import { buildServer } from './server';
+import { startServer } from './start';
+
+await runCommand(async () => {
+  const environment = parseEnvironment(process.env);
+  const { DATABASE_URL: databaseUrl, HOST: host, PORT: port } = environment;
+  await migrateDatabase(databaseUrl);
+
+  const log = createLogger(environment.LOG_LEVEL);
+  // The relative URLs below refer to what `npm run build` writes beside the bundle of this file.
+  const deps: Deps = {
+    config: {
+      publicUrl: new URL(environment.PUBLIC_URL).origin,
+      mailFrom: environment.MAIL_FROM,
+      webDirectory: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
+    },
+    db: createDatabase(createPool(databaseUrl, log, environment.DATABASE_POOL_SIZE)),
+    clock: { now: Date.now },
+    log,
+    tokens: createTokenCodec(environment.JWT_SECRET),
+    mailer: createSmtpMailer(environment.SMTP_URL),
+    files: postgresFileStore,
+    pdf: createThreadedPdfRenderer(new URL('pdfkit-renderer.js', import.meta.url)),
+  };
+  const stopServer = await startServer(await buildServer(deps), deps, { databaseUrl, host, port });
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  log.info('shutting down');
+  await stopServer();
+});

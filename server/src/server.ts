@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import type { Deps } from './core/deps';
+import { createHttpApp } from './core/http/create-http-app';
+import { registerRoute } from './core/http/register-route';
+import type { Route } from './core/http/route';
+import type { Job } from './core/jobs/job';
+import { applicationRoutes } from './features/applications/routes';
+import { authenticateToken } from './features/auth/authenticate';
+import { authRoutes } from './features/auth/routes';
+import { bookingRoutes } from './features/bookings/routes';
+import {
+  renderContractPdfJob,
+  sweepContractPdfsJob,
+} from './features/contracts/render-contract-pdf';
+import { contractRoutes } from './features/contracts/routes';
+import { sendContractMailJob } from './features/contracts/send-contract-mail';
+import { directoryRoutes } from './features/directory/routes';
+import { fileRoutes } from './features/files/routes';
+import { profileRoutes } from './features/profiles/routes';
+import { salonRoutes } from './features/salons/routes';
+import { scheduleRoutes } from './features/schedule/routes';
+import { searchRoutes } from './features/search/routes';
+
+const ROUTES: Route[] = [
+  ...authRoutes,
+  ...fileRoutes,
+  ...directoryRoutes,
+  ...profileRoutes,
+  ...salonRoutes,
+  ...applicationRoutes,
+  ...contractRoutes,
+  ...bookingRoutes,
+  ...scheduleRoutes,
+  ...searchRoutes,
+];
+
+export const JOBS: Job[] = [renderContractPdfJob, sweepContractPdfsJob, sendContractMailJob];
+
+/** Builds the server without listening, so that tests can call it in process. */
+export async function buildServer(deps: Deps): Promise<FastifyInstance> {
+  const app = await createHttpApp(deps);
+  for (const route of ROUTES) registerRoute(app, deps, authenticateToken, route);
+  return app;
+}

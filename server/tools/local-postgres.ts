@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { rethrowWithSetupAdvice } from '../src/core/db/errors';
+
+const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
+
+/**
+ * Returns the address of the server for development and tests: `DATABASE_URL`, or what `psql`
+ * would use. `pg` reads `PGPORT` and `PGPASSWORD` itself, but defaults to TCP, for which Debian
+ * requires a password.
+ */
+function getServerUrl(): string {
+  const { DATABASE_URL, PGHOST, PGUSER, PGDATABASE = 'postgres' } = process.env;
+  if (DATABASE_URL) return DATABASE_URL;
+  const host =
+    PGHOST ?? (existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : 'localhost');
+  const parameters = new URLSearchParams({ host, user: PGUSER ?? userInfo().username });
+  return `postgres:///${PGDATABASE}?${parameters.toString()}`;
+}
+
+function getDatabaseUrl(name: string): string {
+  const url = new URL(getServerUrl());
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: getServerUrl() });
+  try {
+    await client.connect();
+    return await client.query(text, values);
+  } catch (error) {
+    return rethrowWithSetupAdvice(error);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database `name` unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string, templateName = 'template0'): Promise<string> {
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
+  if (rowCount === 0) {
+    // The C locale is valid with UTF8 whatever locale the cluster was initialized with.
+    await runAdminQuery(
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}
+        encoding 'UTF8' locale 'C'`,
+    );
+  }
+  return getDatabaseUrl(name);
+}
+
+export interface TemporaryDatabase {
+  name: string;
+  url: string;
+  drop: () => Promise<void>;
+}
+
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
+  const name = `stylist_temporary_${randomBytes(6).toString('hex')}`;
+  return {
+    name,
+    url: await ensureDatabase(name, templateName),
+    async drop() {
+      await runAdminQuery(`drop database ${name} with (force)`);
+    },
+  };
+}
