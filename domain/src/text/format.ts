@@ -1,5 +1,6 @@
 // `Intl` is not used here: its ja-JP currency format prints a full-width ￥, and its output
 // differs between Node, browsers and Hermes.
+import type { DailyHours } from '../salons/opening-hours';
 import {
   DAY_MS,
   getDateParts,
@@ -9,6 +10,7 @@ import {
   getWeekday,
   type EpochMs,
   type IsoDate,
+  type TimeOfDay,
 } from '../time/jst';
 import type { TimeRange } from '../time/ranges';
 import type { Language } from './language';
@@ -58,8 +60,27 @@ export function formatFullDate(date: IsoDate, language: Language): string {
 }
 
 /** `9:30` */
+export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
+  return timeOfDay.replace(/^0/, '');
+}
+
 export function formatTime(time: EpochMs): string {
-  return getJstTimeOfDay(time).replace(/^0/, '');
+  return formatTimeOfDay(getJstTimeOfDay(time));
+}
+
+function markAsNextDay(timeText: string, language: Language): string {
+  return language === 'ja' ? `翌${timeText}` : `${timeText} (+1)`;
+}
+
+/** `21:00`, or `翌2:00` if `close` is before `open`. */
+export function formatClosingTime({ open, close }: DailyHours, language: Language): string {
+  const timeText = formatTimeOfDay(close);
+  return close < open ? markAsNextDay(timeText, language) : timeText;
+}
+
+/** `9:00–21:00` or `18:00–翌2:00` */
+export function formatDailyHours(hours: DailyHours, language: Language): string {
+  return `${formatTimeOfDay(hours.open)}–${formatClosingTime(hours, language)}`;
 }
 
 /** Formats `time` relative to `date`: `23:00`, then `24:00`, then `翌2:00` or `2:00 (+1)`. */
@@ -67,7 +88,7 @@ export function formatTimeOnDate(time: EpochMs, date: IsoDate, language: Languag
   const endOfDay = getStartOfDay(date) + DAY_MS;
   if (time < endOfDay) return formatTime(time);
   if (time === endOfDay) return '24:00';
-  return language === 'ja' ? `翌${formatTime(time)}` : `${formatTime(time)} (+1)`;
+  return markAsNextDay(formatTime(time), language);
 }
 
 /** `10:00–11:15` or `23:00–翌1:00` */

@@ -4,6 +4,8 @@ export type EpochMs = number;
 export type Instant = string;
 /** A JST calendar date as `YYYY-MM-DD`. */
 export type IsoDate = string;
+/** A JST calendar month as `YYYY-MM`. */
+export type YearMonth = string;
 /** A JST time as `HH:MM`, from `00:00` to `24:00`. */
 export type TimeOfDay = string;
 
@@ -48,6 +50,21 @@ export function combineDateAndTime(date: IsoDate, timeOfDay: TimeOfDay): EpochMs
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return getJstDate(getStartOfDay(date) + dayCount * DAY_MS);
+}
+
+/** Lists the dates from `firstDate` through `lastDate`. */
+export function listDates(firstDate: IsoDate, lastDate: IsoDate): IsoDate[] {
+  const dayCount = (getStartOfDay(lastDate) - getStartOfDay(firstDate)) / DAY_MS + 1;
+  return Array.from({ length: dayCount }, (_date, index) => addDays(firstDate, index));
+}
+
+export function getMonth(date: IsoDate): YearMonth {
+  return date.slice(0, 7);
+}
+
+export function addMonths(yearMonth: YearMonth, monthCount: number): YearMonth {
+  const { year, month } = getDateParts(yearMonth);
+  return getMonth(getJstDate(Date.UTC(year, month - 1 + monthCount)));
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

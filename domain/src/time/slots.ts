@@ -1,10 +1,15 @@
-import { MINUTE_MS, type EpochMs } from './jst';
+import { getJstTimeOfDay, MINUTE_MS, roundDownToDay, type EpochMs, type TimeOfDay } from './jst';
 import type { TimeRange } from './ranges';
 
 export const SLOT_MINUTES = 15;
 export const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 /** The maximum length of a booking or block: 24 hours. */
 export const MAX_SLOTS = 96;
+
+/** `00:00`, `00:15` and so on through `23:45`. */
+export const SLOT_START_TIMES: TimeOfDay[] = Array.from({ length: MAX_SLOTS }, (_time, index) =>
+  getJstTimeOfDay(roundDownToDay(0) + index * SLOT_MS),
+);
 
 // The JST offset is a whole number of slots, so slot boundaries in JST and UTC coincide.
 export function isSlotBoundary(time: EpochMs): boolean {

@@ -1,0 +1,3 @@
+import { TabsLayout } from '../../../features/navigation/tabs-layout';
+
+export default TabsLayout;

@@ -1,0 +1,3 @@
+import { ProfileScreen } from '../../../features/profiles/profile-screen';
+
+export default ProfileScreen;

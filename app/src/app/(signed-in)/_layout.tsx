@@ -1,0 +1,3 @@
+import { SignedInLayout } from '../../features/navigation/signed-in-layout';
+
+export default SignedInLayout;

@@ -1,0 +1,3 @@
+import { EditProfileScreen } from '../../../features/profiles/edit-profile-screen';
+
+export default EditProfileScreen;

@@ -1,0 +1,3 @@
+import { SignedOutLayout } from '../../features/navigation/signed-out-layout';
+
+export default SignedOutLayout;

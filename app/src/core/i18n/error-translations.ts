@@ -1,0 +1,106 @@
+import type { RefusalCode } from '@stylist/domain/refusals';
+import { getProblem, NetworkError } from '../api/errors';
+import { registerTranslations } from './i18n';
+
+type ErrorTranslation = Record<RefusalCode | 'network_error', string>;
+
+const ja: ErrorTranslation = {
+  network_error: 'サーバーに接続できません。通信状況を確認して、もう一度お試しください。',
+  malformed_request: '送信できませんでした。アプリを更新して、もう一度お試しください。',
+  validation_failed: '入力内容を確認してください。',
+  unauthenticated: 'もう一度ログインしてください。',
+  wrong_role: 'このアカウントでは利用できません。',
+  salon_required: '先にサロンを登録してください。',
+  not_found: '見つかりませんでした。削除されたか、閲覧できない可能性があります。',
+  payload_too_large: 'データが大きすぎて送信できません。',
+  unsupported_media_type: 'この形式のファイルは送信できません。',
+  idempotency_key_reused: '送信できませんでした。画面を開き直してください。',
+  internal_error: 'エラーが発生しました。もう一度お試しください。',
+  service_unavailable: 'ただいまつながりにくくなっています。少し待ってからお試しください。',
+
+  invalid_credentials: 'メールアドレスまたはパスワードが違います。',
+  email_taken: 'このメールアドレスはすでに登録されています。',
+
+  unsupported_image: 'この写真は読み込めません。JPEG・PNG・WebPの画像を選んでください。',
+  image_too_large: '写真の解像度が大きすぎます。',
+
+  already_in_salon: 'すでにサロンに所属しています。',
+  seat_limit_reached: 'これ以上、席を追加できません。',
+
+  resume_required: '応募する前に、履歴書を保存してください。',
+  application_status_conflict: '応募の状況が変わりました。最新の内容を確認してください。',
+  void_confirmation_required: '契約が締結されました。最新の内容を確認してください。',
+  contract_status_conflict: '契約の状況が変わりました。最新の内容を確認してください。',
+  pdf_not_ready: 'PDFを作成しています。しばらくお待ちください。',
+
+  contract_required: '予約には、このサロンとの有効な契約が必要です。',
+  seat_inactive: 'この席は現在利用できません。',
+  outside_opening_hours: '営業時間外です。',
+  start_too_soon: '予約できるのは、今から15分後以降です。',
+  start_too_far: '予約できるのは、60日先までです。',
+  slot_taken: 'その時間は、たった今埋まりました',
+  price_changed: '料金が変更されました。新しい合計を確認してください。',
+  cancel_deadline_passed: 'キャンセル期限を過ぎています。サロンにご相談ください。',
+  booking_already_cancelled: 'この予約はすでにキャンセルされています。',
+  conflicting_bookings: '重なる予約があります。',
+};
+
+const en: ErrorTranslation = {
+  network_error: 'Can’t reach the server. Check your connection and try again.',
+  malformed_request: 'That couldn’t be sent. Update the app and try again.',
+  validation_failed: 'Check what you entered.',
+  unauthenticated: 'Please sign in again.',
+  wrong_role: 'This isn’t available for your account.',
+  salon_required: 'Set up your salon first.',
+  not_found: 'We couldn’t find this. It may have been removed, or it isn’t yours to see.',
+  payload_too_large: 'That’s too large to send.',
+  unsupported_media_type: 'That kind of file can’t be sent.',
+  idempotency_key_reused: 'That couldn’t be sent. Open this screen again.',
+  internal_error: 'Something went wrong. Please try again.',
+  service_unavailable: 'The service is busy right now. Try again in a moment.',
+
+  invalid_credentials: 'The email or password is incorrect.',
+  email_taken: 'This email already has an account.',
+
+  unsupported_image: 'That photo can’t be read. Choose a JPEG, PNG or WebP image.',
+  image_too_large: 'That photo’s resolution is too high.',
+
+  already_in_salon: 'You already belong to a salon.',
+  seat_limit_reached: 'No more seats can be added.',
+
+  resume_required: 'Save your résumé before you apply.',
+  application_status_conflict: 'This application has changed. Check its latest status.',
+  void_confirmation_required: 'The contract has just been signed. Check its latest status.',
+  contract_status_conflict: 'This contract has changed. Check its latest status.',
+  pdf_not_ready: 'The PDF is being prepared.',
+
+  contract_required: 'Booking needs a signed contract with this salon.',
+  seat_inactive: 'This seat is no longer available.',
+  outside_opening_hours: 'That’s outside the opening hours.',
+  start_too_soon: 'A booking must start at least 15 minutes from now.',
+  start_too_far: 'You can book up to 60 days ahead.',
+  slot_taken: 'That time was just taken',
+  price_changed: 'The price has changed. Check the new total.',
+  cancel_deadline_passed: 'The cancellation deadline has passed. Please contact the salon.',
+  booking_already_cancelled: 'This booking has already been cancelled.',
+  conflicting_bookings: 'There are bookings at that time.',
+};
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap {
+    errors: typeof ja;
+  }
+}
+
+const useErrorTranslation = registerTranslations('errors', { ja, en });
+
+/** Returns a function that describes any thrown value in the user's language, never as a code. */
+export function useErrorFormatter(): (error: unknown) => string {
+  const t = useErrorTranslation();
+  return (error) =>
+    t(
+      error instanceof NetworkError
+        ? 'network_error'
+        : (getProblem(error)?.code ?? 'internal_error'),
+    );
+}

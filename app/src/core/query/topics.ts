@@ -1,0 +1,40 @@
+import type { Topic } from '@stylist/domain/realtime/topics';
+import type { QueryClient } from '@tanstack/react-query';
+import type { GetPath } from '../api/create-api';
+
+/** The queries that become outdated when something under each topic changes. */
+const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
+  account: ['/me'],
+  profile: ['/me', '/me/profile'],
+  salon: [
+    '/salons',
+    '/salons/{id}',
+    '/salons/{id}/availability',
+    '/salons/{id}/schedule',
+    '/salons/{id}/bookings-outside-hours',
+  ],
+  applications: [
+    '/applications',
+    '/applications/{id}',
+    '/contracts/{id}',
+    '/salons',
+    '/salons/{id}',
+  ],
+  bookings: [
+    '/bookings',
+    '/bookings/{id}',
+    '/salons',
+    '/salons/{id}/availability',
+    '/salons/{id}/schedule',
+    '/salons/{id}/bookings-outside-hours',
+  ],
+};
+
+export function invalidateTopics(
+  queryClient: QueryClient,
+  topics: readonly Topic[],
+): Promise<void> {
+  const paths = new Set<unknown>(topics.flatMap((topic) => PATHS_BY_TOPIC[topic]));
+  // Every query key is `[method, path, parameters]`.
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => paths.has(queryKey[1]) });
+}

@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+
+export interface KeyValueStorage {
+  getString: (key: string) => string | undefined;
+  set: (key: string, value: string) => void;
+  remove: (key: string) => unknown;
+  getAllKeys: () => string[];
+}
+
+export interface RefreshTokenStore {
+  read: () => Promise<string | null>;
+  write: (refreshToken: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface PdfViewProps {
+  content: ArrayBuffer;
+  title: string;
+}
+
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  content: ArrayBuffer;
+}
+
+/** What the app needs from its platform. An entry point passes these to `startApp`. */
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiOrigin: string;
+  /** Encrypted on phones. */
+  storage: KeyValueStorage;
+  /** Null in browsers, where the refresh token is an HttpOnly cookie. */
+  refreshTokenStore: RefreshTokenStore | null;
+  /** Resolves to a JPEG whose longest edge is at most `maxEdge`, or to null if cancelled. */
+  pickPhoto: (maxEdge: number) => Promise<ArrayBuffer | null>;
+  /** Opens the share sheet on phones, and downloads the file in browsers. */
+  exportFile: (file: ExportedFile) => Promise<void>;
+  PdfView: ComponentType<PdfViewProps>;
+}

@@ -1,0 +1,85 @@
+import { User, type RefreshTokenDelivery, type SessionGrant } from '@stylist/domain/auth/schema';
+import { Refusal } from '@stylist/domain/refusals';
+import { readData, type Api } from '../api/create-api';
+import { isRefusal } from '../api/errors';
+import type { Services } from '../services';
+import { createStore, type ReadonlyStore } from '../store';
+import { clearUserStorage, readStoredJson } from './user-storage';
+
+const USER_STORAGE_KEY = 'signedInUser';
+
+export interface Session {
+  /** The signed-in user. It is persisted, so that the app starts signed in without a network. */
+  user: ReadonlyStore<User | null>;
+  /** The value to send when signing in or up on this platform. */
+  refreshTokenDelivery: RefreshTokenDelivery;
+  start: (grant: SessionGrant) => Promise<void>;
+  updateUser: (user: User) => void;
+  /** Forgets the tokens and wipes everything that the device holds for the user. */
+  end: () => Promise<void>;
+  /** Runs `send`, and once more with a new access token if it is refused as unauthenticated. */
+  runAuthorized: <Result>(send: (accessToken: string) => Promise<Result>) => Promise<Result>;
+}
+
+export function createSession({ storage, refreshTokenStore }: Services, publicApi: Api): Session {
+  const user = createStore(readStoredJson(storage, USER_STORAGE_KEY, User));
+  // A promise, so that concurrent requests share one refresh. It is kept in memory only.
+  let accessToken: Promise<string> | null = null;
+
+  function saveUser(nextUser: User): void {
+    storage.set(USER_STORAGE_KEY, JSON.stringify(nextUser));
+    user.setState(nextUser);
+  }
+
+  async function endSession(): Promise<void> {
+    accessToken = null;
+    storage.remove(USER_STORAGE_KEY);
+    user.setState(null);
+    clearUserStorage(storage);
+    await refreshTokenStore?.clear();
+  }
+
+  async function refreshAccessToken(): Promise<string> {
+    const userId = user.getState()?.id;
+    try {
+      const refreshToken = refreshTokenStore ? ((await refreshTokenStore.read()) ?? '') : undefined;
+      const grant = await readData(publicApi.POST('/auth/refresh', { body: { refreshToken } }));
+      // Another browser tab may have replaced the cookie by signing in as someone else.
+      if (grant.user.id !== userId) throw new Refusal('unauthenticated');
+      return grant.accessToken;
+    } catch (error) {
+      if (user.getState()?.id !== userId) throw error;
+      accessToken = null;
+      // Any other failure, such as an unreachable server, leaves the user signed in.
+      if (isRefusal(error, 'unauthenticated')) await endSession();
+      throw error;
+    }
+  }
+
+  return {
+    user,
+    refreshTokenDelivery: refreshTokenStore ? 'body' : 'cookie',
+    async start(grant) {
+      if (grant.refreshToken) await refreshTokenStore?.write(grant.refreshToken);
+      accessToken = Promise.resolve(grant.accessToken);
+      clearUserStorage(storage);
+      saveUser(grant.user);
+    },
+    updateUser(nextUser) {
+      if (nextUser.id === user.getState()?.id) saveUser(nextUser);
+    },
+    end: endSession,
+    async runAuthorized(send) {
+      const userId = user.getState()?.id;
+      if (!userId) throw new Refusal('unauthenticated');
+      const firstToken = (accessToken ??= refreshAccessToken());
+      try {
+        return await send(await firstToken);
+      } catch (error) {
+        if (!isRefusal(error, 'unauthenticated') || user.getState()?.id !== userId) throw error;
+        if (accessToken === firstToken) accessToken = null;
+        return send(await (accessToken ??= refreshAccessToken()));
+      }
+    },
+  };
+}

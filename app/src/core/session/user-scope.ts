@@ -1,0 +1,21 @@
+import type { User } from '@stylist/domain/auth/schema';
+import { createContext, use } from 'react';
+import type { UserStorage } from './user-storage';
+
+/** What exists only while one user is signed in. */
+export interface UserScope {
+  user: User;
+  storage: UserStorage;
+}
+
+export const UserScopeContext = createContext<UserScope | null>(null);
+
+export function useUserScope(): UserScope {
+  const scope = use(UserScopeContext);
+  if (!scope) throw new Error('useUserScope requires a UserScopeProvider');
+  return scope;
+}
+
+export function useCurrentUser(): User {
+  return useUserScope().user;
+}

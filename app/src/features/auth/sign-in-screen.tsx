@@ -1,0 +1,62 @@
+import { SignInInput } from '@stylist/domain/auth/schema';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { readData } from '../../core/api/create-api';
+import { useSchemaForm } from '../../core/forms/use-schema-form';
+import { useRuntime } from '../../core/runtime';
+import { Button } from '../../ui/controls/button';
+import { Card } from '../../ui/layout/card';
+import { Column } from '../../ui/layout/flex';
+import { Screen } from '../../ui/layout/screen';
+import { SalonIllustration } from '../../ui/salon-illustration';
+import { Text } from '../../ui/text';
+import { AuthErrorNotice } from './auth-error-notice';
+import { EmailField, PasswordField } from './credential-fields';
+import { useAuthTranslation } from './translations';
+
+export function SignInScreen(): ReactNode {
+  const t = useAuthTranslation();
+  const { publicApi, session } = useRuntime();
+  const params = useLocalSearchParams<{ next?: string }>();
+  const form = useSchemaForm({
+    schema: SignInInput,
+    defaultValues: { email: '', password: '' },
+    async onSubmit(credentials) {
+      const body = { ...credentials, refreshTokenDelivery: session.refreshTokenDelivery };
+      await session.start(await readData(publicApi.POST('/auth/sign-in', { body })));
+    },
+  });
+
+  return (
+    <Screen title={t('signIn.title')} isRoot offlineMessage={t('offline')}>
+      <Card flush>
+        <SalonIllustration height={132} />
+        <Column gap="xs" padding="lg">
+          <Text variant="heading">{t('tagline')}</Text>
+          <Text variant="support" color="muted">
+            {t('introduction')}
+          </Text>
+        </Column>
+      </Card>
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
+      <Column gap="sm">
+        <AuthErrorNotice error={form.submitError} />
+        <Button
+          variant="filled"
+          label={t('signIn.submit')}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.submit}
+        />
+        <Button
+          label={t('signIn.toSignUp')}
+          onPress={() => router.push({ pathname: '/sign-up', params })}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { Button } from '../../ui/controls/button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ErrorNotice } from '../../ui/feedback/notice';
+import { FieldFrame } from '../../ui/forms/field-frame';
+import { Row } from '../../ui/layout/flex';
+import { Text } from '../../ui/text';
+import { Avatar } from '../files/avatar';
+import { usePhotoUpload } from '../files/queries';
+import type { ProfileControl } from './profile-form';
+import { useProfilesTranslation } from './translations';
+
+export function PhotoField({ control }: { control: ProfileControl }): ReactNode {
+  const t = useProfilesTranslation();
+  const tCommon = useCommonTranslation();
+  const {
+    field: { ref, value: photoUrl, onChange },
+    fieldState,
+  } = useController({ control, name: 'photoUrl' });
+  const upload = usePhotoUpload('resume_photo');
+  return (
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
+      <Row gap="xs" wrap>
+        <Avatar photoUrl={photoUrl} size={64} />
+        <Button
+          variant="text"
+          label={t(photoUrl ? 'photo.change' : 'photo.add')}
+          isLoading={upload.isPending}
+          requiresConnection
+          onPress={() =>
+            upload.mutate(undefined, { onSuccess: (photo) => onChange(photo?.url ?? photoUrl) })
+          }
+        />
+        {photoUrl ? (
+          <IconButton icon={Trash} label={t('photo.remove')} onPress={() => onChange(null)} />
+        ) : (
+          <Text variant="support" color="muted">
+            {tCommon('optional')}
+          </Text>
+        )}
+      </Row>
+      <ErrorNotice error={upload.error} />
+    </FieldFrame>
+  );
+}

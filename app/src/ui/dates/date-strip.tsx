@@ -1,0 +1,108 @@
+import { formatDate, formatWeekday } from '@stylist/domain/text/format';
+import {
+  getDateParts,
+  getJstDate,
+  getWeekday,
+  listDates,
+  type IsoDate,
+} from '@stylist/domain/time/jst';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useNow } from '../../core/clock/use-now';
+import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { useLanguage } from '../../core/i18n/language';
+import { Touchable } from '../controls/touchable';
+import { Text } from '../text';
+import { createThemedStyles, RADIUS, SPACE } from '../theme';
+import { getDayColor, isPublicHoliday } from './day-color';
+
+const DAY_WIDTH = 52;
+
+interface DateStripProps {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+  value: IsoDate;
+  /** Keep it stable: the strip is memoized because it renders every date. */
+  onChange: (date: IsoDate) => void;
+}
+
+/** Only the selected date is a tab stop; keyboard users choose another one in a `CalendarSheet`. */
+export const DateStrip = memo(function DateStrip({
+  firstDate,
+  lastDate,
+  value,
+  onChange,
+}: DateStripProps): ReactNode {
+  const t = useCommonTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const today = getJstDate(useNow());
+  const scrollView = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  const [width, setWidth] = useState(0);
+  const dates = listDates(firstDate, lastDate);
+  const selectedOffset = dates.indexOf(value) * DAY_WIDTH;
+
+  useEffect(() => {
+    const distance = selectedOffset - scrollOffset.current;
+    if (width === 0 || (distance >= 0 && distance + DAY_WIDTH <= width)) return;
+    scrollOffset.current = Math.max(0, selectedOffset - DAY_WIDTH);
+    scrollView.current?.scrollTo({ x: scrollOffset.current, animated: false });
+  }, [selectedOffset, width]);
+
+  function getCaption(date: IsoDate): string {
+    if (date === today) return t('today');
+    return isPublicHoliday(date) ? t('holiday') : formatWeekday(getWeekday(date), language);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      role="radiogroup"
+      aria-label={t('chooseDate')}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.x)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {dates.map((date) => {
+        const isSelected = date === value;
+        const color = isSelected ? 'onPrimary' : getDayColor(date);
+        return (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-label={formatDate(date, language)}
+            aria-checked={isSelected}
+            tabIndex={isSelected ? 0 : -1}
+            onPress={() => onChange(date)}
+            style={[styles.day, isSelected && styles.selected]}
+          >
+            <Text variant="caption" color={color ?? 'muted'} maxFontSizeMultiplier={1.3}>
+              {getCaption(date)}
+            </Text>
+            <Text variant="heading" color={color} maxFontSizeMultiplier={1.3}>
+              {getDateParts(date).day}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingBottom: SPACE.sm, paddingHorizontal: SPACE.md },
+  day: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    paddingBottom: 2,
+    paddingTop: 6,
+    width: DAY_WIDTH,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useErrorFormatter } from '../../core/i18n/error-translations';
+import { Icon } from '../icon';
+import { Row } from '../layout/flex';
+import { Text } from '../text';
+import { RADIUS, SPACE, TONES, useColors, type Tone } from '../theme';
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  primary: Info,
+  good: CircleCheck,
+  warn: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: ReactNode;
+  /** Spans the screen's width, without rounded corners. */
+  isBanner?: boolean;
+}
+
+export function Notice({
+  message,
+  tone = 'primary',
+  icon = TONE_ICONS[tone],
+  action,
+  isBanner,
+}: NoticeProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      gap="sm"
+      style={[isBanner ? styles.banner : styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} color={foreground} size={18} />
+      <Text variant="support" color={foreground} fill style={styles.message}>
+        {message}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+/** Describes a failed request. Renders nothing while `error` is null or undefined. */
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  const formatError = useErrorFormatter();
+  return error ? <Notice tone="danger" message={formatError(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADIUS.control, paddingHorizontal: SPACE.md },
+  banner: { marginBottom: SPACE.sm, paddingHorizontal: SPACE.lg },
+  message: { paddingVertical: SPACE.sm },
+});

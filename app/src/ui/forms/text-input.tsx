@@ -1,0 +1,105 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  View,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { Text } from '../text';
+import { createThemedStyles, SPACE, TEXT_STYLES, useColors } from '../theme';
+import { useFieldBoxStyle } from './field-frame';
+
+// `maxLength` is excluded because it cuts text during Japanese composition; schemas check lengths.
+export interface TextInputProps extends Omit<NativeTextInputProps, 'maxLength' | 'defaultValue'> {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  hasError?: boolean;
+  /** A unit such as 円, or a control such as an `IconButton`, shown after the text. */
+  suffix?: ReactNode;
+  ref?: Ref<NativeTextInput>;
+}
+
+/**
+ * The native input is uncontrolled, because setting its value interrupts Japanese composition on
+ * iOS. It is remounted when `value` is changed by something other than typing.
+ */
+export function TextInput({
+  label,
+  value,
+  onChangeText,
+  hasError = false,
+  suffix,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ hasError, isFocused });
+
+  const [shownText, setShownText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  const [mount, setMount] = useState({ key: 0, initialText: value });
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== shownText) {
+      setShownText(value);
+      setMount({ key: mount.key + 1, initialText: value });
+    }
+  }
+
+  return (
+    <View style={boxStyle}>
+      <NativeTextInput
+        key={mount.key}
+        aria-label={label}
+        aria-invalid={hasError}
+        autoFocus={isFocused}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
+        {...props}
+        defaultValue={mount.initialText}
+        onChangeText={(text) => {
+          setShownText(text);
+          onChangeText(text);
+        }}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline, style]}
+      />
+      {typeof suffix === 'string' ? (
+        <Text variant="support" color="muted" style={styles.unit}>
+          {suffix}
+        </Text>
+      ) : (
+        suffix
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    color: colors.ink,
+    flex: 1,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+    minWidth: 0,
+    // The surrounding box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 11,
+  },
+  multiline: { height: 140, textAlignVertical: 'top' },
+  unit: { paddingRight: SPACE.md },
+}));

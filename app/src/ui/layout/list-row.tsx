@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { CONTROL_HEIGHT, SPACE } from '../theme';
+import { Column } from './flex';
+
+interface ListRowProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  destructive?: boolean;
+  /** Shown at the end of the row: a value, a badge or a control. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  label,
+  description,
+  icon,
+  destructive,
+  accessory,
+  onPress,
+}: ListRowProps): ReactNode {
+  const color = destructive ? 'danger' : 'ink';
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      <Column fill>
+        <Text color={color}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="support" color="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {accessory}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      {content}
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACE.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+});

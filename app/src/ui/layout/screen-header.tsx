@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { IconButton } from '../controls/icon-button';
+import { Text } from '../text';
+import { SPACE } from '../theme';
+import { Column, Row } from './flex';
+
+/** Provided when a screen is shown as the detail pane beside a list; the function closes the pane. */
+export const ClosePaneContext = createContext<(() => void) | null>(null);
+
+/** Goes back, or to the home screen if the current screen was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Marks a tab or other first screen, which has a large title and no back button. */
+  isRoot?: boolean;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderProps): ReactNode {
+  const t = useCommonTranslation();
+  const closePane = use(ClosePaneContext);
+  const hasBackButton = !isRoot && !closePane;
+  return (
+    <Row style={[styles.header, hasBackButton && styles.withBackButton]}>
+      {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
+      <Column fill>
+        <Text
+          variant={isRoot ? 'title' : 'heading'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="support" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+      {closePane && <IconButton icon={X} label={t('close')} onPress={closePane} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.sm,
+  },
+  withBackButton: { paddingLeft: SPACE.xs },
+});

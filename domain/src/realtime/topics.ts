@@ -1,0 +1,5 @@
+import { type } from 'arktype';
+
+/** A group of server data that changes together. The app refetches by topic. */
+export const Topic = type.enumerated('account', 'profile', 'salon', 'applications', 'bookings');
+export type Topic = typeof Topic.infer;
