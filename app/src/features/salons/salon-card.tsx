@@ -1,0 +1,91 @@
+import { formatArea } from '@stylist/domain/salons/address';
+import type { SalonSummary } from '@stylist/domain/salons/schema';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../core/i18n/language';
+import { CheckboxMark } from '../../ui/controls/checkbox';
+import { Touchable } from '../../ui/controls/touchable';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/flex';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { SalonPhoto } from '../files/salon-photo';
+import { SlotPrice } from './slot-price';
+
+const PHOTO_HEIGHT = 132;
+
+interface SalonCardProps {
+  salon: SalonSummary;
+  /** A `StatusBadge`, shown beside the name. */
+  badge: ReactNode;
+  onPress?: () => void;
+  highlighted?: boolean;
+  /** If defined, the card is a checkbox that `onPress` toggles. */
+  isChecked?: boolean;
+  /** Rendered outside the pressable area, so it may contain buttons. */
+  footer?: ReactNode;
+}
+
+export function SalonCard({
+  salon,
+  badge,
+  onPress,
+  highlighted,
+  isChecked,
+  footer,
+}: SalonCardProps): ReactNode {
+  const language = useLanguage();
+  const content = (
+    <>
+      <SalonPhoto photoUrl={salon.photos[0]} height={PHOTO_HEIGHT} />
+      {isChecked !== undefined && (
+        <View style={styles.checkbox}>
+          <CheckboxMark isChecked={isChecked} />
+        </View>
+      )}
+      <Column style={styles.summary}>
+        <Row gap="sm">
+          <Text variant="heading" numberOfLines={2} fill>
+            {salon.name}
+          </Text>
+          <Row style={styles.badge}>{badge}</Row>
+        </Row>
+        <Row gap="sm" align="baseline">
+          <Text variant="support" color="muted" fill>
+            {formatArea(salon, language)}
+          </Text>
+          <SlotPrice priceYen={salon.pricePerSlotYen} variant="heading" />
+        </Row>
+      </Column>
+    </>
+  );
+
+  return (
+    <Card flush highlighted={highlighted}>
+      {onPress ? (
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          onPress={onPress}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </Card>
+  );
+}
+
+export function SalonCardSkeleton({ cardCount }: { cardCount?: number }): ReactNode {
+  return <CardSkeleton cardCount={cardCount} photoHeight={PHOTO_HEIGHT} />;
+}
+
+const styles = StyleSheet.create({
+  checkbox: { left: SPACE.lg, position: 'absolute', top: SPACE.lg },
+  summary: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  badge: { maxWidth: '50%' },
+  footer: { gap: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
+});
