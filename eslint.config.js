@@ -21,7 +21,7 @@ const IMPORT_BOUNDARIES = [
     target: ['./domain/src', './server/src', './app/src', './app/index.ts'],
     from: ['./dev', './e2e', './bench', './server/test', './server/tools', './app/test'],
   },
-  { target: ['./domain', './app'], from: './server' },
+  { target: ['./domain', './app/src', './app/index.ts'], from: './server' },
   { target: ['./domain', './server'], from: './app' },
   { target: './server/src/core', from: './server/src/features' },
   { target: ['./server/src/core', './server/src/features'], from: './server/src/adapters' },
@@ -35,6 +35,23 @@ const IMPORT_BOUNDARIES = [
     from: './app/src/adapters',
   },
 ];
+
+// TypeScript's libraries declare these and browsers have them, so only a phone would report them.
+const BROWSER_ONLY_GLOBALS = [
+  'crypto',
+  'document',
+  'Intl',
+  'localStorage',
+  'location',
+  'navigator',
+];
+const METHODS_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+];
+const HERMES_MESSAGE = 'It is missing or incomplete in Hermes, the JavaScript engine on phones.';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', '**/*.gen.ts']),
@@ -88,6 +105,20 @@ export default defineConfig(
       ],
       // A schema and its inferred type share one name.
       '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
+  {
+    files: ['app/src/**', 'domain/src/**'],
+    ignores: ['**/*.web.*', ...TEST_FILES],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_ONLY_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...METHODS_MISSING_IN_HERMES.map((method) => ({ ...method, message: HERMES_MESSAGE })),
+      ],
     },
   },
   {
