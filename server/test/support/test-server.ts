@@ -1,6 +1,8 @@
+import { generateSecret } from '../../src/core/crypto';
 import { createPool } from '../../src/core/db/database';
 import { runDueJobs } from '../../src/core/jobs/worker';
 import type { Mail } from '../../src/core/mail/mailer';
+import { createTokenCodec } from '../../src/core/tokens';
 import { buildServer, JOBS } from '../../src/server';
 import { createLocalDeps, type DepsOverrides } from '../../tools/local-deps';
 import { createTemporaryDatabase } from '../../tools/local-postgres';
@@ -12,8 +14,10 @@ export async function startTestServer(overrides: DepsOverrides = {}) {
   const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const clock = createTestClock();
   const sentMails: Mail[] = [];
+  const jwtSecret = generateSecret();
   const deps = createLocalDeps(database.url, {
     clock,
+    tokens: createTokenCodec(jwtSecret),
     mailer: { send: async (mail) => void sentMails.push(mail) },
     ...overrides,
   });
@@ -32,6 +36,7 @@ export async function startTestServer(overrides: DepsOverrides = {}) {
   return {
     origin,
     databaseUrl: database.url,
+    jwtSecret,
     deps,
     clock,
     sentMails,

@@ -1,0 +1,17 @@
+// The entry point of the child process that `startServerProcess` forks.
+import { createTokenCodec } from '../../src/core/tokens';
+import { buildServer } from '../../src/server';
+import { startServer } from '../../src/start';
+import { createLocalDeps } from '../../tools/local-deps';
+
+// The IPC channel closes when the test runner dies, which must not leave an orphan process.
+process.on('disconnect', () => process.exit(1));
+
+const { databaseUrl, jwtSecret, now } = JSON.parse(process.env.TEST_SERVER_SETTINGS ?? '');
+const deps = createLocalDeps(databaseUrl, {
+  clock: { now: () => now },
+  tokens: createTokenCodec(jwtSecret),
+});
+const app = await buildServer(deps);
+await startServer(app, deps, { databaseUrl, host: '127.0.0.1', port: 0 });
+process.send?.(app.listeningOrigin);
