@@ -1,0 +1,3 @@
+import { ApplicantsScreen } from '../../../features/applications/applicants-screen';
+
+export default ApplicantsScreen;

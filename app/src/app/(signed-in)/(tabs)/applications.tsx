@@ -1,0 +1,3 @@
+import { ApplicationsScreen } from '../../../features/applications/applications-screen';
+
+export default ApplicationsScreen;

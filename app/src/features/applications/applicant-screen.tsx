@@ -1,0 +1,73 @@
+import type { Application } from '@stylist/domain/applications/schema';
+import { canTransition } from '@stylist/domain/applications/status';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/controls/button';
+import { CardList } from '../../ui/layout/card';
+import { Row } from '../../ui/layout/flex';
+import { QueryScreen } from '../../ui/layout/query-screen';
+import { Screen } from '../../ui/layout/screen';
+import { ContractPdfRow, ContractRow } from '../contracts/contract-rows';
+import { VoidContractRow } from '../contracts/void-contract-row';
+import { ApplicationStatusBadge } from './application-status-badge';
+import { DeclineRow } from './decline-row';
+import { useApplication } from './queries';
+import { ResumeSnapshot } from './resume-snapshot';
+import { Timeline } from './timeline';
+import { useApplicationsTranslation } from './translations';
+
+/** An application as the staff of the salon that received it see it. */
+export function ApplicantScreen({ applicationId }: { applicationId: string }): ReactNode {
+  const t = useApplicationsTranslation();
+  const query = useApplication(applicationId);
+  return (
+    <QueryScreen title={t('applicants.title')} query={query}>
+      {(application) => (
+        <Screen
+          title={application.resumeSnapshot?.name ?? t('applicants.deletedName')}
+          actions={
+            <Row padding="sm">
+              <ApplicationStatusBadge application={application} />
+            </Row>
+          }
+          onRefresh={query.refetch}
+          footer={
+            canTransition(application.status, 'offered') && (
+              <Button
+                variant="filled"
+                label={t('offer.title')}
+                onPress={() => router.push(`/applications/${applicationId}/offer`)}
+              />
+            )
+          }
+        >
+          <ApplicantDetails application={application} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function ApplicantDetails({ application }: { application: Application }): ReactNode {
+  const { contract } = application;
+  return (
+    <>
+      {contract && (
+        <CardList>
+          <ContractRow contract={contract} />
+          {contract.signedAt !== null && <ContractPdfRow contractId={contract.id} />}
+        </CardList>
+      )}
+      <ResumeSnapshot application={application} />
+      <Timeline application={application} />
+      {application.stage !== 'closed' && (
+        <CardList>
+          {contract && contract.status !== 'void' && (
+            <VoidContractRow contractId={contract.id} status={contract.status} />
+          )}
+          <DeclineRow application={application} />
+        </CardList>
+      )}
+    </>
+  );
+}
