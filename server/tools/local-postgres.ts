@@ -4,6 +4,9 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { rethrowWithSetupAdvice } from '../src/core/db/errors';
 
+export const MAINTENANCE_DATABASE_NAME = 'postgres';
+
+const UNKNOWN_DATABASE_SQL_STATE = '3D000';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
 /**
@@ -12,7 +15,7 @@ const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
  * requires a password.
  */
 function getServerUrl(): string {
-  const { DATABASE_URL, PGHOST, PGUSER, PGDATABASE = 'postgres' } = process.env;
+  const { DATABASE_URL, PGHOST, PGUSER, PGDATABASE = MAINTENANCE_DATABASE_NAME } = process.env;
   if (DATABASE_URL) return DATABASE_URL;
   const host =
     PGHOST ?? (existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : 'localhost');
@@ -26,12 +29,23 @@ function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: getServerUrl() });
+async function runAdminQuery(
+  text: string,
+  values?: string[],
+  connectionString = getServerUrl(),
+): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString });
   try {
     await client.connect();
     return await client.query(text, values);
   } catch (error) {
+    // The configured database may be the one that is about to be created.
+    const fallbackUrl = getDatabaseUrl(MAINTENANCE_DATABASE_NAME);
+    const isMissing =
+      error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE_SQL_STATE;
+    if (isMissing && connectionString !== fallbackUrl) {
+      return await runAdminQuery(text, values, fallbackUrl);
+    }
     return rethrowWithSetupAdvice(error);
   } finally {
     await client.end();
