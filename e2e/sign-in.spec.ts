@@ -1,0 +1,149 @@
+import { expect, type Page } from '@playwright/test';
+import { DAY_MS, HOUR_MS } from '@stylist/domain/time/jst';
+import { PASSWORD, SAMPLE_PROFILE } from '@stylist/server/test/support/sample-inputs';
+import { submitSignIn } from './support/fixtures';
+import { test } from './support/party-fixtures';
+
+async function submitSignUp(page: Page, role: string, email: string) {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('radio', { name: role }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign up' }).click();
+}
+
+/** Returns everything that a script on the page can read from the browser's storage. */
+function readScriptStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify([localStorage, sessionStorage, document.cookie]));
+}
+
+test.describe('sign-up', () => {
+  for (const { role, expectedPath } of [
+    { role: 'Hairdresser', expectedPath: '/profile' },
+    { role: 'Salon staff', expectedPath: '/salon' },
+  ]) {
+    test(`the role "${role}" starts at ${expectedPath}`, async ({ page }) => {
+      await submitSignUp(page, role, 'mihon@example.com');
+
+      await expect(page).toHaveURL(expectedPath);
+    });
+  }
+
+  test('an email that has an account is refused', async ({ page, hairdresser }) => {
+    await submitSignUp(page, 'Hairdresser', hairdresser.email.toUpperCase());
+
+    await expect(page.getByRole('alert')).toHaveText('This email already has an account.');
+  });
+});
+
+test.describe('sign-in', () => {
+  test('a wrong password is refused', async ({ page, hairdresser }) => {
+    await page.goto('/');
+
+    await submitSignIn(page, hairdresser.email, 'incorrect passphrase');
+
+    await expect(page.getByRole('alert')).toHaveText('The email or password is incorrect.');
+  });
+
+  test('an unreachable server is reported, and a retry succeeds', async ({
+    page,
+    server,
+    hairdresser,
+  }) => {
+    await page.goto('/profile');
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    await server.stopListening();
+
+    await submitSignIn(page, hairdresser.email);
+    await expect(page.getByRole('alert')).toHaveText("Can't reach sign-in, try again");
+
+    await server.resumeListening();
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await expect(page.getByText(SAMPLE_PROFILE.intro)).toBeVisible();
+  });
+
+  test('a deep link opens afterwards, with its query', async ({ page, hairdresser }) => {
+    await page.goto('/profile/edit?source=link');
+
+    await submitSignIn(page, hairdresser.email);
+
+    await expect(page.getByRole('heading', { name: 'Edit résumé' })).toBeVisible();
+    await expect(page).toHaveURL('/profile/edit?source=link');
+  });
+});
+
+test.describe('session', () => {
+  test('it survives a reload', async ({ hairdresser, openAppAs }) => {
+    const page = await openAppAs(hairdresser, '/applications');
+
+    await page.reload();
+
+    await expect(page.getByText('No applications yet')).toBeVisible();
+  });
+
+  test('an expired access token is replaced without losing a write', async ({
+    server,
+    hairdresser,
+    openAppAs,
+  }) => {
+    const page = await openAppAs(hairdresser, '/profile');
+    await page.getByRole('button', { name: 'Edit résumé' }).click();
+    await page.getByLabel('Experience').fill('9');
+
+    server.clock.advanceBy(HOUR_MS);
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await expect(page.getByText('9 years')).toBeVisible();
+  });
+
+  test('its idle timeout leads to sign-in', async ({ server, hairdresser, openAppAs }) => {
+    const page = await openAppAs(hairdresser, '/profile');
+
+    server.clock.advanceBy(91 * DAY_MS);
+    await page.reload();
+
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  });
+
+  test('scripts can read neither token', async ({ page, hairdresser }) => {
+    await page.goto('/profile');
+    const response = page.waitForResponse('**/auth/sign-in');
+    await submitSignIn(page, hairdresser.email);
+    const grant = await (await response).json();
+    await expect(page.getByText(SAMPLE_PROFILE.intro)).toBeVisible();
+
+    const [refreshCookie] = await page.context().cookies();
+    const storage = await readScriptStorage(page);
+
+    expect(grant).not.toHaveProperty('refreshToken');
+    expect(storage).not.toContain(refreshCookie.value);
+    expect(storage).not.toContain(grant.accessToken);
+  });
+
+  test('sign-out wipes the user from the browser', async ({ hairdresser, openAppAs }) => {
+    const page = await openAppAs(hairdresser, '/profile');
+    await expect(page.getByText(SAMPLE_PROFILE.intro)).toBeVisible();
+    expect(await readScriptStorage(page)).toContain(hairdresser.id);
+
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+    await expect(page).toHaveURL('/sign-in');
+    const storage = await readScriptStorage(page);
+    for (const value of [hairdresser.id, hairdresser.email, SAMPLE_PROFILE.name]) {
+      expect(storage).not.toContain(value);
+    }
+    expect(await page.context().cookies()).toEqual([]);
+  });
+});
+
+test('an unknown route leads back to the home screen', async ({ page }) => {
+  await page.goto('/no-such-page');
+  await expect(page.getByText('Page not found')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Go to the home screen' }).click();
+
+  await expect(page).toHaveURL('/sign-in');
+});

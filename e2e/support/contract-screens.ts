@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import { SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
+
+async function pickDirectoryEntry(page: Page, label: string, name: string) {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await page.getByRole('dialog').getByLabel('Search').fill(name);
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Fills in the required contract details other than the legal name. */
+export async function fillContractDetails(page: Page, overrides = {}) {
+  const details = { ...SAMPLE_CONTRACT_DETAILS, ...overrides };
+  await page.getByLabel('Address').fill(details.address);
+  await pickDirectoryEntry(page, 'Bank', details.bankName);
+  await pickDirectoryEntry(page, 'Branch', details.branch);
+  await page.getByLabel('Account number').fill(details.accountNo);
+}
+
+export async function submitSignature(page: Page, signedName = SAMPLE_CONTRACT_DETAILS.legalName) {
+  await page.getByRole('checkbox', { name: 'I agree' }).check();
+  await page.getByLabel('Signature').fill(signedName);
+  await page.getByRole('button', { name: 'Sign contract', exact: true }).click();
+}
+
+/** Asserts that the viewer is open, and that the file it holds is a PDF. */
+export async function expectContractPdf(page: Page) {
+  await expect(page.getByTitle('Contract PDF')).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Save the PDF' }).click(),
+  ]);
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+}
