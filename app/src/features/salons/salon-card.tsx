@@ -15,7 +15,7 @@ import { SlotPrice } from './slot-price';
 
 const PHOTO_HEIGHT = 132;
 
-interface SalonCardProps {
+export interface SalonCardProps {
   salon: SalonSummary;
   /** A `StatusBadge`, shown beside the name. */
   badge: ReactNode;

@@ -6,7 +6,7 @@ const ja = {
   hourlyPrice: '1時間 {{price}}・税込',
   relationship: { not_applied: '未応募', applied: '応募済み', contracted: '契約済み' },
   photos: {
-    position: '写真 {{number}}枚目（全{{total}}枚）',
+    position: '写真 {{number}}/{{total}}',
     previous: '前の写真',
     next: '次の写真',
   },
@@ -16,7 +16,13 @@ const ja = {
     hours: '開始の{{count}}時間前まで',
     untilStart: '開始時刻まで',
   },
-  hours: { title: '営業時間', closed: '定休日', allDay: '24時間営業' },
+  hours: {
+    title: '営業時間',
+    closed: '定休日',
+    allDay: '24時間営業',
+    everyDay: '毎日',
+    weekdayRange: '{{first}}〜{{last}}',
+  },
   seats: { title: '席', count: '{{count}}席', empty: '予約できる席はまだありません。' },
   rules: '利用ルール',
   actions: {
@@ -28,7 +34,6 @@ const ja = {
   hints: {
     apply: '応募して契約すると、席を予約できます',
     awaitReply: '応募済みです。契約の案内をお待ちください',
-    signContract: 'サロンから契約書が届いています',
     unavailable: 'このサロンは現在、応募を受け付けていません',
   },
 } as const;
@@ -50,7 +55,13 @@ const en: EnglishTranslation<typeof ja> = {
     hours_one: 'Until {{count}} hour before the start',
     untilStart: 'Until the start',
   },
-  hours: { title: 'Opening hours', closed: 'Closed', allDay: 'Open 24 hours' },
+  hours: {
+    title: 'Opening hours',
+    closed: 'Closed',
+    allDay: 'Open 24 hours',
+    everyDay: 'Every day',
+    weekdayRange: '{{first}}–{{last}}',
+  },
   seats: {
     title: 'Seats',
     count: '{{count}} seats',
@@ -67,7 +78,6 @@ const en: EnglishTranslation<typeof ja> = {
   hints: {
     apply: 'Seats can be booked once you have a contract',
     awaitReply: 'You’ve applied. The salon’s offer comes next',
-    signContract: 'The salon has offered you a contract',
     unavailable: 'This salon isn’t taking applications at the moment',
   },
 };

@@ -1,0 +1,66 @@
+import type { Salon } from '@stylist/domain/salons/schema';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/controls/button';
+import { Text } from '../../ui/text';
+import { ApplySheet } from '../apply/apply-sheet';
+import { getPickerPath, type SearchedTimeParams } from './salon-paths';
+import { useSalonsTranslation } from './translations';
+
+interface SalonActionsProps {
+  salon: Salon;
+  searchedTime: SearchedTimeParams;
+}
+
+/** The buttons that the status of the hairdresser's application to `salon` allows. */
+export function SalonActions({ salon, searchedTime }: SalonActionsProps): ReactNode {
+  const t = useSalonsTranslation();
+  const [isApplying, setIsApplying] = useState(false);
+  const { application } = salon;
+  return (
+    <>
+      {!application && (
+        <>
+          {salon.active && <Hint text={t('hints.apply')} />}
+          <Button
+            variant="filled"
+            label={t('actions.apply')}
+            disabledReason={salon.active ? undefined : t('hints.unavailable')}
+            requiresConnection
+            onPress={() => setIsApplying(true)}
+          />
+        </>
+      )}
+      {application?.contractId === null && <Hint text={t('hints.awaitReply')} />}
+      {application?.status === 'offered' && (
+        <Button
+          variant="filled"
+          label={t('actions.signContract')}
+          onPress={() => router.push(`/contracts/${application.contractId}`)}
+        />
+      )}
+      {application?.status === 'contracted' && (
+        <Button
+          variant="filled"
+          label={t('actions.book')}
+          onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
+        />
+      )}
+      {application && (
+        <Button
+          label={t('actions.viewApplication')}
+          onPress={() => router.push(`/applications/${application.id}`)}
+        />
+      )}
+      {isApplying && <ApplySheet salons={[salon]} onClose={() => setIsApplying(false)} />}
+    </>
+  );
+}
+
+function Hint({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="support" color="muted" align="center">
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatArea } from '@stylist/domain/salons/address';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../core/i18n/language';
+import { useCurrentUser } from '../../core/session/user-scope';
+import { QueryScreen } from '../../ui/layout/query-screen';
+import { Screen } from '../../ui/layout/screen';
+import { useSalon } from './queries';
+import { RelationshipBadge } from './relationship-badge';
+import { SalonActions } from './salon-actions';
+import { SalonCardSkeleton } from './salon-card';
+import { SalonDetails } from './salon-details';
+import type { SearchedTimeParams } from './salon-paths';
+import { useSalonsTranslation } from './translations';
+
+interface SalonScreenProps {
+  salonId: string;
+  searchedTime: SearchedTimeParams;
+}
+
+/** Staff open this screen as a preview of their listing, without a status or actions. */
+export function SalonScreen({ salonId, searchedTime }: SalonScreenProps): ReactNode {
+  const t = useSalonsTranslation();
+  const language = useLanguage();
+  const isHairdresser = useCurrentUser().role === 'hairdresser';
+  const query = useSalon(salonId);
+  return (
+    <QueryScreen title={t('title')} query={query} skeleton={<SalonCardSkeleton cardCount={1} />}>
+      {(salon) => (
+        <Screen
+          title={salon.name}
+          subtitle={formatArea(salon, language)}
+          onRefresh={query.refetch}
+          footer={isHairdresser && <SalonActions salon={salon} searchedTime={searchedTime} />}
+        >
+          <SalonDetails
+            salon={salon}
+            badge={isHairdresser && <RelationshipBadge salon={salon} />}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

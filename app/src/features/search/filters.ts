@@ -1,0 +1,71 @@
+import { isInsideBookingWindow } from '@stylist/domain/bookings/availability';
+import { getAllowedStartRange } from '@stylist/domain/bookings/rules';
+import { PREFECTURE_ENGLISH_NAMES, type Prefecture } from '@stylist/domain/directory/prefectures';
+import { formatDate, formatDuration, formatTimeOfDay } from '@stylist/domain/text/format';
+import type { Language } from '@stylist/domain/text/language';
+import {
+  combineDateAndTime,
+  getJstDate,
+  getJstTimeOfDay,
+  type EpochMs,
+  type IsoDate,
+  type TimeOfDay,
+} from '@stylist/domain/time/jst';
+import { SLOT_MINUTES } from '@stylist/domain/time/slots';
+import type { SearchedTimeParams } from '../salons/salon-paths';
+
+const TYPICAL_START: TimeOfDay = '10:00';
+
+export interface SearchArea {
+  prefecture: Prefecture;
+  city?: string;
+}
+
+export interface SearchTime {
+  date: IsoDate;
+  start?: TimeOfDay;
+  slots?: number;
+}
+
+export interface SearchFilters {
+  area: SearchArea | null;
+  time: SearchTime | null;
+}
+
+export const NO_FILTERS: SearchFilters = { area: null, time: null };
+
+export function hasFilters(filters: SearchFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+export function toTimeParams(time: SearchTime | null): SearchedTimeParams {
+  return { ...time, slots: time?.slots?.toString() };
+}
+
+/** Today, or tomorrow once the last start of today is too soon to book. */
+export function getFirstSearchDate(now: EpochMs): IsoDate {
+  return getJstDate(getAllowedStartRange(now).start);
+}
+
+/** Returns `TYPICAL_START`, or the earliest bookable start on `date` if that is later. */
+export function getDefaultStart(date: IsoDate, now: EpochMs): TimeOfDay {
+  const typicalStart = combineDateAndTime(date, TYPICAL_START);
+  return getJstTimeOfDay(Math.max(typicalStart, getAllowedStartRange(now).start));
+}
+
+export function isSearchableTime({ date, start, slots = 1 }: SearchTime, now: EpochMs): boolean {
+  return isInsideBookingWindow({ date, start, slots }, now);
+}
+
+export function formatSearchArea({ prefecture, city }: SearchArea, language: Language): string {
+  return city ?? (language === 'ja' ? prefecture : PREFECTURE_ENGLISH_NAMES[prefecture]);
+}
+
+/** `1月8日(金) 10:00・75分`, without the parts that are not set. */
+export function formatSearchTime({ date, start, slots }: SearchTime, language: Language): string {
+  const dateText = formatDate(date, language);
+  const startText = start === undefined ? dateText : `${dateText} ${formatTimeOfDay(start)}`;
+  if (slots === undefined) return startText;
+  const separator = language === 'ja' ? '・' : ' · ';
+  return startText + separator + formatDuration(slots * SLOT_MINUTES, language);
+}
