@@ -6,6 +6,57 @@ const ja = {
     body: '登録すると、美容師からの応募と席の予約を受け付けられます。',
     action: 'サロンを登録する',
   },
+  create: {
+    title: 'サロンを登録',
+    subtitle: '内容はあとから変更できます',
+    submit: 'この内容で登録',
+    done: 'サロンを登録しました',
+  },
+  edit: {
+    title: 'サロン情報を編集',
+    subtitle: '確定済みの予約と契約は変わりません',
+    savedWithBookings: '保存しました。営業時間外の予約が{{count}}件あります',
+  },
+  hub: {
+    title: 'サロン',
+    listed: '掲載中',
+    unlisted: '掲載停止中',
+    editDescription: '写真・営業時間・料金・契約条項',
+    seatCount: '{{count}}席で予約を受付中',
+  },
+  steps: {
+    seats: { title: '次は、席を追加しましょう', body: '席があると、予約を受け付けられます。' },
+    hours: { title: '営業時間を設定しましょう', body: 'すべての曜日が定休日になっています。' },
+    photos: { title: '写真を追加しましょう', body: '店内の雰囲気が美容師に伝わります。' },
+  },
+  outsideHours: {
+    message: '営業時間外の予約が{{count}}件あります。キャンセルしない限り、予約は有効です。',
+    booking: '{{name}}・{{seat}}',
+    showAll: '{{count}}件すべて表示',
+  },
+  seats: {
+    title: '席の管理',
+    add: '席を追加',
+    addSubmit: '追加する',
+    editTitle: '席を編集',
+    label: '席の名前',
+    labelPlaceholder: '例：窓側 A',
+    active: '受付中',
+    inactive: '停止中',
+    limit: '席は、停止中のものを含めて{{max}}席までです',
+    empty: { title: '席がまだありません', body: '貸し出すセット面を、1席ずつ追加してください。' },
+    deactivate: {
+      action: 'この席の受付を停止',
+      hint: '新しい予約が入らなくなります。いつでも再開できます。',
+      done: '「{{label}}」の受付を停止しました',
+    },
+    reactivate: {
+      action: 'この席の受付を再開',
+      hint: '再開すると、すぐに予約できるようになります。',
+      done: '「{{label}}」の受付を再開しました',
+    },
+    cancelAndDeactivate: '予約を取り消して受付を停止',
+  },
 } as const;
 
 const en: EnglishTranslation<typeof ja> = {
@@ -13,6 +64,62 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Set up your salon first',
     body: 'Once it’s listed, hairdressers can apply and book your seats.',
     action: 'Set up your salon',
+  },
+  create: {
+    title: 'List your salon',
+    subtitle: 'You can change all of this later',
+    submit: 'Create salon',
+    done: 'Your salon is listed',
+  },
+  edit: {
+    title: 'Edit salon',
+    subtitle: 'Existing bookings and contracts don’t change',
+    savedWithBookings: 'Saved. Check the {{count}} bookings outside your hours',
+    savedWithBookings_one: 'Saved. Check the booking outside your hours',
+  },
+  hub: {
+    title: 'Salon',
+    listed: 'Listed',
+    unlisted: 'Not listed',
+    editDescription: 'Photos, hours, price and terms',
+    seatCount: '{{count}} seats open for booking',
+    seatCount_one: '{{count}} seat open for booking',
+  },
+  steps: {
+    seats: { title: 'Next, add your seats', body: 'Hairdressers need a seat to book.' },
+    hours: { title: 'Set your opening hours', body: 'Every day is marked as closed.' },
+    photos: { title: 'Show your salon', body: 'Add photos for hairdressers to see.' },
+  },
+  outsideHours: {
+    message:
+      '{{count}} bookings are outside the opening hours. They stay valid unless you cancel them.',
+    message_one:
+      '{{count}} booking is outside the opening hours. It stays valid unless you cancel it.',
+    booking: '{{name}} · {{seat}}',
+    showAll: 'Show all {{count}}',
+  },
+  seats: {
+    title: 'Seats',
+    add: 'Add a seat',
+    addSubmit: 'Add',
+    editTitle: 'Edit seat',
+    label: 'Seat name',
+    labelPlaceholder: 'For example: Window A',
+    active: 'Active',
+    inactive: 'Deactivated',
+    limit: 'A salon can have {{max}} seats, including deactivated ones',
+    empty: { title: 'No seats yet', body: 'Add each chair that you rent out.' },
+    deactivate: {
+      action: 'Deactivate seat',
+      hint: 'It takes no more bookings until you reactivate it.',
+      done: '“{{label}}” is deactivated',
+    },
+    reactivate: {
+      action: 'Reactivate seat',
+      hint: 'It can be booked again right away.',
+      done: '“{{label}}” is active again',
+    },
+    cancelAndDeactivate: 'Cancel bookings and deactivate',
   },
 };
 

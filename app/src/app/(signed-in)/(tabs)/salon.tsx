@@ -1,0 +1,3 @@
+import { SalonTabScreen } from '../../../features/salon-setup/salon-tab-screen';
+
+export default SalonTabScreen;

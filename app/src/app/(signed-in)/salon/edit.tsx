@@ -1,0 +1,3 @@
+import { EditSalonScreen } from '../../../features/salon-setup/edit-salon-screen';
+
+export default EditSalonScreen;

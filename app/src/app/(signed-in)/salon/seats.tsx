@@ -1,0 +1,3 @@
+import { SeatsScreen } from '../../../features/salon-setup/seats-screen';
+
+export default SeatsScreen;

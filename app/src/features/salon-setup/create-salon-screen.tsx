@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../core/i18n/language';
+import { showToast } from '../../ui/feedback/toast';
+import { SettingsButton } from '../settings/settings-button';
+import { useCreateSalon } from './queries';
+import { SalonEditor } from './salon-editor';
+import { getNewSalonValues } from './salon-form';
+import { useSalonSetupTranslation } from './translations';
+
+export function CreateSalonScreen(): ReactNode {
+  const t = useSalonSetupTranslation();
+  const language = useLanguage();
+  const createSalon = useCreateSalon();
+  return (
+    <SalonEditor
+      title={t('create.title')}
+      subtitle={t('create.subtitle')}
+      isRoot
+      actions={<SettingsButton />}
+      defaultValues={getNewSalonValues(language)}
+      submitLabel={t('create.submit')}
+      onSubmit={(input) => createSalon.mutateAsync(input).then(() => showToast(t('create.done')))}
+    />
+  );
+}
