@@ -16,6 +16,7 @@ export const REFUSALS = {
   payload_too_large: [413, 'The request body exceeds the size limit'],
   unsupported_media_type: [415, 'The Content-Type is not supported by this route'],
   idempotency_key_reused: [422, 'The Idempotency-Key was used with a different request'],
+  rate_limited: [429, 'Too many requests'],
   internal_error: [500, 'An unexpected error occurred'],
   service_unavailable: [503, 'The service is temporarily unavailable'],
 
@@ -44,6 +45,8 @@ export const REFUSALS = {
   cancel_deadline_passed: [409, 'The cancellation deadline has passed'],
   booking_already_cancelled: [409, 'The booking is already cancelled'],
   conflicting_bookings: [409, 'The change conflicts with confirmed bookings'],
+
+  contact_unavailable: [409, 'The other party cannot be contacted'],
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

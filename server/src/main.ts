@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { createExpoPushSender } from './adapters/expo-push-sender';
 import { postgresFileStore } from './adapters/postgres-file-store';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createThreadedPdfRenderer } from './adapters/threaded-pdf-renderer';
@@ -22,6 +23,7 @@ await runCommand(async () => {
   // The relative URLs below refer to what `npm run build` writes beside the bundle of this file.
   const deps: Deps = {
     config: {
+      databaseUrl,
       publicUrl: new URL(environment.PUBLIC_URL).origin,
       mailFrom: environment.MAIL_FROM,
       webDirectory: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
@@ -31,6 +33,7 @@ await runCommand(async () => {
     log,
     tokens: createTokenCodec(environment.JWT_SECRET),
     mailer: createSmtpMailer(environment.SMTP_URL),
+    push: createExpoPushSender(log, environment.EXPO_ACCESS_TOKEN),
     files: postgresFileStore,
     pdf: createThreadedPdfRenderer(new URL('pdfkit-renderer.js', import.meta.url)),
   };

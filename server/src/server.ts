@@ -4,10 +4,13 @@ import { createHttpApp } from './core/http/create-http-app';
 import { registerRoute } from './core/http/register-route';
 import type { Route } from './core/http/route';
 import type { Job } from './core/jobs/job';
+import { registerSocket } from './core/realtime/register-socket';
+import type { SocketRoute } from './core/realtime/request-handlers';
 import { applicationRoutes } from './features/applications/routes';
 import { authenticateToken } from './features/auth/authenticate';
 import { authRoutes } from './features/auth/routes';
 import { bookingRoutes } from './features/bookings/routes';
+import { chatRoutes, chatSocketRoutes } from './features/chat/routes';
 import {
   renderContractPdfJob,
   sweepContractPdfsJob,
@@ -16,6 +19,9 @@ import { contractRoutes } from './features/contracts/routes';
 import { sendContractMailJob } from './features/contracts/send-contract-mail';
 import { directoryRoutes } from './features/directory/routes';
 import { fileRoutes } from './features/files/routes';
+import { checkPushReceiptsJob } from './features/notifications/check-push-receipts';
+import { notificationRoutes } from './features/notifications/routes';
+import { sendPushJob } from './features/notifications/send-push';
 import { profileRoutes } from './features/profiles/routes';
 import { salonRoutes } from './features/salons/routes';
 import { scheduleRoutes } from './features/schedule/routes';
@@ -32,13 +38,24 @@ const ROUTES: Route[] = [
   ...bookingRoutes,
   ...scheduleRoutes,
   ...searchRoutes,
+  ...chatRoutes,
+  ...notificationRoutes,
 ];
 
-export const JOBS: Job[] = [renderContractPdfJob, sweepContractPdfsJob, sendContractMailJob];
+const SOCKET_ROUTES: SocketRoute[] = [...chatSocketRoutes];
+
+export const JOBS: Job[] = [
+  renderContractPdfJob,
+  sweepContractPdfsJob,
+  sendContractMailJob,
+  sendPushJob,
+  checkPushReceiptsJob,
+];
 
 /** Builds the server without listening, so that tests can call it in process. */
 export async function buildServer(deps: Deps): Promise<FastifyInstance> {
   const app = await createHttpApp(deps);
+  await registerSocket(app, { deps, authenticate: authenticateToken, routes: SOCKET_ROUTES });
   for (const route of ROUTES) registerRoute(app, deps, authenticateToken, route);
   return app;
 }

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { Language } from '../text/language';
 import { countCharacters, toHalfWidth } from '../text/normalize';
 import { rejectField } from '../validation/field-errors';
-import { definePatternText } from '../validation/text-fields';
+import { definePatternText, defineText } from '../validation/text-fields';
 
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
@@ -61,13 +61,22 @@ export const User = type({
   salonId: 'string | null',
   email: 'string',
   language: Language,
+  pushEnabled: 'boolean',
+  /** The name under which a staff member writes in chat. */
+  displayName: 'string | null',
   /** Whether a hairdresser has saved a résumé. */
   hasProfile: 'boolean',
   createdAt: 'string',
 });
 export type User = typeof User.infer;
 
-export const UserSettingsInput = type({ 'language?': Language });
+export const DisplayName = defineText({ maxLength: 50 });
+
+export const UserSettingsInput = type({
+  'language?': Language,
+  'pushEnabled?': 'boolean',
+  'displayName?': DisplayName,
+});
 export type UserSettingsInput = typeof UserSettingsInput.infer;
 
 export const SessionGrant = type({ accessToken: 'string', 'refreshToken?': 'string', user: User });

@@ -1,5 +1,14 @@
 import { type } from 'arktype';
 
 /** A group of server data that changes together. The app refetches by topic. */
-export const Topic = type.enumerated('account', 'profile', 'salon', 'applications', 'bookings');
+export const Topic = type.enumerated(
+  'account',
+  'profile',
+  'salon',
+  'applications',
+  'bookings',
+  'availability',
+  'threads',
+  'notifications',
+);
 export type Topic = typeof Topic.infer;

@@ -1,4 +1,5 @@
 import type { Role } from '@stylist/domain/auth/schema';
+import type { Parties, Side } from '@stylist/domain/parties';
 
 /** The authenticated user on whose behalf an action runs. */
 export interface Actor {
@@ -20,13 +21,6 @@ export interface SalonActor extends Actor {
 
 /** Either side of an application, contract, booking or thread. */
 export type PartyActor = HairdresserActor | SalonActor;
-
-export interface Parties {
-  salonId: string;
-  hairdresserId: string;
-}
-
-export type Side = 'hairdresser' | 'salon';
 
 export function getSide(actor: PartyActor): Side {
   return actor.role === 'hairdresser' ? 'hairdresser' : 'salon';

@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { SetupError } from './setup-error';
 
 export interface Config {
+  databaseUrl: string;
   /** The origin that users open, without a trailing slash. Emailed links start with it. */
   publicUrl: string;
   mailFrom: string;
@@ -15,6 +16,7 @@ const Environment = type({
   PUBLIC_URL: type(/^https?:\/\/[^/\s]+\/?$/).describe('an origin such as https://example.com'),
   SMTP_URL: type(/^smtps?:\/\/\S+$/).describe('an smtp:// or smtps:// URL'),
   MAIL_FROM: type(/\S@\S/).describe('a sender address'),
+  'EXPO_ACCESS_TOKEN?': 'string',
   HOST: "string = '0.0.0.0'",
   PORT: "string.integer.parse = '3000'",
   DATABASE_POOL_SIZE: "string.integer.parse = '16'",

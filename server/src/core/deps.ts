@@ -5,6 +5,7 @@ import type { Database } from './db/database';
 import type { FileStore } from './file-store';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/document';
+import type { PushSender } from './push';
 import type { TokenCodec } from './tokens';
 
 export interface Clock {
@@ -19,6 +20,7 @@ export interface Deps {
   log: Logger;
   tokens: TokenCodec;
   mailer: Mailer;
+  push: PushSender;
   files: FileStore;
   pdf: PdfRenderer;
 }

@@ -15,6 +15,7 @@ const ja: ErrorTranslation = {
   payload_too_large: 'データが大きすぎて送信できません。',
   unsupported_media_type: 'この形式のファイルは送信できません。',
   idempotency_key_reused: '送信できませんでした。画面を開き直してください。',
+  rate_limited: '操作が続いたため、一時的に制限しています。しばらくしてからお試しください。',
   internal_error: 'エラーが発生しました。もう一度お試しください。',
   service_unavailable: 'ただいまつながりにくくなっています。少し待ってからお試しください。',
 
@@ -43,6 +44,8 @@ const ja: ErrorTranslation = {
   cancel_deadline_passed: 'キャンセル期限を過ぎています。サロンにご相談ください。',
   booking_already_cancelled: 'この予約はすでにキャンセルされています。',
   conflicting_bookings: '重なる予約があります。',
+
+  contact_unavailable: 'この相手には、現在メッセージを送れません。',
 };
 
 const en: ErrorTranslation = {
@@ -56,6 +59,7 @@ const en: ErrorTranslation = {
   payload_too_large: 'That’s too large to send.',
   unsupported_media_type: 'That kind of file can’t be sent.',
   idempotency_key_reused: 'That couldn’t be sent. Open this screen again.',
+  rate_limited: 'Too many attempts. Wait a little and try again.',
   internal_error: 'Something went wrong. Please try again.',
   service_unavailable: 'The service is busy right now. Try again in a moment.',
 
@@ -84,6 +88,8 @@ const en: ErrorTranslation = {
   cancel_deadline_passed: 'The cancellation deadline has passed. Please contact the salon.',
   booking_already_cancelled: 'This booking has already been cancelled.',
   conflicting_bookings: 'There are bookings at that time.',
+
+  contact_unavailable: 'Messages can’t be sent in this chat right now.',
 };
 
 declare module 'i18next' {

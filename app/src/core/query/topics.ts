@@ -14,6 +14,7 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/bookings-outside-hours',
   ],
   applications: [
+    '/me/badges',
     '/applications',
     '/applications/{id}',
     '/contracts/{id}',
@@ -28,6 +29,9 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/schedule',
     '/salons/{id}/bookings-outside-hours',
   ],
+  availability: ['/salons', '/salons/{id}/availability'],
+  threads: ['/threads', '/threads/{id}', '/me/badges'],
+  notifications: ['/notifications', '/me/badges'],
 };
 
 export function invalidateTopics(

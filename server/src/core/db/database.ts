@@ -13,7 +13,7 @@ import type { DB } from './db-types.gen';
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
-const CONNECTION_TIMEOUT_MS = 3000;
+export const CONNECTION_TIMEOUT_MS = 3000;
 
 const SESSION_SETTINGS = {
   timezone: 'Asia/Tokyo',

@@ -1,7 +1,8 @@
 import { SOURCE_STATUSES, type ApplicationStatus } from '@stylist/domain/applications/status';
+import type { Parties } from '@stylist/domain/parties';
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
-import { getPartyFilter, type Parties, type PartyActor } from '../../core/actor';
+import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
 

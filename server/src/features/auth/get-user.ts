@@ -11,7 +11,8 @@ export function findUser(
   return db
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
-    .select(['id', 'authId', 'role', 'salonId', 'email', 'language', 'createdAt'])
+    .select(['id', 'authId', 'role', 'salonId', 'email', 'createdAt'])
+    .select(['language', 'pushEnabled', 'displayName'])
     .select((eb) => eb('profiles.userId', 'is not', null).$castTo<boolean>().as('hasProfile'))
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)

@@ -1,8 +1,9 @@
 import { hasCancelDeadlinePassed, isCancelledStatus } from '@stylist/domain/bookings/rules';
 import type { Booking, CancelInput } from '@stylist/domain/bookings/schema';
+import type { Side } from '@stylist/domain/parties';
 import { assertNoFieldErrors, Refusal, requireFound } from '@stylist/domain/refusals';
 import type { EpochMs } from '@stylist/domain/time/jst';
-import { getPartyFilter, getSide, type PartyActor, type Side } from '../../core/actor';
+import { getPartyFilter, getSide, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
 import { runTransaction } from '../../core/db/transaction';

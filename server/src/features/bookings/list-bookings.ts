@@ -1,8 +1,9 @@
 import type { Page } from '@stylist/domain/api';
 import type { Booking, BookingQuery } from '@stylist/domain/bookings/schema';
+import type { Parties } from '@stylist/domain/parties';
 import { toInstant, type Instant } from '@stylist/domain/time/jst';
 import { sql } from 'kysely';
-import { getPartyFilter, type Parties, type PartyActor } from '../../core/actor';
+import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';

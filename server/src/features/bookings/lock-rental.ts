@@ -1,7 +1,7 @@
+import type { Parties } from '@stylist/domain/parties';
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
 import { sql } from 'kysely';
-import type { Parties } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { selectOpeningCalendar } from '../salons/salon-columns';
 import { lockSeat } from '../salons/seats';

@@ -8,6 +8,7 @@ import type { Transaction } from '../../core/db/database';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { assertPrintable } from '../../core/pdf/font';
+import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
 import { assertOwnPhotos } from '../files/assert-own-photos';
 import { getProfile } from './get-profile';
 
@@ -46,6 +47,7 @@ export function saveProfile(
         })),
       )
       .execute();
+    await publishEvents(tx, createChangeEvent([`user:${actor.userId}`], 'profile'));
     return getProfile(tx, actor.userId);
   });
 }

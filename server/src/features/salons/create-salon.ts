@@ -10,6 +10,7 @@ import type { Transaction } from '../../core/db/database';
 import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
+import { publishEvents } from '../../core/realtime/publish';
 import { getUser } from '../auth/get-user';
 import { getSalon } from './get-salon';
 import { assertSalonPrintable, resolvePhotoIds } from './salon-input';
@@ -26,6 +27,8 @@ export async function addStaffToSalon(
     .where('salonId', 'is', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new Refusal('already_in_salon');
+  // A socket subscribes to its salon's events when it authenticates.
+  await publishEvents(tx, { channels: [`user:${userId}`], frame: 'disconnect' });
 }
 
 export function createSalon(

@@ -3,6 +3,7 @@ import type { Seat } from '@stylist/domain/salons/schema';
 import type { Transaction } from '../../core/db/database';
 import { isConstraintViolation } from '../../core/db/errors';
 import { assertPrintable } from '../../core/pdf/font';
+import { publishSalonChange } from './publish-salon-change';
 
 /**
  * Every write that takes time on a seat holds this lock. It prevents the deadlocks that
@@ -32,4 +33,5 @@ export async function saveSeat(tx: Transaction, seat: Seat): Promise<void> {
     if (!isConstraintViolation(error, 'seats_label')) throw error;
     throw new Refusal('validation_failed', { errors: [{ field: 'label', code: 'duplicate' }] });
   }
+  await publishSalonChange(tx, seat.salonId);
 }

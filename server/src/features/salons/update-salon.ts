@@ -5,6 +5,7 @@ import type { Deps } from '../../core/deps';
 import { assertOwnSalon } from '../../core/http/access';
 import { getSalon } from './get-salon';
 import { lockSalon } from './lock-salon';
+import { publishSalonChange } from './publish-salon-change';
 import { assertSalonPrintable, resolvePhotoIds } from './salon-input';
 
 /** Existing bookings keep their price and cutoff, and stay valid outside the new hours. */
@@ -28,6 +29,7 @@ export function updateSalon(
       })
       .where('id', '=', salonId)
       .execute();
+    await publishSalonChange(tx, salonId);
     return getSalon(tx, actor, salonId);
   });
 }

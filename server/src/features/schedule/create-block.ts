@@ -9,6 +9,7 @@ import type { Deps } from '../../core/deps';
 import { claimSeatTime } from '../bookings/claim-seat-time';
 import { occupiesRange } from '../bookings/seat-time-filters';
 import { selectBookings } from '../bookings/select-bookings';
+import { publishSalonChange } from '../salons/publish-salon-change';
 import { lockSeat } from '../salons/seats';
 import { resolveConflicts } from './resolve-conflicts';
 
@@ -32,6 +33,7 @@ export function createBlock(
         .orderBy('startAt')
         .execute();
       await resolveConflicts(tx, conflicts, input.cancelBookings, now);
+      await publishSalonChange(tx, salonId);
       const createdAt = toInstant(now);
       return [await claimSeatTime(tx, { ...block, kind: 'block', salonId, createdAt })];
     });

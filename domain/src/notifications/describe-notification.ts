@@ -1,0 +1,43 @@
+import { toPairId } from '../parties';
+import { formatDateTimeRange } from '../text/format';
+import type { Language } from '../text/language';
+import { parseRange } from '../time/ranges';
+import { NOTIFICATION_TYPES } from './notification-types';
+import type { Notification } from './schema';
+
+/** What both the in-app list and a push notification show. `path` is the app route to open. */
+export interface NotificationDescription {
+  title: string;
+  body: string;
+  path: string;
+}
+
+function getPath(notification: Notification): string {
+  const { kind, subjectId } = notification;
+  switch (NOTIFICATION_TYPES[kind].subject) {
+    case 'application':
+      return `/applications/${subjectId}`;
+    case 'contract':
+      return `/contracts/${subjectId}`;
+    case 'booking':
+      return `/bookings/${subjectId}`;
+    case 'message':
+      return `/threads/${toPairId(notification)}`;
+  }
+}
+
+export function describeNotification(
+  notification: Notification,
+  language: Language,
+): NotificationDescription {
+  const { kind, counterpartName, startAt, endAt, messagePreview } = notification;
+  const timeText =
+    startAt && endAt && formatDateTimeRange(parseRange({ startAt, endAt }), language);
+  return {
+    title: NOTIFICATION_TYPES[kind][language],
+    body: [counterpartName, timeText, messagePreview]
+      .filter(Boolean)
+      .join(language === 'ja' ? '・' : ' · '),
+    path: getPath(notification),
+  };
+}

@@ -1,0 +1,45 @@
+import type { Language } from '../text/language';
+import type { NotificationKind } from './schema';
+
+export type SubjectType = 'application' | 'contract' | 'booking' | 'message';
+
+/** What each kind of notification refers to, and its title in each language. */
+export const NOTIFICATION_TYPES: Record<
+  NotificationKind,
+  { subject: SubjectType } & Record<Language, string>
+> = {
+  application_received: {
+    subject: 'application',
+    ja: '新しい応募が届きました',
+    en: 'New application',
+  },
+  application_declined: {
+    subject: 'application',
+    ja: '応募は見送りとなりました',
+    en: 'Application declined',
+  },
+  application_withdrawn: {
+    subject: 'application',
+    ja: '応募が取り下げられました',
+    en: 'Application withdrawn',
+  },
+  contract_offered: {
+    subject: 'contract',
+    ja: '契約書が届きました',
+    en: 'A contract is ready to sign',
+  },
+  contract_signed: { subject: 'contract', ja: '契約が締結されました', en: 'Contract signed' },
+  contract_voided: { subject: 'contract', ja: '契約が無効になりました', en: 'Contract voided' },
+  booking_created: { subject: 'booking', ja: '新しい予約が入りました', en: 'New booking' },
+  booking_cancelled_by_hairdresser: {
+    subject: 'booking',
+    ja: '予約がキャンセルされました',
+    en: 'Booking cancelled',
+  },
+  booking_cancelled_by_salon: {
+    subject: 'booking',
+    ja: 'サロンが予約をキャンセルしました',
+    en: 'Booking cancelled by the salon',
+  },
+  message_received: { subject: 'message', ja: '新着メッセージ', en: 'New message' },
+};

@@ -1,0 +1,44 @@
+import type { Page, PageQuery } from '@stylist/domain/api';
+import type { Notification } from '@stylist/domain/notifications/schema';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../core/actor';
+import type { Database } from '../../core/db/database';
+import type { DB } from '../../core/db/db-types.gen';
+import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+
+const COUNTERPART_NAME = sql<string | null>`
+  case when notifications.user_id = notifications.hairdresser_id
+    then (select name from salons where id = notifications.salon_id)
+    else (select name from profiles where user_id = notifications.hairdresser_id)
+  end`;
+
+// Short enough to keep a push notification below its limit of 4,096 bytes.
+const MESSAGE_PREVIEW = sql<string | null>`
+  case when notifications.kind = 'message_received'
+    then (select left(text, 120) from messages where id = notifications.subject_id)
+  end`;
+
+export function selectNotifications(
+  db: Database,
+): SelectQueryBuilder<DB, 'notifications', Notification> {
+  return db
+    .selectFrom('notifications')
+    .selectAll('notifications')
+    .select([COUNTERPART_NAME.as('counterpartName'), MESSAGE_PREVIEW.as('messagePreview')]);
+}
+
+export async function listNotifications(
+  db: Database,
+  actor: Actor,
+  { cursor }: PageQuery,
+): Promise<Page<Notification>> {
+  let query = selectNotifications(db)
+    .where('userId', '=', actor.userId)
+    .orderBy('sortOrder', 'desc')
+    .limit(PAGE_QUERY_LIMIT);
+  if (cursor) {
+    const cursorRow = db.selectFrom('notifications').select('sortOrder').where('id', '=', cursor);
+    query = query.where('sortOrder', '<', cursorRow);
+  }
+  return toPage(await query.execute());
+}
