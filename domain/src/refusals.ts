@@ -47,6 +47,11 @@ export const REFUSALS = {
   conflicting_bookings: [409, 'The change conflicts with confirmed bookings'],
 
   contact_unavailable: [409, 'The other party cannot be contacted'],
+
+  interview_status_conflict: [409, 'The interview is done or cancelled'],
+  room_not_open: [403, 'Room not open yet'],
+  room_closed: [403, 'The interview has ended or was cancelled'],
+  room_occupied: [403, 'Another staff member is in the room'],
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

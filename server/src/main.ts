@@ -4,7 +4,7 @@ import { createExpoPushSender } from './adapters/expo-push-sender';
 import { postgresFileStore } from './adapters/postgres-file-store';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createThreadedPdfRenderer } from './adapters/threaded-pdf-renderer';
-import { parseEnvironment } from './core/config';
+import { parseEnvironment, toConfig } from './core/config';
 import { createDatabase, createPool } from './core/db/database';
 import { migrateDatabase } from './core/db/migrate';
 import type { Deps } from './core/deps';
@@ -22,12 +22,7 @@ await runCommand(async () => {
   const log = createLogger(environment.LOG_LEVEL);
   // The relative URLs below refer to what `npm run build` writes beside the bundle of this file.
   const deps: Deps = {
-    config: {
-      databaseUrl,
-      publicUrl: new URL(environment.PUBLIC_URL).origin,
-      mailFrom: environment.MAIL_FROM,
-      webDirectory: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
-    },
+    config: toConfig(environment, fileURLToPath(new URL('../../app/dist/web', import.meta.url))),
     db: createDatabase(createPool(databaseUrl, log, environment.DATABASE_POOL_SIZE)),
     clock: { now: Date.now },
     log,

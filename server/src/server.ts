@@ -19,6 +19,9 @@ import { contractRoutes } from './features/contracts/routes';
 import { sendContractMailJob } from './features/contracts/send-contract-mail';
 import { directoryRoutes } from './features/directory/routes';
 import { fileRoutes } from './features/files/routes';
+import { remindOfInterviewsJob } from './features/interviews/remind-of-interviews';
+import { interviewRoutes, interviewSocketRoutes } from './features/interviews/routes';
+import { sendInterviewMailJob } from './features/interviews/send-interview-mail';
 import { checkPushReceiptsJob } from './features/notifications/check-push-receipts';
 import { notificationRoutes } from './features/notifications/routes';
 import { sendPushJob } from './features/notifications/send-push';
@@ -34,6 +37,7 @@ const ROUTES: Route[] = [
   ...profileRoutes,
   ...salonRoutes,
   ...applicationRoutes,
+  ...interviewRoutes,
   ...contractRoutes,
   ...bookingRoutes,
   ...scheduleRoutes,
@@ -42,12 +46,14 @@ const ROUTES: Route[] = [
   ...notificationRoutes,
 ];
 
-const SOCKET_ROUTES: SocketRoute[] = [...chatSocketRoutes];
+const SOCKET_ROUTES: SocketRoute[] = [...chatSocketRoutes, ...interviewSocketRoutes];
 
 export const JOBS: Job[] = [
   renderContractPdfJob,
   sweepContractPdfsJob,
   sendContractMailJob,
+  sendInterviewMailJob,
+  remindOfInterviewsJob,
   sendPushJob,
   checkPushReceiptsJob,
 ];

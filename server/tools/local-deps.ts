@@ -36,6 +36,8 @@ export function createLocalDeps(
       publicUrl: 'http://localhost',
       mailFrom: 'Freelance Stylist Booking <no-reply@example.com>',
       webDirectory: null,
+      stunUrls: [],
+      turn: null,
       ...config,
     },
     db: createDatabase(createPool(databaseUrl, log)),

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { Id, PageQuery } from '../api';
 import { ContractSummary } from '../contracts/schema';
+import { Interview } from '../interviews/schema';
 import { Resume } from '../profiles/schema';
 import { SalonSummary } from '../salons/schema';
 import { ApplicationStatus } from './status';
@@ -44,6 +45,8 @@ export const Application = type({
   resumeSnapshot: Resume.or('null'),
   createdAt: 'string',
   salon: SalonSummary,
+  /** The most recent interview, which may be cancelled. */
+  interview: Interview.or('null'),
   /** The most recent contract, which may be void. */
   contract: ContractSummary.or('null'),
 });

@@ -17,6 +17,8 @@ function getPath(notification: Notification): string {
   switch (NOTIFICATION_TYPES[kind].subject) {
     case 'application':
       return `/applications/${subjectId}`;
+    case 'interview':
+      return `/interviews/${subjectId}`;
     case 'contract':
       return `/contracts/${subjectId}`;
     case 'booking':

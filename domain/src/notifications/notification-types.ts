@@ -1,7 +1,7 @@
 import type { Language } from '../text/language';
 import type { NotificationKind } from './schema';
 
-export type SubjectType = 'application' | 'contract' | 'booking' | 'message';
+export type SubjectType = 'application' | 'interview' | 'contract' | 'booking' | 'message';
 
 /** What each kind of notification refers to, and its title in each language. */
 export const NOTIFICATION_TYPES: Record<
@@ -40,6 +40,26 @@ export const NOTIFICATION_TYPES: Record<
     subject: 'booking',
     ja: 'サロンが予約をキャンセルしました',
     en: 'Booking cancelled by the salon',
+  },
+  interview_scheduled: {
+    subject: 'application',
+    ja: 'ビデオ面談の日時が決まりました',
+    en: 'Video interview scheduled',
+  },
+  interview_moved: {
+    subject: 'application',
+    ja: 'ビデオ面談の日時が変わりました',
+    en: 'Video interview moved',
+  },
+  interview_cancelled: {
+    subject: 'application',
+    ja: 'ビデオ面談がキャンセルされました',
+    en: 'Video interview cancelled',
+  },
+  interview_room_opened: {
+    subject: 'interview',
+    ja: 'ビデオ面談に入室できます',
+    en: 'The interview room is open',
   },
   message_received: { subject: 'message', ja: '新着メッセージ', en: 'New message' },
 };

@@ -10,6 +10,10 @@ export const NotificationKind = type.enumerated(
   'booking_created',
   'booking_cancelled_by_hairdresser',
   'booking_cancelled_by_salon',
+  'interview_scheduled',
+  'interview_moved',
+  'interview_cancelled',
+  'interview_room_opened',
   'message_received',
 );
 export type NotificationKind = typeof NotificationKind.infer;

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { API_PREFIX, Id } from '../api';
 import { MessageInput, type Message } from '../chat/schema';
+import type { RoomPeer } from '../interviews/schema';
 import type { Problem } from '../refusals';
 import type { Topic } from './topics';
 
@@ -23,6 +24,11 @@ export const SOCKET_REQUESTS = {
   /** Replaces the set of salons for which `changed` events are sent to a non-member. */
   watch_salons: type({ salonIds: Id.array().atMostLength(MAX_WATCHED_SALONS) }),
   send_message: MessageInput,
+  /** The client generates `peerId` once per call, and sends it again after reconnecting. */
+  join_room: type({ roomName: Id, roomToken: 'string <= 2000', peerId: Id }),
+  leave_room: type({ roomName: Id }),
+  /** `signal` is opaque to the server. */
+  send_signal: type({ roomName: Id, signal: 'string <= 50000' }),
 };
 export type RequestType = keyof typeof SOCKET_REQUESTS;
 export type RequestData<Type extends RequestType> = (typeof SOCKET_REQUESTS)[Type]['infer'];
@@ -41,6 +47,12 @@ export type ReplyFrame =
   | { type: 'refusal'; requestId: number | null; problem: Problem };
 
 export type EventFrame =
-  { type: 'changed'; topics: Topic[] } | { type: 'message'; message: Message };
+  | { type: 'changed'; topics: Topic[] }
+  | { type: 'message'; message: Message }
+  /** Sent after each `join_room`, and whenever the other participant's presence changes. */
+  | { type: 'room_peer'; roomName: string; peer: RoomPeer | null }
+  | { type: 'room_signal'; roomName: string; peerId: string; signal: string }
+  /** The call `peerId` of this client was replaced by a newer one from the same side. */
+  | { type: 'room_replaced'; roomName: string; peerId: string };
 
 export type ServerFrame = ReplyFrame | EventFrame;

@@ -29,6 +29,7 @@ export const FieldErrorCode = type.enumerated(
   'hours_empty',
   'hours_overlap',
   'photo_not_found',
+  'time_in_past',
 );
 export type FieldErrorCode = typeof FieldErrorCode.infer;
 

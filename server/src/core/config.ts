@@ -8,7 +8,12 @@ export interface Config {
   mailFrom: string;
   /** The directory of the exported web app, or null to serve the API alone. */
   webDirectory: string | null;
+  stunUrls: string[];
+  /** `secret` is coturn's `static-auth-secret`. */
+  turn: { urls: string[]; secret: string } | null;
 }
+
+const CommaSeparatedList = type.string.pipe((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const Environment = type({
   DATABASE_URL: type(/^postgres(ql)?:\/\//).describe('a postgres:// URL'),
@@ -17,11 +22,18 @@ const Environment = type({
   SMTP_URL: type(/^smtps?:\/\/\S+$/).describe('an smtp:// or smtps:// URL'),
   MAIL_FROM: type(/\S@\S/).describe('a sender address'),
   'EXPO_ACCESS_TOKEN?': 'string',
+  STUN_URLS: CommaSeparatedList.default(''),
+  TURN_URLS: CommaSeparatedList.default(''),
+  TURN_SECRET: "string = ''",
   HOST: "string = '0.0.0.0'",
   PORT: "string.integer.parse = '3000'",
   DATABASE_POOL_SIZE: "string.integer.parse = '16'",
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
-});
+}).pipe((environment, traversal) =>
+  environment.TURN_URLS.length > 0 && environment.TURN_SECRET === ''
+    ? traversal.error({ relativePath: ['TURN_SECRET'], expected: "coturn's static-auth-secret" })
+    : environment,
+);
 export type Environment = typeof Environment.infer;
 
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
@@ -30,4 +42,16 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
   // Only `expected` is printed, because the actual value may be a secret.
   const lines = [...environment].map(({ path, expected }) => `Set ${path.join()} to ${expected}.`);
   throw new SetupError(lines.join('\n'));
+}
+
+export function toConfig(environment: Environment, webDirectory: string | null): Config {
+  const { TURN_URLS: turnUrls, TURN_SECRET: turnSecret } = environment;
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    mailFrom: environment.MAIL_FROM,
+    webDirectory,
+    stunUrls: environment.STUN_URLS,
+    turn: turnUrls.length > 0 ? { urls: turnUrls, secret: turnSecret } : null,
+  };
 }

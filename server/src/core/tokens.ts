@@ -5,6 +5,8 @@ import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 interface ClaimsByAudience {
   /** `sub` is `users.auth_id` and `sid` is `sessions.id`. */
   access: { sub: string; sid: string };
+  /** `sub` is `users.id`. */
+  room: { sub: string; roomName: string };
 }
 type Audience = keyof ClaimsByAudience;
 

@@ -46,6 +46,11 @@ const ja: ErrorTranslation = {
   conflicting_bookings: '重なる予約があります。',
 
   contact_unavailable: 'この相手には、現在メッセージを送れません。',
+
+  interview_status_conflict: 'この面談は、すでに終了またはキャンセルされています。',
+  room_not_open: 'まだ入室できません',
+  room_closed: 'この面談は終了しました',
+  room_occupied: 'ほかのスタッフが入室しています',
 };
 
 const en: ErrorTranslation = {
@@ -90,6 +95,11 @@ const en: ErrorTranslation = {
   conflicting_bookings: 'There are bookings at that time.',
 
   contact_unavailable: 'Messages can’t be sent in this chat right now.',
+
+  interview_status_conflict: 'This interview has already ended or been cancelled.',
+  room_not_open: 'Room not open yet',
+  room_closed: 'This interview has ended',
+  room_occupied: 'A colleague is already in the room',
 };
 
 declare module 'i18next' {

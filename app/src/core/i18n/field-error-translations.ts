@@ -29,6 +29,7 @@ const ja: Record<FieldErrorCode, string> = {
   hours_empty: '開店と閉店が同じ時刻です。終日営業は0:00〜24:00にしてください',
   hours_overlap: '翌日の営業時間と重なっています',
   photo_not_found: '写真をもう一度追加してください',
+  time_in_past: 'これから先の日時を指定してください',
 };
 
 const en: Record<FieldErrorCode, string> = {
@@ -59,6 +60,7 @@ const en: Record<FieldErrorCode, string> = {
   hours_empty: 'Opening and closing are the same. For all day, use 0:00 to 24:00',
   hours_overlap: 'These hours run into the next day’s',
   photo_not_found: 'Add the photo again',
+  time_in_past: 'Choose a time in the future',
 };
 
 declare module 'i18next' {

@@ -5,6 +5,8 @@ export interface Mail {
   subject: string;
   html: string;
   text: string;
+  icalEvent?: { method: string; content: string };
+  attachments?: { filename: string; content: Buffer }[];
 }
 
 export interface Mailer {

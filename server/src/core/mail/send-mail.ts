@@ -1,6 +1,7 @@
 import type { Language } from '@stylist/domain/text/language';
 import { htmlEscape } from 'escape-goat';
 import type { Deps } from '../deps';
+import type { Mail } from './mailer';
 
 /** With exponential back-off, the last attempt is about a day after the first. */
 export const MAIL_MAX_ATTEMPTS = 14;
@@ -11,7 +12,7 @@ export interface Recipient {
 }
 
 /** All fields are plain text. `sendMail` escapes them. */
-export interface MailContent {
+export interface MailContent extends Pick<Mail, 'icalEvent' | 'attachments'> {
   subject: string;
   paragraphs: string[];
   /** `path` is an app route. */
@@ -19,7 +20,7 @@ export interface MailContent {
 }
 
 export function sendMail(deps: Deps, recipient: Recipient, content: MailContent): Promise<void> {
-  const { subject, paragraphs, link } = content;
+  const { paragraphs, link, ...mail } = content;
   const htmlParts = paragraphs.map((paragraph) => htmlEscape`<p>${paragraph}</p>`);
   const textParts = [...paragraphs];
   if (link) {
@@ -28,9 +29,9 @@ export function sendMail(deps: Deps, recipient: Recipient, content: MailContent)
     textParts.push(`${link.label}\n${url}`);
   }
   return deps.mailer.send({
+    ...mail,
     from: deps.config.mailFrom,
     to: recipient.email,
-    subject,
     html: `<!doctype html><html lang="${recipient.language}"><body style="font-family:sans-serif;line-height:1.7">${htmlParts.join('')}</body></html>`,
     text: textParts.join('\n\n'),
   });

@@ -6,6 +6,7 @@ import type { Transaction } from '../../core/db/database';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { voidLiveContract } from '../contracts/void-contract';
+import { endPendingInterview } from '../interviews/change-interview';
 import { notify } from '../notifications/notify';
 import {
   lockApplication,
@@ -22,6 +23,7 @@ export async function closeApplication(
 ): Promise<void> {
   await transitionApplication(tx, application.id, status, now);
   await voidLiveContract(tx, application.id, now);
+  await endPendingInterview(tx, application.id, now);
   const audience = status === 'declined' ? 'hairdresser' : 'salon';
   await notify(tx, { kind: `application_${status}`, subject: application, audience, now });
 }
@@ -39,7 +41,7 @@ export function declineApplication(
       throw new Refusal('void_confirmation_required');
     }
     await closeApplication(tx, application, 'declined', now);
-    return getApplication(tx, actor, applicationId);
+    return getApplication(tx, actor, applicationId, now);
   });
 }
 
@@ -50,6 +52,6 @@ export function withdrawApplication(
 ): Promise<Application> {
   return runTransaction(deps, actor, async (tx, now) => {
     await closeApplication(tx, await lockApplication(tx, actor, applicationId), 'withdrawn', now);
-    return getApplication(tx, actor, applicationId);
+    return getApplication(tx, actor, applicationId, now);
   });
 }

@@ -4,13 +4,16 @@ import type {
   ApplicationQuery,
   ApplicationStage,
 } from '@stylist/domain/applications/schema';
+import { applyCurrentStatus } from '@stylist/domain/interviews/rules';
 import { requireFound } from '@stylist/domain/refusals';
+import type { EpochMs } from '@stylist/domain/time/jst';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
 import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import type { Deps } from '../../core/deps';
 import { SALON_SUMMARY_COLUMNS } from '../salons/salon-columns';
 
 const STAGE = sql<ApplicationStage>`
@@ -46,23 +49,37 @@ export function selectApplications(
           .orderBy('contracts.sortOrder', 'desc')
           .limit(1),
       ).as('contract'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('interviews')
+          .select(['interviews.id', 'interviews.status', 'applicationId'])
+          .select(['startAt', 'durationMin', 'roomName'])
+          .whereRef('interviews.applicationId', '=', 'applications.id')
+          .orderBy('interviews.sortOrder', 'desc')
+          .limit(1),
+      ).as('interview'),
     ])
     .where(party.column, '=', party.id);
 }
 
-export function getApplication(
+function toApplication(row: Application, now: EpochMs): Application {
+  return { ...row, interview: row.interview && applyCurrentStatus(row.interview, now) };
+}
+
+export async function getApplication(
   db: Database,
   actor: PartyActor,
   applicationId: string,
+  now: EpochMs,
 ): Promise<Application> {
-  return selectApplications(db, actor)
+  const row = await selectApplications(db, actor)
     .where('id', '=', applicationId)
-    .executeTakeFirst()
-    .then(requireFound);
+    .executeTakeFirst();
+  return toApplication(requireFound(row), now);
 }
 
 export async function listApplications(
-  db: Database,
+  { db, clock }: Deps,
   actor: PartyActor,
   { stage, cursor }: ApplicationQuery,
 ): Promise<Page<Application>> {
@@ -72,5 +89,6 @@ export async function listApplications(
     const cursorRow = db.selectFrom('applications').select('sortOrder').where('id', '=', cursor);
     query = query.where('sortOrder', '<', cursorRow);
   }
-  return toPage(await query.execute());
+  const rows = await query.execute();
+  return toPage(rows.map((row) => toApplication(row, clock.now())));
 }

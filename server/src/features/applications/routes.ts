@@ -31,7 +31,7 @@ export const applicationRoutes: Route[] = [
     access: 'party',
     query: ApplicationQuery,
     response: definePage(Application),
-    handle: ({ deps, actor, query }) => listApplications(deps.db, actor, query),
+    handle: ({ deps, actor, query }) => listApplications(deps, actor, query),
   }),
   defineRoute({
     method: 'GET',
@@ -40,7 +40,8 @@ export const applicationRoutes: Route[] = [
     access: 'party',
     params: IdParams,
     response: Application,
-    handle: ({ deps, actor, params }) => getApplication(deps.db, actor, params.id),
+    handle: ({ deps, actor, params }) =>
+      getApplication(deps.db, actor, params.id, deps.clock.now()),
   }),
   defineRoute({
     method: 'POST',

@@ -10,6 +10,7 @@ import {
   lockApplication,
   transitionApplication,
 } from '../applications/application-status';
+import { findPendingInterview } from '../interviews/get-interview';
 import { notify } from '../notifications/notify';
 import { getContract, getContractRow } from './get-contract';
 
@@ -46,8 +47,13 @@ export function voidContract(
     }
 
     await voidLiveContract(tx, applicationId, now);
-    if (contract.status === 'signed') await closeContractedApplication(tx, applicationId, now);
-    else await transitionApplication(tx, applicationId, 'sent', now);
+    if (contract.status === 'signed') {
+      await closeContractedApplication(tx, applicationId, now);
+    } else {
+      const interview = await findPendingInterview(tx, applicationId, now);
+      const status = interview ? 'interview_scheduled' : 'sent';
+      await transitionApplication(tx, applicationId, status, now);
+    }
 
     const audience = getOtherSide(actor);
     await notify(tx, { kind: 'contract_voided', subject: contract, audience, now });

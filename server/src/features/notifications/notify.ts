@@ -15,6 +15,7 @@ import { sendPushJob } from './send-push';
 
 const TOPICS_BY_SUBJECT: Record<SubjectType, Topic> = {
   application: 'applications',
+  interview: 'applications',
   contract: 'applications',
   booking: 'bookings',
   message: 'threads',

@@ -1,0 +1,46 @@
+import { findPastStartErrors } from '@stylist/domain/interviews/rules';
+import type { Interview, InterviewInput } from '@stylist/domain/interviews/schema';
+import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
+import type { SalonActor } from '../../core/actor';
+import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
+import { runTransaction } from '../../core/db/transaction';
+import type { Deps } from '../../core/deps';
+import { lockApplication, transitionApplication } from '../applications/application-status';
+import { findPendingInterview, getInterview } from './get-interview';
+import { notifyOfInterview } from './notify-of-interview';
+import { enqueueInterviewMail } from './send-interview-mail';
+
+export function scheduleInterview(
+  deps: Deps,
+  actor: SalonActor,
+  applicationId: string,
+  input: InterviewInput,
+  idempotencyKey: IdempotencyKey | null = null,
+): Promise<Interview> {
+  return runTransaction(deps, actor, async (tx, now) => {
+    const [interviewId] = await createOnce(tx, idempotencyKey, async () => {
+      const { salonId, hairdresserId, status } = await lockApplication(tx, actor, applicationId);
+      assertNoFieldErrors(findPastStartErrors(input, now));
+      if (status === 'offered' || (await findPendingInterview(tx, applicationId, now))) {
+        throw new Refusal('application_status_conflict');
+      }
+      await transitionApplication(tx, applicationId, 'interview_scheduled', now);
+
+      // An earlier interview whose room has closed is still stored as scheduled.
+      await tx
+        .updateTable('interviews')
+        .set({ status: 'done' })
+        .where((eb) => eb.and({ applicationId, status: 'scheduled' }))
+        .execute();
+      const interview = await tx
+        .insertInto('interviews')
+        .values({ ...input, applicationId, salonId, hairdresserId })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      await notifyOfInterview(tx, interview, 'scheduled', now);
+      await enqueueInterviewMail(tx, interview.id);
+      return [interview.id];
+    });
+    return getInterview(tx, actor, interviewId, now);
+  });
+}
