@@ -1,8 +1,13 @@
-import { Refusal, type Problem, type RefusalCode } from '@stylist/domain/refusals';
+import { Problem, Refusal, type RefusalCode } from '@stylist/domain/refusals';
 
 /** No response arrived. The server may or may not have processed the request. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
+}
+
+/** Returns null unless `body` is a problem document with a code that this build of the app knows. */
+export function parseRefusal(body: unknown): Refusal | null {
+  return Problem.allows(body) ? new Refusal(body.code, body) : null;
 }
 
 export function getProblem(error: unknown): Problem | null {

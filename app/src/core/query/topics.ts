@@ -1,5 +1,5 @@
 import type { Topic } from '@stylist/domain/realtime/topics';
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import type { GetPath } from '../api/create-api';
 
 /** The queries that become outdated when something under each topic changes. */
@@ -17,6 +17,7 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/me/badges',
     '/applications',
     '/applications/{id}',
+    '/interviews/{id}',
     '/contracts/{id}',
     '/salons',
     '/salons/{id}',
@@ -34,11 +35,25 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
   notifications: ['/notifications', '/me/badges'],
 };
 
+/** Refetches the matching queries, and resolves when they reflect every change before this call. */
+export async function invalidateQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  // TanStack Query does not restart a first load, whose response may predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
 export function invalidateTopics(
   queryClient: QueryClient,
   topics: readonly Topic[],
 ): Promise<void> {
   const paths = new Set<unknown>(topics.flatMap((topic) => PATHS_BY_TOPIC[topic]));
   // Every query key is `[method, path, parameters]`.
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => paths.has(queryKey[1]) });
+  return invalidateQueries(queryClient, ({ queryKey }) => paths.has(queryKey[1]));
 }

@@ -1,11 +1,13 @@
 import type { User } from '@stylist/domain/auth/schema';
 import { createContext, use } from 'react';
+import type { RealtimeSocket } from '../realtime/realtime-socket';
 import type { UserStorage } from './user-storage';
 
 /** What exists only while one user is signed in. */
 export interface UserScope {
   user: User;
   storage: UserStorage;
+  socket: RealtimeSocket;
 }
 
 export const UserScopeContext = createContext<UserScope | null>(null);
