@@ -92,7 +92,6 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ja', favicon: resolvePath('./assets/favicon.png') },
   plugins: [
-    'expo-router',
     'expo-image-picker',
     ['expo-dev-client', { addGeneratedScheme: !isStoreBuild }],
     ['expo-font', { android: { fonts: [ANDROID_FONT] } }],
@@ -106,6 +105,7 @@ const config: ExpoConfig = {
         mode: isStoreBuild ? 'production' : 'development',
       },
     ],
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

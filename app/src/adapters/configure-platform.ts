@@ -1,5 +1,4 @@
-// Hermes has no `Intl.PluralRules`, which i18next requires.
-import 'intl-pluralrules';
+import './polyfills';
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';

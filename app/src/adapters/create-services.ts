@@ -5,7 +5,16 @@ import { exportFile } from './export-file';
 import { PdfView } from './pdf-view';
 import { pickPhoto } from './pick-photo';
 import { createStorage, refreshTokenStore } from './storage';
+import { deleteTemporaryFiles } from './temporary-files';
 
 export function createServices(apiOrigin = getApiOrigin()): Services {
-  return { apiOrigin, storage: createStorage(), refreshTokenStore, pickPhoto, exportFile, PdfView };
+  return {
+    apiOrigin,
+    storage: createStorage(),
+    refreshTokenStore,
+    pickPhoto,
+    exportFile,
+    deleteTemporaryFiles,
+    PdfView,
+  };
 }

@@ -1,8 +1,10 @@
 import { shareAsync } from 'expo-sharing';
 import type { ExportedFile } from '../core/services';
-import { writeTemporaryFile } from './temporary-files';
+import { getTemporaryFileUri, writeTemporaryFile } from './temporary-files';
 
-/** The file is deleted at the next start, because an Android app may read it after this resolves. */
+/** The file is kept until sign-out or the next start, because an Android app may read it later. */
 export async function exportFile({ name, mimeType, content }: ExportedFile): Promise<void> {
-  await shareAsync(writeTemporaryFile(name, content).uri, { mimeType });
+  const uri = getTemporaryFileUri(name);
+  writeTemporaryFile(uri, content);
+  await shareAsync(uri, { mimeType });
 }

@@ -1,11 +1,24 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../core/services';
-import { writeTemporaryFile } from './temporary-files';
+import { useColors } from '../ui/theme';
+import { deleteTemporaryFile, getTemporaryFileUri, writeTemporaryFile } from './temporary-files';
 
 export function PdfView({ content }: PdfViewProps): ReactNode {
-  const file = useMemo(() => writeTemporaryFile(`${randomUUID()}.pdf`, content), [content]);
-  useEffect(() => () => file.delete(), [file]);
-  return <Pdf source={{ uri: file.uri }} trustAllCerts={false} style={{ flex: 1 }} />;
+  const colors = useColors();
+  const [uri] = useState(() => getTemporaryFileUri(`${randomUUID()}.pdf`));
+  // A layout effect, so that the file exists before `Pdf` mounts its native view.
+  useLayoutEffect(() => {
+    writeTemporaryFile(uri, content);
+    return () => deleteTemporaryFile(uri);
+  }, [uri, content]);
+
+  return (
+    <Pdf
+      source={{ uri }}
+      trustAllCerts={false}
+      style={{ flex: 1, backgroundColor: colors.sunken }}
+    />
+  );
 }

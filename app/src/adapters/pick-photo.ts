@@ -1,6 +1,7 @@
 import { Refusal } from '@stylist/domain/refusals';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { deleteTemporaryFile } from './temporary-files';
 
 // Pickers can return HEIC labelled as JPEG, which the server cannot decode, so every photo is
 // encoded again.
@@ -13,11 +14,14 @@ async function encodeJpeg(
     context.resize(width >= height ? { width: maxEdge } : { height: maxEdge });
   }
   const image = await context.renderAsync();
-  const { base64 = '' } = await image.saveAsync({
+  const { base64 = '', uri: jpegUri } = await image.saveAsync({
     format: SaveFormat.JPEG,
     compress: 0.9,
     base64: true,
   });
+  // `uri` is the picker's copy, which can hold GPS tags.
+  deleteTemporaryFile(uri);
+  deleteTemporaryFile(jpegUri);
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)).buffer;
 }
 

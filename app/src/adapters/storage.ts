@@ -1,8 +1,9 @@
 import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 import type { KeyValueStorage, RefreshTokenStore } from '../core/services';
 
+const STORAGE_ID = 'app';
 const REFRESH_TOKEN_ITEM = 'refreshToken';
 const ENCRYPTION_KEY_ITEM = 'storageEncryptionKey';
 
@@ -17,9 +18,7 @@ export const refreshTokenStore: RefreshTokenStore | null = {
   clear: () => SecureStore.deleteItemAsync(REFRESH_TOKEN_ITEM, SECURE_STORE_OPTIONS),
 };
 
-function getEncryptionKey(): string {
-  const storedKey = SecureStore.getItem(ENCRYPTION_KEY_ITEM, SECURE_STORE_OPTIONS);
-  if (storedKey) return storedKey;
+function createEncryptionKey(): string {
   // 24 bytes are 32 base64 characters, the longest key that MMKV accepts.
   const key = btoa(String.fromCharCode(...getRandomBytes(24)));
   SecureStore.setItem(ENCRYPTION_KEY_ITEM, key, SECURE_STORE_OPTIONS);
@@ -27,5 +26,12 @@ function getEncryptionKey(): string {
 }
 
 export function createStorage(): KeyValueStorage {
-  return createMMKV({ id: 'app', encryptionKey: getEncryptionKey(), encryptionType: 'AES-256' });
+  const storedKey = SecureStore.getItem(ENCRYPTION_KEY_ITEM, SECURE_STORE_OPTIONS);
+  // An iPhone restored from a backup has the file without the key that decrypts it.
+  if (!storedKey) deleteMMKV(STORAGE_ID);
+  return createMMKV({
+    id: STORAGE_ID,
+    encryptionKey: storedKey ?? createEncryptionKey(),
+    encryptionType: 'AES-256',
+  });
 }

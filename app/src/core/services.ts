@@ -36,5 +36,7 @@ export interface Services {
   pickPhoto: (maxEdge: number) => Promise<ArrayBuffer | null>;
   /** Opens the share sheet on phones, and downloads the file in browsers. */
   exportFile: (file: ExportedFile) => Promise<void>;
+  /** Deletes the unencrypted copies of viewed and shared files. Null in browsers, which make none. */
+  deleteTemporaryFiles: (() => void) | null;
   PdfView: ComponentType<PdfViewProps>;
 }

@@ -15,10 +15,28 @@ async function readRefusal(response: Response): Promise<Refusal> {
   return new Refusal(response.status >= 502 ? 'service_unavailable' : 'internal_error');
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason as Error));
+  });
+}
+
+/** Downloads the whole body, so that a connection lost after the headers also rejects. */
+async function fetchCompleteResponse(request: Request, signal: AbortSignal): Promise<Response> {
+  const response = await fetch(request, { signal });
+  const { status, headers } = response;
+  if (status === 204) return response;
+  // React Native's `Response` decodes an ArrayBuffer as Latin-1, so JSON must be given as text.
+  const isJson = headers.get('content-type')?.includes('json');
+  const download = isJson ? response.text() : response.arrayBuffer();
+  // On Android, Expo's `fetch` never settles an interrupted download, even after an abort.
+  return new Response(await Promise.race([download, rejectOnAbort(signal)]), { status, headers });
+}
+
 export function createTransport(clock: ServerClock): Transport {
   return async (request) => {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(request, { signal }).catch((cause: unknown) => {
+    const response = await fetchCompleteResponse(request, signal).catch((cause: unknown) => {
       throw new NetworkError(`${request.method} ${request.url} received no response`, { cause });
     });
     if (!response.ok) throw await readRefusal(response);

@@ -21,7 +21,10 @@ export interface Session {
   runAuthorized: <Result>(send: (accessToken: string) => Promise<Result>) => Promise<Result>;
 }
 
-export function createSession({ storage, refreshTokenStore }: Services, publicApi: Api): Session {
+export function createSession(
+  { storage, refreshTokenStore, deleteTemporaryFiles }: Services,
+  publicApi: Api,
+): Session {
   const user = createStore(readStoredJson(storage, USER_STORAGE_KEY, User));
   // A promise, so that concurrent requests share one refresh. It is kept in memory only.
   let accessToken: Promise<string> | null = null;
@@ -37,6 +40,7 @@ export function createSession({ storage, refreshTokenStore }: Services, publicAp
     user.setState(null);
     clearUserStorage(storage);
     await refreshTokenStore?.clear();
+    deleteTemporaryFiles?.();
   }
 
   async function refreshAccessToken(): Promise<string> {

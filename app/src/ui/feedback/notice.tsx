@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useErrorFormatter } from '../../core/i18n/error-translations';
 import { Icon } from '../icon';
 import { Row } from '../layout/flex';
@@ -37,9 +37,15 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useEffect(() => {
+    // Unlike a browser, VoiceOver and TalkBack do not announce a view because of its role.
+    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
+
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       gap="sm"
       style={[isBanner ? styles.banner : styles.notice, { backgroundColor: colors[background] }]}
     >

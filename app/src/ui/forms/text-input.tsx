@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  useWindowDimensions,
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -49,6 +50,14 @@ export function TextInput({
       setShownText(value);
       setMount({ key: mount.key + 1, initialText: value });
     }
+  }
+
+  // A change of its text attributes resets the native input to `defaultValue`.
+  const textAttributes = `${colors.ink} ${useWindowDimensions().fontScale}`;
+  const [previousTextAttributes, setPreviousTextAttributes] = useState(textAttributes);
+  if (textAttributes !== previousTextAttributes) {
+    setPreviousTextAttributes(textAttributes);
+    setMount({ key: mount.key + 1, initialText: shownText });
   }
 
   return (

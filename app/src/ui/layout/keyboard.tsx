@@ -6,7 +6,14 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
   return <KeyboardProvider>{children}</KeyboardProvider>;
 }
 
+interface KeyboardInsetViewProps extends Pick<ViewProps, 'style' | 'children'> {
+  /** The safe-area padding at the bottom of the content, which the keyboard may cover. */
+  bottomInset: number;
+}
+
 /** A view that shrinks by the part of it that the keyboard covers. */
-export function KeyboardInsetView(props: ViewProps): ReactNode {
-  return <KeyboardAvoidingView {...props} behavior="padding" />;
+export function KeyboardInsetView({ bottomInset, ...props }: KeyboardInsetViewProps): ReactNode {
+  return (
+    <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-bottomInset} />
+  );
 }

@@ -7,6 +7,6 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
-export function KeyboardInsetView(props: ViewProps): ReactNode {
-  return <View {...props} />;
+export function KeyboardInsetView({ style, children }: ViewProps): ReactNode {
+  return <View style={style}>{children}</View>;
 }

@@ -37,11 +37,13 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const isWide = useIsWideLayout();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const isPane = use(ClosePaneContext) !== null;
   const widthStyle = layout !== 'full' && styles.limitedWidth;
 
   return (
     <KeyboardInsetView
+      bottomInset={bottomInset}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -56,12 +58,7 @@ export function Screen({
       ) : (
         <View style={[styles.body, widthStyle]}>{children}</View>
       )}
-      <View
-        style={[
-          Boolean(footer) && styles.footer,
-          { paddingBottom: isAboveTabBar ? 0 : insets.bottom },
-        ]}
-      >
+      <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}>
         {Boolean(footer) && (
           <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>
         )}

@@ -50,6 +50,7 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardInsetView
+        bottomInset={isWide ? 0 : insets.bottom}
         style={[styles.overlay, { paddingTop: insets.top + SPACE.xl }, isWide && styles.centered]}
       >
         <Pressable
