@@ -127,6 +127,11 @@ export default defineConfig(
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
+    // A test beside its module is not product code, and may import builders from app/test.
+    files: ['app/src/**/*.test.ts'],
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+  {
     files: ['server/test/**', 'e2e/**'],
     rules: {
       // Vitest and Playwright fixtures must destructure their first parameter, and call `use`.

@@ -3,6 +3,7 @@ import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i
 const ja = {
   title: '予約表',
   totals: '予約 {{count}}件・{{total}}',
+  datedTotals: '{{date}}・{{count}}件・{{total}}',
   inactiveSeat: '{{seat}}（停止中）',
   closed: { title: '休業日です', body: 'この日は営業時間がなく、予約もありません。' },
   noSeats: {
@@ -33,9 +34,7 @@ const ja = {
   },
   conflict: {
     title: '予約が{{count}}件入っています',
-    body: '続けるには、次の予約をキャンセルする必要があります。理由は美容師に通知されます。',
-    booking: '{{name}}・{{seat}}',
-    reason: 'キャンセルの理由',
+    body: '続けるには、次の予約をキャンセルする必要があります。',
     changed: '対象の予約が変わりました。一覧をもう一度確認してください。',
   },
 } as const;
@@ -44,6 +43,8 @@ const en: EnglishTranslation<typeof ja> = {
   title: 'Schedule',
   totals: '{{count}} bookings · {{total}}',
   totals_one: '1 booking · {{total}}',
+  datedTotals: '{{date}} · {{count}} bookings · {{total}}',
+  datedTotals_one: '{{date}} · 1 booking · {{total}}',
   inactiveSeat: '{{seat}} (inactive)',
   closed: { title: 'Closed on this day', body: 'There are no opening hours and no bookings.' },
   noSeats: {
@@ -75,9 +76,7 @@ const en: EnglishTranslation<typeof ja> = {
   conflict: {
     title: '{{count}} bookings are affected',
     title_one: '1 booking is affected',
-    body: 'To continue, the following must be cancelled. Each hairdresser is told the reason.',
-    booking: '{{name}} · {{seat}}',
-    reason: 'Reason for cancelling',
+    body: 'To continue, the following must be cancelled.',
     changed: 'The affected bookings have changed. Check the list again.',
   },
 };

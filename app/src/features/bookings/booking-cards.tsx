@@ -1,0 +1,98 @@
+import { isCancelledStatus } from '@stylist/domain/bookings/rules';
+import type { Booking } from '@stylist/domain/bookings/schema';
+import { formatTimeRange, formatWeekday, formatYen } from '@stylist/domain/text/format';
+import { getDateParts, getJstDate, getWeekday, type EpochMs } from '@stylist/domain/time/jst';
+import { parseRange } from '@stylist/domain/time/ranges';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../core/i18n/language';
+import { Touchable } from '../../ui/controls/touchable';
+import { getDayColor } from '../../ui/dates/day-color';
+import { Icon } from '../../ui/icon';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/flex';
+import { Text } from '../../ui/text';
+import { BookingBadge } from './booking-badge';
+import { useBookingsTranslation } from './translations';
+
+interface BookingCardProps {
+  booking: Booking;
+  now: EpochMs;
+  onPress: () => void;
+}
+
+function LocationText({ booking }: { booking: Booking }): ReactNode {
+  const t = useBookingsTranslation();
+  return (
+    <Text variant="support" color="muted" numberOfLines={2}>
+      {t('nameAndSeat', { name: booking.salonName, seat: booking.seatLabel })}
+    </Text>
+  );
+}
+
+export function InProgressCard({ booking, now, onPress }: BookingCardProps): ReactNode {
+  const language = useLanguage();
+  return (
+    <Card highlighted flush>
+      <Touchable onPress={onPress}>
+        <Column gap="xs" padding="lg">
+          <Row gap="sm" justify="space-between">
+            <BookingBadge booking={booking} now={now} />
+            <Text>{formatYen(booking.priceYen)}</Text>
+          </Row>
+          <Row gap="sm">
+            <Column fill>
+              <Text variant="title">{formatTimeRange(parseRange(booking), language)}</Text>
+              <LocationText booking={booking} />
+            </Column>
+            <Icon icon={ChevronRight} color="muted" size={18} />
+          </Row>
+        </Column>
+      </Touchable>
+    </Card>
+  );
+}
+
+export function BookingCard({
+  booking,
+  now,
+  isSelected,
+  onPress,
+}: BookingCardProps & { isSelected: boolean }): ReactNode {
+  const language = useLanguage();
+  const range = parseRange(booking);
+  const date = getJstDate(range.start);
+  const dayColor = getDayColor(date);
+  const isCancelled = isCancelledStatus(booking.status);
+  return (
+    <Card highlighted={isSelected} onPress={onPress}>
+      <Row gap="md">
+        <Column align="center" style={styles.date}>
+          <Text variant="support" color={dayColor ?? 'muted'}>
+            {formatWeekday(getWeekday(date), language)}
+          </Text>
+          <Text variant="heading" color={dayColor}>
+            {getDateParts(date).day}
+          </Text>
+        </Column>
+        <Column fill>
+          <Row justify="space-between" wrap>
+            <Text bold color={isCancelled ? 'muted' : 'ink'}>
+              {formatTimeRange(range, language)}
+            </Text>
+            {isCancelled ? (
+              <BookingBadge booking={booking} now={now} />
+            ) : (
+              <Text>{formatYen(booking.priceYen)}</Text>
+            )}
+          </Row>
+          <LocationText booking={booking} />
+        </Column>
+        <Icon icon={ChevronRight} color="muted" size={18} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ date: { minWidth: 32 } });

@@ -1,0 +1,30 @@
+import type { Booking } from '@stylist/domain/bookings/schema';
+import { formatDateTimeRange } from '@stylist/domain/text/format';
+import { parseRange } from '@stylist/domain/time/ranges';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../core/i18n/language';
+import { useCurrentUser } from '../../core/session/user-scope';
+import { CardList } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
+import { useBookingsTranslation } from './translations';
+
+/** Names the time, the other party and the seat of each booking that a sheet is about. */
+export function BookingSummaryList({ bookings }: { bookings: Booking[] }): ReactNode {
+  const t = useBookingsTranslation();
+  const language = useLanguage();
+  const isStaff = useCurrentUser().role === 'salon_staff';
+  return (
+    <CardList>
+      {bookings.map((booking) => (
+        <ListRow
+          key={booking.id}
+          label={formatDateTimeRange(parseRange(booking), language)}
+          description={t('nameAndSeat', {
+            name: isStaff ? booking.hairdresserName : booking.salonName,
+            seat: booking.seatLabel,
+          })}
+        />
+      ))}
+    </CardList>
+  );
+}

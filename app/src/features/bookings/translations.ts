@@ -1,0 +1,102 @@
+import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i18n';
+
+const ja = {
+  title: '予約',
+  period: '表示する予約',
+  upcoming: {
+    label: 'これから',
+    emptyTitle: 'これからの予約はありません',
+    emptyBody: '契約したサロンの席を、15分単位で予約できます。',
+  },
+  past: {
+    label: '過去',
+    emptyTitle: '過去の予約はありません',
+    emptyBody: '利用した予約とキャンセルした予約が、ここに表示されます。',
+  },
+  findSeat: '席を探す',
+  weeks: { last: '先週', this: '今週', next: '来週', dated: '{{date}}の週' },
+  nameAndSeat: '{{name}}・{{seat}}',
+  inProgress: '利用中・あと{{duration}}',
+  statuses: {
+    confirmed: '確定',
+    completed: '利用済み',
+    cancelled_by_hairdresser: 'キャンセル済み',
+    cancelled_by_salon: 'サロンがキャンセル',
+  },
+  detail: {
+    title: '予約の詳細',
+    length: '{{count}}枠・{{duration}}',
+    hairdresser: '美容師',
+    salon: '住所・利用ルールを見る',
+    seat: '席',
+    price: '{{price}} /15分（税込）',
+    deadline: 'キャンセル期限',
+    hairdresserDeadline: '美容師のキャンセル期限',
+    cancelReason: 'キャンセルの理由：{{reason}}',
+  },
+  cancel: {
+    action: 'キャンセル',
+    staffAction: '理由を添えてキャンセル',
+    deadlinePassed: 'キャンセル期限を過ぎています。サロンにご相談ください。',
+    title: 'この予約を取り消しますか？',
+    reason: 'キャンセルの理由',
+    reasonHint: '美容師に通知されます。',
+    confirm: '予約を取り消す',
+    done: '予約を取り消しました',
+  },
+} as const;
+
+const en: EnglishTranslation<typeof ja> = {
+  title: 'Bookings',
+  period: 'Bookings to show',
+  upcoming: {
+    label: 'Upcoming',
+    emptyTitle: 'No upcoming bookings',
+    emptyBody: 'Book a seat in 15-minute slots at any salon you have a contract with.',
+  },
+  past: {
+    label: 'Past',
+    emptyTitle: 'No past bookings',
+    emptyBody: 'Completed and cancelled bookings appear here.',
+  },
+  findSeat: 'Find a seat',
+  weeks: { last: 'Last week', this: 'This week', next: 'Next week', dated: 'Week of {{date}}' },
+  nameAndSeat: '{{name}} · {{seat}}',
+  inProgress: 'In progress · {{duration}} left',
+  statuses: {
+    confirmed: 'Confirmed',
+    completed: 'Completed',
+    cancelled_by_hairdresser: 'Cancelled',
+    cancelled_by_salon: 'Cancelled by salon',
+  },
+  detail: {
+    title: 'Booking',
+    length: '{{count}} slots · {{duration}}',
+    length_one: '1 slot · {{duration}}',
+    hairdresser: 'Hairdresser',
+    salon: 'See the address and rules',
+    seat: 'Seat',
+    price: '{{price}} / 15 min incl. tax',
+    deadline: 'Cancellation deadline',
+    hairdresserDeadline: 'Hairdresser’s cancellation deadline',
+    cancelReason: 'Reason: {{reason}}',
+  },
+  cancel: {
+    action: 'Cancel',
+    staffAction: 'Cancel with a reason',
+    deadlinePassed: 'The cancellation deadline has passed. Please contact the salon.',
+    title: 'Cancel this booking?',
+    reason: 'Reason for cancelling',
+    reasonHint: 'The hairdresser will see this.',
+    confirm: 'Cancel booking',
+    done: 'Booking cancelled',
+  },
+};
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap {
+    bookings: typeof ja;
+  }
+}
+
+export const useBookingsTranslation = registerTranslations('bookings', { ja, en });

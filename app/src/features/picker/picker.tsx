@@ -1,0 +1,143 @@
+import { getLastBookableDate } from '@stylist/domain/bookings/rules';
+import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
+import type { Salon } from '@stylist/domain/salons/schema';
+import { formatMonth, formatYen } from '@stylist/domain/text/format';
+import { addDays, getJstDate, type IsoDate } from '@stylist/domain/time/jst';
+import { router } from 'expo-router';
+import Armchair from 'lucide-react-native/icons/armchair';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useNow } from '../../core/clock/use-now';
+import { useLanguage } from '../../core/i18n/language';
+import type { ApiMutation } from '../../core/query/use-api-mutation';
+import { DateStrip } from '../../ui/dates/date-strip';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { QueryFallback } from '../../ui/feedback/query-view';
+import { Screen } from '../../ui/layout/screen';
+import { CalendarButton } from '../seat-grid/calendar-button';
+import type { GridEntry } from '../seat-grid/grid-day';
+import { SeatGrid, SeatGridSkeleton } from '../seat-grid/seat-grid';
+import { SelectionSummary } from '../seat-grid/selection-summary';
+import { useSelection } from '../seat-grid/use-selection';
+import { ConfirmButton } from './confirm-button';
+import { buildPickerDay } from './picker-day';
+import { PickerNotice } from './picker-notice';
+import { useAvailability } from './queries';
+import {
+  clampToBookableDate,
+  findSearchedSelection,
+  getInitialTime,
+  type SearchedTime,
+} from './searched-time';
+import { usePickerTranslation } from './translations';
+import { useBookingDraft } from './use-booking-draft';
+
+interface PickerProps {
+  salon: Salon;
+  searchedTime: SearchedTime;
+  /** The write that the confirm button sends the selection to. */
+  mutation: ApiMutation<BookingInput, Booking>;
+  onSuccess: (booking: Booking) => void;
+}
+
+/** The date strip, grid and summary bar with which a hairdresser chooses time on a seat. */
+export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps): ReactNode {
+  const t = usePickerTranslation();
+  const language = useLanguage();
+  const now = useNow();
+  const today = getJstDate(now);
+  const lastDate = getLastBookableDate(now);
+  const [chosenDate, setChosenDate] = useState(searchedTime.date);
+  const date = clampToBookableDate(chosenDate, now);
+
+  const query = useAvailability(salon.id, date);
+  const availability = query.data;
+  const day = useMemo(
+    () => availability && buildPickerDay(availability, now, t('entries', { returnObjects: true })),
+    [availability, now, t],
+  );
+  const controls = useSelection(day, (loadedDay) => findSearchedSelection(loadedDay, searchedTime));
+  const draft = useBookingDraft({ day, conditions: availability, controls, mutation });
+  const { selection, dispatch } = draft;
+  const { isPending } = mutation;
+
+  const changeDate = useCallback(
+    (newDate: IsoDate) => {
+      if (isPending || newDate === date) return;
+      dispatch({ type: 'replace', selection: null });
+      setChosenDate(newDate);
+    },
+    [date, dispatch, isPending],
+  );
+
+  const pressEntry = useCallback(
+    ({ id, kind, seatId, range }: GridEntry) => {
+      if (kind === 'booking') router.push(`/bookings/${id}`);
+      else dispatch({ type: 'tap', seatId, time: range.start });
+    },
+    [dispatch],
+  );
+
+  function renderGrid(): ReactNode {
+    if (!day) return <QueryFallback query={query} skeleton={<SeatGridSkeleton />} />;
+    if (day.seats.length === 0) {
+      return <EmptyState icon={Armchair} title={t('noSeats.title')} body={t('noSeats.body')} />;
+    }
+    const nextDayAction = {
+      label: t('closed.action'),
+      onPress: () => changeDate(addDays(date, 1)),
+    };
+    return (
+      <SeatGrid
+        key={day.date}
+        day={day}
+        initialTime={selection?.range.start ?? getInitialTime(day, searchedTime)}
+        selection={selection}
+        onSelectionAction={dispatch}
+        onEntryPress={pressEntry}
+        notice={<PickerNotice draft={draft} error={mutation.error} />}
+        closedState={
+          <EmptyState
+            icon={CalendarOff}
+            title={t('closed.title')}
+            body={t('closed.body')}
+            action={date < lastDate ? nextDayAction : undefined}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      layout="full"
+      title={salon.name}
+      subtitle={t('subtitle', {
+        month: formatMonth(date, language),
+        price: formatYen((availability ?? salon).pricePerSlotYen),
+      })}
+      offlineMessage={t('offline')}
+      actions={
+        <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />
+      }
+      footer={
+        <>
+          <SelectionSummary
+            date={date}
+            seats={day?.seats}
+            selection={selection}
+            onSelectionAction={dispatch}
+          />
+          <ConfirmButton
+            quote={draft.quote}
+            isLoading={isPending || mutation.isSuccess}
+            onConfirm={(input) => mutation.mutate(input, { onSuccess })}
+          />
+        </>
+      }
+    >
+      <DateStrip firstDate={today} lastDate={lastDate} value={date} onChange={changeDate} />
+      {renderGrid()}
+    </Screen>
+  );
+}

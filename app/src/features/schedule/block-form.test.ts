@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { buildDay, GRID_DATE, toRange, toTime } from '../../../test/grid-builders';
+import {
+  countSlotsUntil,
+  getEndTime,
+  suggestBlockRange,
+  toBlockFormValues,
+  toBlockInput,
+} from './block-form';
+
+test('a selection after midnight is blocked on the next date', () => {
+  const values = toBlockFormValues({ seatId: 'A', range: toRange('24:30-25:30') });
+
+  expect(toBlockInput(values)).toMatchObject({ startAt: '2027-01-09T00:30:00+09:00', slots: 4 });
+});
+
+test.each([
+  ['12:00', '13:00', 4],
+  ['23:00', '01:00', 8],
+  ['00:00', '24:00', 96],
+])('%s to %s converts to and from %i slots', (start, end, slots) => {
+  expect(countSlotsUntil(GRID_DATE, start, end)).toBe(slots);
+  expect(getEndTime(GRID_DATE, start, slots)).toBe(end);
+});
+
+test('the suggestion for today starts at the next slot', () => {
+  expect(suggestBlockRange(buildDay(), toTime('14:05'))).toEqual(toRange('14:15-15:15'));
+});

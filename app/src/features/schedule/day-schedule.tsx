@@ -1,0 +1,175 @@
+import type { IsoDate } from '@stylist/domain/time/jst';
+import { router } from 'expo-router';
+import Armchair from 'lucide-react-native/icons/armchair';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useNow } from '../../core/clock/use-now';
+import { Button } from '../../ui/controls/button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { DateStrip } from '../../ui/dates/date-strip';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { QueryFallback } from '../../ui/feedback/query-view';
+import { Row } from '../../ui/layout/flex';
+import { Screen } from '../../ui/layout/screen';
+import { SPACE } from '../../ui/theme';
+import { CalendarButton } from '../seat-grid/calendar-button';
+import type { GridEntry } from '../seat-grid/grid-day';
+import { GridNotice } from '../seat-grid/grid-notice';
+import { SeatGrid, SeatGridSkeleton } from '../seat-grid/seat-grid';
+import type { Selection } from '../seat-grid/selection';
+import { SelectionSummary } from '../seat-grid/selection-summary';
+import { useSeatGridTranslation } from '../seat-grid/translations';
+import { useSelection } from '../seat-grid/use-selection';
+import { suggestBlockRange } from './block-form';
+import { BlockSheet } from './block-sheet';
+import { useSchedule } from './queries';
+import { RemoveBlockSheet } from './remove-block-sheet';
+import { buildScheduleDay, getInitialTime, getStripBounds } from './schedule-day';
+import { useScheduleTranslation } from './translations';
+import { useScheduleHeading } from './use-schedule-heading';
+
+interface DayScheduleProps {
+  salonId: string;
+  date: IsoDate;
+  /** The booking in the detail pane. */
+  openBookingId: string | undefined;
+  onDateChange: (date: IsoDate) => void;
+  onBookingPress: (bookingId: string) => void;
+}
+
+export function DaySchedule({
+  salonId,
+  date,
+  openBookingId,
+  onDateChange,
+  onBookingPress,
+}: DayScheduleProps): ReactNode {
+  const t = useScheduleTranslation();
+  const tGrid = useSeatGridTranslation();
+  const now = useNow();
+  const query = useSchedule(salonId, date);
+  const schedule = query.data;
+  const heading = useScheduleHeading(date, schedule);
+  const day = useMemo(
+    () =>
+      schedule &&
+      buildScheduleDay(schedule, {
+        blocked: t('block.state'),
+        formatInactiveSeat: (seat) => t('inactiveSeat', { seat }),
+      }),
+    [schedule, t],
+  );
+  const activeSeats = schedule?.seats.filter(({ active }) => active) ?? [];
+
+  const { limit, dispatch, ...controls } = useSelection(day);
+  const selection = controls.obstacle ? null : controls.selection;
+  const [timeToBlock, setTimeToBlock] = useState<Selection | null>(null);
+  const [blockToRemove, setBlockToRemove] = useState<GridEntry | null>(null);
+
+  const pressEntry = useCallback(
+    (entry: GridEntry) => {
+      if (entry.kind === 'booking') onBookingPress(entry.id);
+      else setBlockToRemove(entry);
+    },
+    [onBookingPress],
+  );
+
+  function clearSelection(): void {
+    dispatch({ type: 'replace', selection: null });
+    setTimeToBlock(null);
+  }
+
+  function openBlockSheet(): void {
+    const [firstSeat] = activeSeats;
+    if (!day || !firstSeat) return;
+    setTimeToBlock(selection ?? { seatId: firstSeat.id, range: suggestBlockRange(day, now) });
+  }
+
+  function renderGrid(): ReactNode {
+    if (!day) return <QueryFallback query={query} skeleton={<SeatGridSkeleton />} />;
+    if (day.seats.length === 0) {
+      const action = { label: t('noSeats.action'), onPress: () => router.navigate('/salon') };
+      return (
+        <EmptyState
+          icon={Armchair}
+          title={t('noSeats.title')}
+          body={t('noSeats.body')}
+          action={action}
+        />
+      );
+    }
+    return (
+      <SeatGrid
+        key={day.date}
+        day={day}
+        initialTime={getInitialTime(day, now)}
+        selection={selection}
+        highlightedEntryId={openBookingId}
+        onSelectionAction={dispatch}
+        onEntryPress={pressEntry}
+        notice={limit && <GridNotice tone="warn" message={tGrid(`limits.${limit}`)} />}
+        closedState={
+          <EmptyState icon={CalendarOff} title={t('closed.title')} body={t('closed.body')} />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      {...heading}
+      isRoot
+      layout="full"
+      actions={
+        <Row style={{ paddingRight: SPACE.md }}>
+          <CalendarButton value={date} onSelect={onDateChange} />
+          {(query.isLoading || activeSeats.length > 0) && (
+            <Button
+              icon={Ban}
+              label={t('block.action')}
+              isLoading={query.isLoading}
+              onPress={openBlockSheet}
+            />
+          )}
+        </Row>
+      }
+      footer={
+        selection && (
+          <>
+            <SelectionSummary
+              date={date}
+              seats={day?.seats}
+              selection={selection}
+              onSelectionAction={dispatch}
+            />
+            <Row gap="sm">
+              <IconButton
+                icon={X}
+                tone="neutral"
+                label={t('block.clearSelection')}
+                onPress={clearSelection}
+              />
+              <Button variant="filled" fill label={t('block.selection')} onPress={openBlockSheet} />
+            </Row>
+          </>
+        )
+      }
+    >
+      <DateStrip {...getStripBounds(date, now)} value={date} onChange={onDateChange} />
+      {renderGrid()}
+      {timeToBlock && (
+        <BlockSheet
+          seats={activeSeats}
+          initialSelection={timeToBlock}
+          onCreated={clearSelection}
+          onClose={() => setTimeToBlock(null)}
+        />
+      )}
+      {day && blockToRemove && (
+        <RemoveBlockSheet day={day} block={blockToRemove} onClose={() => setBlockToRemove(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatTimeOnDate } from '@stylist/domain/text/format';
+import { HOUR_MS, type IsoDate } from '@stylist/domain/time/jst';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLanguage } from '../../core/i18n/language';
+import { createThemedStyles, SPACE } from '../../ui/theme';
+import type { GridSeat } from './grid-day';
+import { HEADER_HEIGHT, ROW_HEIGHT, TIME_AXIS_WIDTH } from './grid-layout';
+import type { GridRow } from './grid-rows';
+import { GridText } from './grid-text';
+
+// Both axes are mounted whole, so that a fast scroll never outruns them. Screen readers skip
+// them, because the name of every cell includes its seat and time.
+
+export function GridCorner(): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.header, styles.corner]} />;
+}
+
+interface SeatAxisProps {
+  seats: GridSeat[];
+  columnWidth: number;
+}
+
+export const SeatAxis = memo(function SeatAxis({ seats, columnWidth }: SeatAxisProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.header}>
+      {seats.map(({ id, label }) => (
+        <View key={id} style={[styles.seat, { width: columnWidth }]}>
+          <GridText bold align="center" numberOfLines={2}>
+            {label}
+          </GridText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+interface TimeAxisProps {
+  date: IsoDate;
+  rows: GridRow[];
+}
+
+export const TimeAxis = memo(function TimeAxis({ date, rows }: TimeAxisProps): ReactNode {
+  const language = useLanguage();
+  const styles = useStyles();
+  const times = [...rows.map(({ start }) => start), ...rows.slice(-1).map(({ end }) => end)];
+  return (
+    <View aria-hidden style={styles.timeAxis}>
+      {times.map((time) => {
+        const isFullHour = time % HOUR_MS === 0;
+        return (
+          <GridText
+            key={time}
+            color={isFullHour ? 'ink' : 'muted'}
+            bold={isFullHour}
+            align="right"
+            style={styles.time}
+          >
+            {formatTimeOnDate(time, date, language).replace(' ', '\n')}
+          </GridText>
+        );
+      })}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.line,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    height: HEADER_HEIGHT,
+  },
+  corner: { width: TIME_AXIS_WIDTH },
+  seat: { justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  timeAxis: { backgroundColor: colors.surface, width: TIME_AXIS_WIDTH },
+  time: { height: ROW_HEIGHT, paddingRight: 6, paddingTop: 2 },
+}));

@@ -1,0 +1,89 @@
+import { HOUR_MS, type IsoDate } from '@stylist/domain/time/jst';
+import { containsTime } from '@stylist/domain/time/ranges';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../../core/clock/use-now';
+import { useLanguage } from '../../core/i18n/language';
+import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { formatGridRange } from './format-grid-range';
+import { ROW_HEIGHT } from './grid-layout';
+import type { GridRow } from './grid-rows';
+import { GridText } from './grid-text';
+import { useSeatGridTranslation } from './translations';
+
+export const RowLines = memo(function RowLines({ rows }: { rows: GridRow[] }): ReactNode {
+  const styles = useStyles();
+  return rows.map(({ index, end }) => (
+    <View
+      key={index}
+      style={[
+        styles.rowLine,
+        end % HOUR_MS !== 0 && styles.minorLine,
+        { top: (index + 1) * ROW_HEIGHT - 1 },
+      ]}
+    />
+  ));
+});
+
+interface GapSeparatorsProps {
+  date: IsoDate;
+  rows: GridRow[];
+  /** The label is repeated across the width, so that one is in view at every horizontal offset. */
+  labelCount: number;
+}
+
+export const GapSeparators = memo(function GapSeparators({
+  date,
+  rows,
+  labelCount,
+}: GapSeparatorsProps): ReactNode {
+  const t = useSeatGridTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  return rows
+    .filter(({ kind }) => kind === 'gap')
+    .map((row) => (
+      <View key={row.start} style={[styles.gap, { top: row.index * ROW_HEIGHT }]}>
+        {Array.from({ length: labelCount }, (_label, index) => (
+          <GridText key={index} aria-hidden={index > 0} color="muted" align="center" fill>
+            {t('gap', { range: formatGridRange(row, date, language) })}
+          </GridText>
+        ))}
+      </View>
+    ));
+});
+
+export const NowLine = memo(function NowLine({ rows }: { rows: GridRow[] }): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const row = rows.find((candidate) => containsTime(candidate, now));
+  if (row?.kind !== 'slot') return null;
+  const top = (row.index + (now - row.start) / (row.end - row.start)) * ROW_HEIGHT;
+  return (
+    <View testID="now-line" style={[styles.nowLine, { top }]}>
+      <View style={styles.nowDot} />
+    </View>
+  );
+});
+
+const FULL_WIDTH = { left: 0, position: 'absolute', right: 0 } as const;
+
+const useStyles = createThemedStyles((colors) => ({
+  rowLine: { ...FULL_WIDTH, backgroundColor: colors.line, height: 1 },
+  minorLine: { opacity: 0.45 },
+  gap: {
+    ...FULL_WIDTH,
+    alignItems: 'center',
+    backgroundColor: colors.canvas,
+    flexDirection: 'row',
+    height: ROW_HEIGHT - 1,
+  },
+  nowLine: { ...FULL_WIDTH, backgroundColor: colors.danger, height: 2, pointerEvents: 'none' },
+  nowDot: {
+    backgroundColor: colors.danger,
+    borderRadius: RADIUS.pill,
+    height: 8,
+    top: -3,
+    width: 8,
+  },
+}));

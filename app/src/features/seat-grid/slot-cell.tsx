@@ -1,0 +1,53 @@
+import { memo, type ReactNode, type RefObject } from 'react';
+import { Pressable, View } from 'react-native';
+import { createThemedStyles } from '../../ui/theme';
+import { ROW_HEIGHT } from './grid-layout';
+import type { GridRow } from './grid-rows';
+import { getFocusProps } from './use-roving-focus';
+
+interface SlotCellProps {
+  row: GridRow;
+  label: string;
+  isFree: boolean;
+  tabStopRef: RefObject<View | null> | undefined;
+  onPress: (row: GridRow) => void;
+}
+
+/** A cell that is not free can be pressed too, so that the screen can say why it is unavailable. */
+export const SlotCell = memo(function SlotCell({
+  row,
+  label,
+  isFree,
+  tabStopRef,
+  onPress,
+}: SlotCellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      {...getFocusProps(tabStopRef)}
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(row)}
+      style={({ pressed }) => [
+        styles.cell,
+        { top: row.index * ROW_HEIGHT },
+        !isFree && styles.unavailable,
+        pressed && styles.pressed,
+      ]}
+    >
+      {!isFree && <View style={styles.dash} />}
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { height: ROW_HEIGHT, left: 0, position: 'absolute', right: 0 },
+  unavailable: {
+    alignItems: 'center',
+    backgroundColor: colors.sunken,
+    justifyContent: 'center',
+    opacity: 0.7,
+  },
+  pressed: { backgroundColor: colors.primary, opacity: 0.2 },
+  dash: { backgroundColor: colors.muted, height: 1.5, width: 10 },
+}));
