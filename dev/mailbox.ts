@@ -1,10 +1,10 @@
-import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import { getJstDate, getJstTimeOfDay, type EpochMs } from '@stylist/domain/time/jst';
 import type { Clock } from '@stylist/server/core/deps';
 import type { Mail, Mailer } from '@stylist/server/core/mail/mailer';
 import { htmlEscape } from 'escape-goat';
 import { fastify, type FastifyInstance } from 'fastify';
 import { isSampleEmail } from './samples/accounts';
-import { LOOPBACK_HOST } from './settings';
+import { isLoopbackHost } from './settings';
 
 export interface Mailbox {
   mailer: Mailer;
@@ -25,6 +25,7 @@ const PAGE_HEAD = `<!doctype html>
   body { font: 16px/1.7 system-ui, sans-serif; margin: 0 auto; max-width: 720px; padding: 16px }
   article { border: 1px solid #8886; border-radius: 16px; margin: 16px 0; padding: 16px 20px }
   article { overflow-wrap: anywhere }
+  h1 { font-size: 24px }
   h2 { font-size: 17px; margin: 0 }
   pre { font: inherit; margin: 12px 0 0; white-space: pre-wrap }
 </style>
@@ -39,7 +40,7 @@ function renderMail(mail: ReceivedMail, appOrigin: string): string {
         : htmlEscape(line),
     );
   const header = htmlEscape`<h2>${mail.subject}</h2>
-    <small>To ${mail.to} · ${toInstant(mail.receivedAt)}</small>`;
+    <small>To ${mail.to} · ${getJstDate(mail.receivedAt)} ${getJstTimeOfDay(mail.receivedAt)} JST</small>`;
   return `<article>${header}<pre>${lines.join('\n')}</pre></article>`;
 }
 
@@ -50,7 +51,7 @@ export function createMailbox(clock: Clock, appOrigin: string): Mailbox {
   const viewer = fastify({ forceCloseConnections: true });
   viewer.get('/', (request, reply) => {
     // Mail holds one-time codes, which another site could otherwise read by DNS rebinding.
-    if (![LOOPBACK_HOST, 'localhost'].includes(request.hostname)) return reply.code(403).send();
+    if (!isLoopbackHost(request.hostname)) return reply.code(403).send();
     const articles = mails.map((mail) => renderMail(mail, appOrigin)).join('');
     return reply
       .type('text/html; charset=utf-8')

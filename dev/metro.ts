@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
-import { LOOPBACK_HOST, type DevSettings } from './settings';
+import { isLoopbackHost, type DevSettings } from './settings';
 
 export interface Metro {
   /** Resolves to true once Metro answers requests, or to false if it exits first. */
@@ -18,9 +18,9 @@ const STATUS_POLL_INTERVAL_MS = 250;
 // The IPC channel closes however this process ends, even by SIGKILL, so Metro is never orphaned.
 const EXIT_WITH_PARENT = 'process.on("disconnect", () => process.exit())';
 
-/** Runs `expo start` for dev/app. It shares this terminal, for its QR code and key commands. */
+/** Runs `expo start` for dev/app, with its log in this terminal. */
 export function startMetro({ host, apiPort, appPort }: DevSettings): Metro {
-  const hostType = [LOOPBACK_HOST, 'localhost'].includes(host) ? 'localhost' : 'lan';
+  const hostType = isLoopbackHost(host) ? 'localhost' : 'lan';
   const cliArguments = ['start', '--dev-client', '--host', hostType, '--port', String(appPort)];
   const child = fork(EXPO_CLI_PATH, cliArguments, {
     cwd: new URL('app', import.meta.url),
@@ -29,7 +29,8 @@ export function startMetro({ host, apiPort, appPort }: DevSettings): Metro {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      // Skips the download of the desktop debugger, which EXPO_OFFLINE does not cover.
+      // Skips the download of the desktop debugger, which EXPO_OFFLINE does not cover. It also
+      // disables Expo's terminal menu.
       EXPO_UNSTABLE_HEADLESS: '1',
       // Expo would otherwise rewrite the tracked tsconfig.json.
       EXPO_NO_TYPESCRIPT_SETUP: '1',

@@ -1,4 +1,5 @@
 // The entry point of `npm run dev`: the production server with local stand-ins, and Metro.
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { migrateDatabase } from '@stylist/server/core/db/migrate';
 import { createLogger } from '@stylist/server/core/logger';
@@ -14,9 +15,11 @@ import { createMailbox } from './mailbox';
 import { startMetro } from './metro';
 import { OFFER_DELAY_SECONDS, startReceptionist } from './receptionist';
 import { seedSampleData } from './samples/seed-sample-data';
-import { LOOPBACK_HOST, resolveSettings, type DevSettings } from './settings';
+import { isLoopbackHost, LOOPBACK_HOST, resolveSettings, type DevSettings } from './settings';
 
 const CACHE_DIRECTORY = fileURLToPath(new URL('.cache', import.meta.url));
+const PARENT_PID = process.ppid;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 /** Starts the API, the job worker, the mailbox and the receptionist. Returns their stop function. */
 async function startBackend(settings: DevSettings): Promise<() => Promise<void>> {
@@ -51,9 +54,20 @@ async function startBackend(settings: DevSettings): Promise<() => Promise<void>>
   };
 }
 
-function printAddresses({ apiPort, appPort, mailboxPort, databaseName }: DevSettings): void {
+function describePhoneAddress({ host, appPort }: DevSettings): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  return lanInterface && !isLoopbackHost(host)
+    ? `http://${lanInterface.address}:${appPort} (enter it in the development build)`
+    : 'not reachable from the network';
+}
+
+function printAddresses(settings: DevSettings): void {
+  const { apiPort, appPort, mailboxPort, databaseName } = settings;
   console.log(`
   App       http://localhost:${appPort}
+  Phone     ${describePhoneAddress(settings)}
   Mailbox   http://localhost:${mailboxPort}
   API       http://localhost:${apiPort}/api/openapi.json
   Database  ${databaseName}
@@ -63,10 +77,14 @@ after you apply to a sample salon. Ctrl-C stops everything.
 `);
 }
 
-function waitForStopSignal(): Promise<void> {
+function waitForStopRequest(): Promise<void> {
   return new Promise((resolve) => {
     // The listeners stay registered, because Ctrl-C arrives twice: from the terminal and from npm.
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+    // npm forwards SIGTERM only to the shell that runs this process, and dash then exits alone.
+    setInterval(() => {
+      if (process.ppid !== PARENT_PID) resolve();
+    }, PARENT_POLL_INTERVAL_MS).unref();
   });
 }
 
@@ -78,7 +96,7 @@ await runCommand(async () => {
     if (isReady) printAddresses(settings);
   });
 
-  const exitCode = await Promise.race([waitForStopSignal().then(() => 0), metro.exited]);
+  const exitCode = await Promise.race([waitForStopRequest().then(() => 0), metro.exited]);
   if (exitCode !== 0) console.error('Metro exited unexpectedly; stopping the server.');
   await Promise.all([metro.stop(), stopBackend()]);
   process.exitCode = exitCode;

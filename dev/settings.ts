@@ -17,6 +17,10 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const DEFAULT_DATABASE_NAME = 'stylist_dev';
 const MAX_PORT = 65_535;
 
+export function isLoopbackHost(host: string): boolean {
+  return host === LOOPBACK_HOST || host === 'localhost';
+}
+
 /** A URL that names no database, or only the maintenance database, selects just the server. */
 export function getDatabaseName({ DATABASE_URL, PGDATABASE }: NodeJS.ProcessEnv): string {
   if (DATABASE_URL && !(/^postgres(ql)?:\/\//.test(DATABASE_URL) && URL.canParse(DATABASE_URL))) {
