@@ -12,12 +12,14 @@ export function formatArea(
     : `${city}, ${PREFECTURE_ENGLISH_NAMES[prefecture]}`;
 }
 
-/** Prefixes `addressText` with the prefecture and city, unless they were typed into it already. */
+/** Prefixes `addressText` with the prefecture and city, apart from what was typed into it already. */
 export function formatAddress({
   prefecture,
   city,
   addressText,
 }: Pick<Salon, 'prefecture' | 'city' | 'addressText'>): string {
   if (addressText.includes(prefecture) && addressText.includes(city)) return addressText;
-  return addressText.startsWith(city) ? prefecture + addressText : prefecture + city + addressText;
+  const ward = city.replace(/^.+市(?=.+区$)/, '');
+  const repeatedPrefix = [city, ward].find((name) => addressText.startsWith(name)) ?? '';
+  return prefecture + city + addressText.slice(repeatedPrefix.length);
 }

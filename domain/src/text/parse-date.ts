@@ -15,6 +15,8 @@ function insertSeparators(text: string): string {
   return toHalfWidth(text)
     .toUpperCase()
     .replace('元年', '1年')
+    .replace(/生(まれ)?$/, '')
+    .replaceAll('・', '/') // A Japanese keyboard produces ・ for the slash key.
     .replace(/(\d)\s+(?=\d)/g, '$1/')
     .replace(/\s/g, '')
     .replace(COMPACT_DATE, '$1/$2/$3')

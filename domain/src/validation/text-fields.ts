@@ -26,7 +26,7 @@ function findTextViolation(text: string, options: TextOptions): Violation | null
 /** Free text. It is stored as typed, apart from trimming and line endings. */
 export function defineText(options: TextOptions): TextField {
   return type.string.pipe((input, traversal) => {
-    const text = input.trim().replace(/\r\n?|[\v\u2028\u2029]/g, '\n');
+    const text = input.trim().replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
     const violation = findTextViolation(text, options);
     return violation ? rejectField(traversal, violation) : text;
   });

@@ -33,7 +33,7 @@ export const SlotCount = type.keywords.number.integer.atLeast(1).atMost(MAX_SLOT
 
 function defineSlotTime(pattern: RegExp): TextField {
   return definePatternText({
-    normalize: (input) => toHalfWidth(input).padStart(5, '0'),
+    normalize: (input) => toHalfWidth(input).replace(/^\d:/, '0$&'),
     pattern,
     errorCode: 'time_format',
   }).pipe((time, traversal) =>

@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+import { createSlotRange } from '../time/slots';
+import {
+  formatDailyHours,
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  formatFullDate,
+  formatMonth,
+  formatTimeRange,
+  formatYen,
+} from './format';
+import type { Language } from './language';
+
+function formatInBothLanguages<Value>(
+  format: (value: Value, language: Language) => string,
+  value: Value,
+) {
+  return [format(value, 'ja'), format(value, 'en')];
+}
+
+test.each([
+  [0, '¥0'],
+  [500, '¥500'],
+  [2500, '¥2,500'],
+  [9_600_000, '¥9,600,000'],
+  [-1000, '-¥1,000'],
+])('formatYen(%i) is %s', (amount, expected) => {
+  expect(formatYen(amount)).toBe(expected);
+});
+
+test.each([
+  ['12月31日(金)', 'Fri, Dec 31', formatDate],
+  ['2027年12月31日', 'Dec 31, 2027', formatFullDate],
+  ['2027年12月', 'Dec 2027', formatMonth],
+])('formats a date as %s and %s', (japanese, english, format) => {
+  expect(formatInBothLanguages(format, '2027-12-31')).toEqual([japanese, english]);
+});
+
+test('formats an instant on its JST date', () => {
+  expect(formatInBothLanguages(formatDateTime, Date.parse('2027-01-10T15:15:00Z'))).toEqual([
+    '1月11日(月) 0:15',
+    'Mon, Jan 11 0:15',
+  ]);
+});
+
+test.each([
+  ['10:00', 5, ['10:00–11:15', '10:00–11:15']],
+  ['23:00', 4, ['23:00–24:00', '23:00–24:00']],
+  ['23:00', 8, ['23:00–翌1:00', '23:00–1:00 (+1)']],
+  ['09:00', 96, ['9:00–翌9:00', '9:00–9:00 (+1)']],
+])('formats %s for %i slots as %j', (start, slots, expected) => {
+  const range = createSlotRange(Date.parse(`2027-01-08T${start}+09:00`), slots);
+
+  expect(formatInBothLanguages(formatTimeRange, range)).toEqual(expected);
+});
+
+test.each([
+  ['00:00', '24:00', ['0:00–24:00', '0:00–24:00']],
+  ['18:00', '02:00', ['18:00–翌2:00', '18:00–2:00 (+1)']],
+])('formats the hours %s to %s as %j', (open, close, expected) => {
+  expect(formatInBothLanguages(formatDailyHours, { open, close })).toEqual(expected);
+});
+
+test.each([
+  [75, ['75分', '75 min']],
+  [120, ['2時間', '2 h']],
+  [150, ['2時間30分', '2 h 30 min']],
+])('formats %i minutes as %j', (minutes, expected) => {
+  expect(formatInBothLanguages(formatDuration, minutes)).toEqual(expected);
+});
