@@ -1,14 +1,39 @@
 import { buffer } from 'node:stream/consumers';
 import PDFKitDocument from 'pdfkit';
 import type { PdfBlock, PdfColumn, PdfDocument, PdfTable } from '../core/pdf/document';
-import { PDF_FONT_PATH } from '../core/pdf/font';
+import { PDF_FONT_PATHS } from '../core/pdf/font';
 
 type Pdf = PDFKit.PDFDocument;
 
 const MARGIN = 56;
 const CELL_PADDING = 5;
-const MIN_SPACE_BELOW_HEADING = 100;
-const COLORS = { ink: '#1C1B1F', muted: '#5F5B55', primary: '#22407A', line: '#CFCAC0' };
+const ROW_RULE_WIDTH = 0.5;
+const LINE_GAP = 3;
+const SPACE_ABOVE = { heading: 14, subheading: 8 };
+const HEADING_HEIGHT = 21;
+const MIN_HEIGHT_BELOW_HEADING = 48;
+const COLORS = {
+  ink: '#1C1B1F',
+  muted: '#5F5B55',
+  primary: '#22407A',
+  line: '#CFCAC0',
+  shade: '#F5F3EE',
+};
+
+const TEXT_STYLES = {
+  title: { weight: 'bold', size: 20, color: COLORS.ink },
+  subtitle: { weight: 'regular', size: 10, color: COLORS.muted },
+  heading: { weight: 'bold', size: 12, color: COLORS.primary },
+  subheading: { weight: 'bold', size: 10, color: COLORS.ink },
+  paragraph: { weight: 'regular', size: 10, color: COLORS.ink },
+  cell: { weight: 'regular', size: 9, color: COLORS.ink },
+  footer: { weight: 'regular', size: 8, color: COLORS.muted },
+} as const;
+
+function applyStyle(pdf: Pdf, styleName: keyof typeof TEXT_STYLES): Pdf {
+  const { weight, size, color } = TEXT_STYLES[styleName];
+  return pdf.font(PDF_FONT_PATHS[weight]).fontSize(size).fillColor(color);
+}
 
 /** Replaces whitespace and removes invisible characters for which the font may have no glyph. */
 function toDrawableText(text: string): string {
@@ -22,12 +47,22 @@ function getContentWidth(pdf: Pdf): number {
   return pdf.page.width - 2 * MARGIN;
 }
 
+function fitsOnPage(pdf: Pdf, height: number): boolean {
+  return pdf.y + height <= pdf.page.maxY();
+}
+
+function drawRule(pdf: Pdf, lineWidth: number, color: string): void {
+  pdf.moveTo(MARGIN, pdf.y).lineTo(pdf.page.width - MARGIN, pdf.y);
+  pdf.lineWidth(lineWidth).stroke(color);
+}
+
 function layOutRow(
   pdf: Pdf,
   columns: PdfColumn[],
   row: string[],
 ): { height: number; draw: (color: string) => void } {
-  const cells = columns.map(({ widthRatio, align }, index) => ({
+  const cells = columns.map(({ widthRatio, align, isShaded }, index) => ({
+    isShaded,
     text: toDrawableText(row[index] ?? ''),
     options: { width: widthRatio * getContentWidth(pdf) - 2 * CELL_PADDING, align },
   }));
@@ -38,25 +73,29 @@ function layOutRow(
     draw(color) {
       const top = pdf.y;
       let left = MARGIN;
-      for (const { text, options } of cells) {
+      for (const { text, options, isShaded } of cells) {
+        const width = options.width + 2 * CELL_PADDING;
+        if (isShaded) pdf.rect(left, top, width, height).fill(COLORS.shade);
         pdf.fillColor(color).text(text, left + CELL_PADDING, top + CELL_PADDING, options);
-        left += options.width + 2 * CELL_PADDING;
+        left += width;
       }
+      // The top rule is drawn after the cells, whose shading would cover it.
+      drawRule(pdf, ROW_RULE_WIDTH, COLORS.line);
       pdf.x = MARGIN;
       pdf.y = top + height;
-      pdf.moveTo(MARGIN, pdf.y).lineTo(left, pdf.y).lineWidth(0.5).stroke(COLORS.line);
+      drawRule(pdf, ROW_RULE_WIDTH, COLORS.line);
     },
   };
 }
 
 // pdfkit's own tables cannot repeat a header row after a page break.
 function drawTable(pdf: Pdf, { columns, header, rows }: PdfTable): void {
-  pdf.fontSize(9);
+  applyStyle(pdf, 'cell');
   const headerLayout = header && layOutRow(pdf, columns, header);
   headerLayout?.draw(COLORS.muted);
   for (const row of rows) {
     const layout = layOutRow(pdf, columns, row);
-    if (pdf.y + layout.height > pdf.page.maxY()) {
+    if (!fitsOnPage(pdf, layout.height)) {
       pdf.addPage();
       headerLayout?.draw(COLORS.muted);
     }
@@ -65,19 +104,35 @@ function drawTable(pdf: Pdf, { columns, header, rows }: PdfTable): void {
   pdf.moveDown(0.5);
 }
 
-function drawBlock(pdf: Pdf, block: PdfBlock): void {
+/** Returns how much of `block` must share a page with the heading above it. */
+function getUnbreakableHeight(pdf: Pdf, block: PdfBlock | undefined): number {
+  // A table with a header is a list, which may continue. One without is a single record.
+  if (block?.type !== 'table' || block.header) return MIN_HEIGHT_BELOW_HEADING;
+  applyStyle(pdf, 'cell');
+  return block.rows.reduce((sum, row) => sum + layOutRow(pdf, block.columns, row).height, 0);
+}
+
+function drawBlock(pdf: Pdf, block: PdfBlock, nextBlock: PdfBlock | undefined): void {
   switch (block.type) {
     case 'heading':
-      if (pdf.y + MIN_SPACE_BELOW_HEADING > pdf.page.maxY()) pdf.addPage();
-      pdf.fontSize(12).moveDown(0.6).fillColor(COLORS.primary);
-      pdf.text(toDrawableText(block.text)).moveDown(0.2);
+    case 'subheading':
+      pdf.y += SPACE_ABOVE[block.type];
+      if (!fitsOnPage(pdf, HEADING_HEIGHT + getUnbreakableHeight(pdf, nextBlock))) pdf.addPage();
+      applyStyle(pdf, block.type).text(toDrawableText(block.text), { lineGap: LINE_GAP });
       break;
     case 'paragraph':
-      pdf.fontSize(10).fillColor(COLORS.ink).text(toDrawableText(block.text), { lineGap: 3 });
+      applyStyle(pdf, block.type).text(toDrawableText(block.text), { lineGap: LINE_GAP });
       break;
     case 'table':
       drawTable(pdf, block);
   }
+}
+
+function drawTitle(pdf: Pdf, title: string, subtitle: string | undefined): void {
+  applyStyle(pdf, 'title').text(title, { align: 'center' });
+  if (subtitle) applyStyle(pdf, 'subtitle').text(subtitle, { align: 'center' });
+  pdf.y += SPACE_ABOVE.heading;
+  drawRule(pdf, 1, COLORS.primary);
 }
 
 function drawFooters(pdf: Pdf, footer: string): void {
@@ -86,7 +141,7 @@ function drawFooters(pdf: Pdf, footer: string): void {
     pdf.switchToPage(index);
     // Text inside the bottom margin would otherwise start a new page.
     pdf.page.margins.bottom = 0;
-    pdf.fontSize(8).fillColor(COLORS.muted);
+    applyStyle(pdf, 'footer');
     pdf.text(`${footer}    ${index + 1} / ${pageCount}`, MARGIN, pdf.page.height - 40, {
       width: getContentWidth(pdf),
       align: 'center',
@@ -94,17 +149,17 @@ function drawFooters(pdf: Pdf, footer: string): void {
   }
 }
 
-export function renderPdf({ title, footer, blocks }: PdfDocument): Promise<Buffer> {
+export function renderPdf({ title, subtitle, footer, blocks }: PdfDocument): Promise<Buffer> {
   const pdf = new PDFKitDocument({
     size: 'A4',
     margin: MARGIN,
-    font: PDF_FONT_PATH,
+    font: PDF_FONT_PATHS.regular,
     lang: 'ja',
     bufferPages: true,
     info: { Title: title },
   });
-  pdf.fontSize(18).fillColor(COLORS.ink).text(title, { align: 'center' }).moveDown(0.3);
-  for (const block of blocks) drawBlock(pdf, block);
+  drawTitle(pdf, title, subtitle);
+  for (const [index, block] of blocks.entries()) drawBlock(pdf, block, blocks[index + 1]);
   drawFooters(pdf, footer);
   pdf.end();
   return buffer(pdf);

@@ -2,6 +2,7 @@ export interface PdfColumn {
   /** The column's share of the page width; the shares of a table sum to 1. */
   widthRatio: number;
   align?: 'left' | 'right';
+  isShaded?: boolean;
 }
 
 export interface PdfTable {
@@ -12,11 +13,12 @@ export interface PdfTable {
   rows: string[][];
 }
 
-export type PdfBlock = { type: 'heading' | 'paragraph'; text: string } | PdfTable;
+export type PdfBlock = { type: 'heading' | 'subheading' | 'paragraph'; text: string } | PdfTable;
 
 /** A document as plain data, so that it can be passed to a worker thread. */
 export interface PdfDocument {
   title: string;
+  subtitle?: string;
   /** Printed beside the page number on every page. */
   footer: string;
   blocks: PdfBlock[];
@@ -27,5 +29,9 @@ export interface PdfRenderer {
 }
 
 export function createFieldTable(rows: [label: string, value: string][]): PdfTable {
-  return { type: 'table', columns: [{ widthRatio: 0.28 }, { widthRatio: 0.72 }], rows };
+  return {
+    type: 'table',
+    columns: [{ widthRatio: 0.28, isShaded: true }, { widthRatio: 0.72 }],
+    rows,
+  };
 }

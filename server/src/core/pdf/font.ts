@@ -3,11 +3,19 @@ import { assertNoFieldErrors } from '@stylist/domain/refusals';
 import type { FieldError } from '@stylist/domain/validation/field-errors';
 import { openSync, type Font } from 'fontkit';
 
-export const PDF_FONT_PATH = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf',
-);
+function resolveFontPath(weight: string): string {
+  return createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`,
+  );
+}
 
-const font = openSync(PDF_FONT_PATH) as Font;
+/** Both weights cover the same characters. */
+export const PDF_FONT_PATHS = {
+  regular: resolveFontPath('400Regular'),
+  bold: resolveFontPath('700Bold'),
+};
+
+const font = openSync(PDF_FONT_PATHS.regular) as Font;
 
 // Includes the variation selectors, which select a form of the preceding kanji.
 const INVISIBLE_CHARACTER = /[\s\p{Default_Ignorable_Code_Point}]/u;

@@ -1,8 +1,20 @@
 import { formatBankAccount } from '@stylist/domain/profiles/bank-account';
 import { formatFullDate } from '@stylist/domain/text/format';
 import { getJstDate, getJstTimeOfDay } from '@stylist/domain/time/jst';
-import { createFieldTable, type PdfDocument } from '../../core/pdf/document';
+import { createFieldTable, type PdfBlock, type PdfDocument } from '../../core/pdf/document';
 import type { SignedContent } from './signed-content';
+
+// A whole line such as `第1条（目的）` or `Article 1 Purpose`. A line with a sentence is body text.
+const ARTICLE_HEADING = /^((?:第[\d０-９一二三四五六七八九十]+条|Article \d+\.?)[^。.\n]{0,30})$/m;
+
+function buildTermsBlocks(terms: string): PdfBlock[] {
+  // `split` puts the captured headings at the odd indexes.
+  const blocks = terms.split(ARTICLE_HEADING).map((part, index) => ({
+    type: index % 2 === 1 ? ('subheading' as const) : ('paragraph' as const),
+    text: part.replace(/^\n+/, '').trimEnd(),
+  }));
+  return blocks.filter(({ text }) => text !== '');
+}
 
 /** Labels are bilingual because both parties hold the same file, whatever their languages. */
 export function buildContractDocument(
@@ -12,7 +24,8 @@ export function buildContractDocument(
   const signedAt = Date.parse(contract.signedAt);
   const signedDate = formatFullDate(getJstDate(signedAt), 'ja');
   return {
-    title: '施設利用契約書 / Chair Rental Agreement',
+    title: '施設利用契約書',
+    subtitle: 'Chair Rental Agreement',
     footer: contract.id,
     blocks: [
       { type: 'heading', text: '甲 サロン / Salon' },
@@ -28,7 +41,7 @@ export function buildContractDocument(
         ['登録番号 / Invoice number', details.invoiceNo ?? 'なし / None'],
       ]),
       { type: 'heading', text: '契約条項 / Terms' },
-      { type: 'paragraph', text: contract.termsSnapshot },
+      ...buildTermsBlocks(contract.termsSnapshot),
       { type: 'heading', text: '電子署名 / Electronic signature' },
       createFieldTable([
         ['署名 / Signature', contract.signedName],
