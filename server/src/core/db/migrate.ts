@@ -34,7 +34,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   try {
     // graphile-worker's schema bootstrap is not safe against a concurrent first start.
     await lockClient.query("select pg_advisory_lock(hashtext('migrate'))");
-    await migrateJobQueue({ connectionString: databaseUrl });
+    await migrateJobQueue({ connectionString: databaseUrl }).catch(rethrowWithSetupAdvice);
     const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
     const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
     if (error) rethrowWithSetupAdvice(error);

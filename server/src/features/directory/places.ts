@@ -18,11 +18,13 @@ export function listPrefectures(): DirectoryEntry[] {
 /** Lists each municipality of `prefecture`, followed by its wards as `大阪市北区`. */
 export function listCities(prefecture: Prefecture): DirectoryEntry[] {
   const municipalities = allCodes.find(({ name }) => name === prefecture)?.municipalities ?? [];
-  return municipalities.flatMap(({ name, ruby, wards = [] }) => [
+  const entries = municipalities.flatMap(({ name, ruby, wards = [] }) => [
     { name, keywords: ruby },
     ...(WARD_OVERRIDES[name] ?? wards).map((ward) => ({
       name: name + ward.name,
       keywords: ruby + ward.ruby,
     })),
   ]);
+  // A salon stores only the name, and Hokkaido has two villages named 泊村.
+  return [...new Map(entries.map((entry) => [entry.name, entry])).values()];
 }

@@ -19,7 +19,6 @@ export function updateSeat(
   const { salonId } = actor;
   return runTransaction(deps, actor, async (tx, now) => {
     const seat = { ...(await lockSeat(tx, salonId, seatId)), ...changes };
-    await saveSeat(tx, seat);
     if (changes.active === false) {
       const conflicts = await selectBookings(tx)
         .where((eb) => eb.and({ salonId, seatId, status: 'confirmed' }))
@@ -28,6 +27,7 @@ export function updateSeat(
         .execute();
       await resolveConflicts(tx, conflicts, cancelBookings, now);
     }
+    await saveSeat(tx, seat);
     return seat;
   });
 }
