@@ -1,19 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
-
-async function pickDirectoryEntry(page: Page, label: string, name: string) {
-  await page.getByRole('button', { name: `${label}:` }).click();
-  await page.getByRole('dialog').getByLabel('Search').fill(name);
-  await page.getByRole('radio', { name, exact: true }).click();
-}
+import { selectOption } from './select-option';
 
 /** Fills in the required contract details other than the legal name. */
 export async function fillContractDetails(page: Page, overrides = {}) {
   const details = { ...SAMPLE_CONTRACT_DETAILS, ...overrides };
   await page.getByLabel('Address').fill(details.address);
-  await pickDirectoryEntry(page, 'Bank', details.bankName);
-  await pickDirectoryEntry(page, 'Branch', details.branch);
+  await selectOption(page, 'Bank', details.bankName);
+  await selectOption(page, 'Branch', details.branch);
   await page.getByLabel('Account number').fill(details.accountNo);
 }
 

@@ -24,9 +24,9 @@ export function ApplicationScreen({ applicationId }: { applicationId: string }):
   const t = useApplicationsTranslation();
   const query = useApplication(applicationId);
 
-  function renderNextAction({ stage, salonId, contract }: Application): ReactNode {
-    if (stage === 'closed') return <ApplyAgainButton salonId={salonId} />;
-    if (stage === 'contracted') return <BookSeatButton salonId={salonId} />;
+  function renderNextAction({ stage, salon, contract }: Application): ReactNode {
+    if (stage === 'closed') return <ApplyAgainButton salon={salon} />;
+    if (stage === 'contracted') return <BookSeatButton salonId={salon.id} />;
     if (contract?.status !== 'offered') return null;
     return (
       <Button

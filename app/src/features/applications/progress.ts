@@ -11,7 +11,7 @@ export function getDisplayStatus({ status, contract }: ApplicationProgress): Dis
   return status === 'contracted' && contract?.status === 'void' ? 'ended' : status;
 }
 
-interface CompletedStep {
+interface DatedStep {
   kind: 'sent' | 'offered' | 'offerVoided' | 'signed' | 'ended';
   state: 'done' | 'stopped';
   occurredAt: Instant;
@@ -22,7 +22,7 @@ interface UndatedStep {
   state: 'current' | 'upcoming' | 'stopped';
 }
 
-export type TimelineStep = CompletedStep | UndatedStep;
+export type TimelineStep = DatedStep | UndatedStep;
 
 const STEPS_BEFORE_OFFER: UndatedStep[] = [
   { kind: 'review', state: 'current' },
@@ -43,11 +43,11 @@ const FINAL_STEPS: Record<DisplayStatus, UndatedStep[]> = {
   withdrawn: [{ kind: 'withdrawn', state: 'stopped' }],
 };
 
-function listContractSteps(contract: Application['contract']): CompletedStep[] {
+function listContractSteps(contract: Application['contract']): DatedStep[] {
   // An open offer is represented by the current `signature` step.
   if (!contract || contract.status === 'offered') return [];
   const { offeredAt, signedAt, voidedAt } = contract;
-  const steps: CompletedStep[] = [{ kind: 'offered', state: 'done', occurredAt: offeredAt }];
+  const steps: DatedStep[] = [{ kind: 'offered', state: 'done', occurredAt: offeredAt }];
   if (signedAt) steps.push({ kind: 'signed', state: 'done', occurredAt: signedAt });
   if (voidedAt) {
     steps.push({

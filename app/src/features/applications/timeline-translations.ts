@@ -58,7 +58,7 @@ const ja = {
 
 const en: EnglishTranslation<typeof ja> = {
   label: 'Progress',
-  sentWithResume: '{{time}} · Résumé version {{version}}',
+  sentWithResume: '{{time}} · Résumé v{{version}}',
   states: { done: 'Done', current: 'Current step', upcoming: 'Upcoming', stopped: 'Stopped' },
   hairdresser: {
     titles: {
@@ -77,7 +77,7 @@ const en: EnglishTranslation<typeof ja> = {
     },
     descriptions: {
       review: 'They’ll be in touch',
-      contract: 'You can sign in the app when it arrives',
+      contract: 'You sign it here once the salon sends it',
       signature: 'Read it through and sign',
       booking: 'You can book as soon as you sign',
       bookable: 'At any hour, in 15-minute slots',
@@ -102,9 +102,9 @@ const en: EnglishTranslation<typeof ja> = {
     },
     descriptions: {
       review: 'Read the résumé and decide',
-      contract: 'You send the terms, and they sign in the app',
+      contract: 'You send the terms, and they sign online',
       signature: 'Waiting for the applicant to sign',
-      booking: 'They can book as soon as they sign',
+      booking: 'They can book once they sign',
       bookable: 'Their bookings appear on your schedule',
       declined: 'This application is closed',
       withdrawn: 'This application is closed',

@@ -4,13 +4,12 @@ import { getJstDate, type Instant } from '@stylist/domain/time/jst';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
 import { useCurrentUser } from '../../core/session/user-scope';
-import { Notice } from '../../ui/feedback/notice';
 import { Card, CardList } from '../../ui/layout/card';
 import { Screen } from '../../ui/layout/screen';
 import { LabeledValue, Section } from '../../ui/layout/section';
 import { ContractDetailsView } from '../profiles/contract-details-view';
 import { BookSeatButton } from './book-seat-button';
-import { CONTRACT_STATUS_TONES, ContractPdfRow } from './contract-rows';
+import { ContractStatusCard } from './contract-status-card';
 import { ContractTermsSection } from './contract-terms-section';
 import { useContractsTranslation } from './translations';
 import { VoidContractRow } from './void-contract-row';
@@ -28,29 +27,22 @@ export function ContractRecordScreen({
   const t = useContractsTranslation();
   const { role } = useCurrentUser();
   const { id, status, salonId, detailsSnapshot } = contract;
-  const wasSigned = contract.signedAt !== null;
-  const summaryKey = status === 'void' && !wasSigned ? 'voidOffer' : status;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={contract.salonName}
+      subtitle={role === 'hairdresser' ? contract.salonName : detailsSnapshot?.legalName}
       onRefresh={onRefresh}
       footer={role === 'hairdresser' && status === 'signed' && <BookSeatButton salonId={salonId} />}
     >
-      <Notice tone={CONTRACT_STATUS_TONES[status]} message={t(`summary.${summaryKey}`)} />
-      {wasSigned && (
-        <CardList>
-          <ContractPdfRow contractId={id} />
-        </CardList>
-      )}
-      <AuditSection contract={contract} />
+      <ContractStatusCard contract={contract} />
       {detailsSnapshot && (
         <Section title={t('record.details')}>
           <ContractDetailsView details={detailsSnapshot} />
         </Section>
       )}
       <ContractTermsSection contract={contract} />
+      <AuditSection contract={contract} />
       {status !== 'void' && (
         <CardList>
           <VoidContractRow contractId={id} status={status} />

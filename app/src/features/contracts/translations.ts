@@ -7,21 +7,27 @@ const ja = {
   book: '席を予約する',
   status: { offered: '未署名', signed: '締結済み', void: '無効' },
   summary: {
-    offered: '応募者の署名を待っています。',
-    signed: '契約は締結済みです。内容は変更できません。',
-    void: 'この契約は終了しました。新しい予約はできませんが、すでに入っている予約とPDFは残ります。',
-    voidOffer: 'この契約書は署名前に無効になりました。署名はできません。',
+    offered: { title: '署名を待っています', body: '応募者が署名すると、契約が成立します。' },
+    signed: { title: '契約は締結済みです', body: '署名した内容は、どちらからも変更できません。' },
+    void: {
+      title: 'この契約は終了しました',
+      body: '新しい予約はできません。予約済みの分と、契約書のPDFは残ります。',
+    },
+    voidOffer: {
+      title: 'この契約書は無効です',
+      body: '署名の前に取り消されたため、契約は成立していません。',
+    },
   },
   pdf: { title: '契約書（PDF）', open: '署名済みのPDFを開く' },
   sign: {
     title: '契約書の確認と署名',
     details: 'あなたの契約情報',
     emptyDetails: '契約書に記載され、このサロンにだけ伝わります。',
-    prefilledDetails: 'プロフィールの内容を入力しました。変更がないか確認してください。',
+    prefilledDetails: 'プロフィールから自動で入力しました。',
     firstSignatureNote:
       '署名すると、この内容がプロフィールに保存され、次の契約から自動で入ります。',
     saveDetails: 'この内容をプロフィールにも保存する',
-    saveDetailsHint: 'チェックしない場合、変更はこの契約だけに使われます。',
+    saveDetailsHint: '保存しない変更は、この契約だけに使われます。',
     lockNote: '署名すると内容が確定し、PDFが作成されます。',
     agree: '契約条項を確認し、同意します',
     signedName: '署名（氏名を入力）',
@@ -54,7 +60,7 @@ const ja = {
       title: '契約を終了しますか？',
       message:
         '契約は無効になり、相手に通知されます。新しい予約や、予約の延長・変更はできなくなります。元には戻せません。',
-      retained: 'すでに入っている予約と、契約書のPDFは残ります。',
+      retained: '予約済みの分と、契約書のPDFは残ります。',
       done: '契約を終了しました',
     },
   },
@@ -67,10 +73,19 @@ const en: EnglishTranslation<typeof ja> = {
   book: 'Book',
   status: { offered: 'Not signed', signed: 'Signed', void: 'Void' },
   summary: {
-    offered: 'Waiting for the applicant to sign.',
-    signed: 'This contract is signed and can’t be changed.',
-    void: 'This contract has ended. No new bookings can be made; existing ones and the PDF stay.',
-    voidOffer: 'This offer was voided, and can no longer be signed.',
+    offered: {
+      title: 'Waiting for a signature',
+      body: 'The contract takes effect when the applicant signs.',
+    },
+    signed: { title: 'This contract is signed', body: 'Neither party can change what was signed.' },
+    void: {
+      title: 'This contract has ended',
+      body: 'No new bookings can be made. Existing ones and the PDF stay.',
+    },
+    voidOffer: {
+      title: 'This offer is void',
+      body: 'It was never signed, and can’t be signed now.',
+    },
   },
   pdf: { title: 'Contract PDF', open: 'Open the signed PDF' },
   sign: {
