@@ -40,7 +40,8 @@ async function saveSalon(page: Page) {
 test.describe('salon form', () => {
   test('new staff create a salon with the sample terms', async ({ server, openAppAs }) => {
     const staff = await signUpUser(server, 'salon_staff');
-    const page = await openAppAs(staff);
+    const page = await openAppAs(staff, '/applicants');
+    await page.getByRole('button', { name: 'Set up your salon' }).click();
     await page.getByLabel('Salon name').fill('サンプルサロン 中目黒');
     await selectOption(page, 'Prefecture', 'Tokyo');
     await selectOption(page, 'City', '目黒区');
@@ -91,6 +92,26 @@ test.describe('salon form', () => {
     await expect(error).toHaveText('These hours run into the next day’s');
     await setDayMode(page, 'Sat', 'Closed');
     await expect(page.getByRole('alert')).toHaveCount(0);
+  });
+
+  test('a refetch keeps edited hours and updates unedited fields', async ({
+    server,
+    openAppAs,
+  }) => {
+    const { id, staff } = await createSalon(server);
+    const page = await openAppAs(staff, '/salon/edit');
+    await setDayMode(page, 'Sat', 'Closed');
+    await page.context().setOffline(true);
+    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await staff.patch(`/salons/${id}`, { pricePerSlotYen: 600 });
+    await page.context().setOffline(false);
+    await expect(page.getByLabel('Price per 15 minutes')).toHaveValue('600');
+
+    await saveSalon(page);
+
+    expect((await fetchOwnSalon(staff)).hours).toEqual(
+      buildDailyHours('09:00', '21:00').slice(0, 6),
+    );
   });
 
   test('photos are saved with the chosen cover first', async ({ server, openAppAs }) => {
@@ -148,13 +169,13 @@ test.describe('seats', () => {
 
     await page.getByRole('button', { name: 'Add', exact: true }).click();
 
-    await expect(page.getByRole('button', { name: '窓側 Active' })).toBeVisible();
+    await expect(page.getByRole('switch', { name: '窓側' })).toBeChecked();
   });
 
   test('a seat is renamed only to an unused name', async ({ server, openAppAs }) => {
     const { staff } = await createSalon(server);
     const page = await openAppAs(staff, '/salon/seats');
-    await page.getByRole('button', { name: 'A Active' }).click();
+    await page.getByRole('button', { name: 'Rename A' }).click();
     await page.getByLabel('Seat name').fill('B');
     await page.getByRole('button', { name: 'Save' }).click();
     await expect(page.getByRole('alert')).toHaveText('This is already in use');
@@ -162,7 +183,7 @@ test.describe('seats', () => {
     await page.getByLabel('Seat name').fill('個室');
     await page.getByRole('button', { name: 'Save' }).click();
 
-    await expect(page.getByRole('button', { name: '個室 Active' })).toBeVisible();
+    await expect(page.getByRole('switch', { name: '個室' })).toBeVisible();
   });
 
   test('deactivating a booked seat cancels its bookings with one reason', async ({
@@ -173,14 +194,13 @@ test.describe('seats', () => {
     const renter = await createRenter(server, salon);
     const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
     const page = await openAppAs(salon.staff, '/salon/seats');
-    await page.getByRole('button', { name: 'A Active' }).click();
-    await page.getByRole('button', { name: 'Deactivate seat' }).click();
+    await page.getByRole('switch', { name: 'A' }).click();
     await expect(page.getByText('Fri, Jan 8 10:00–11:00')).toBeVisible();
     await page.getByRole('textbox', { name: 'Reason' }).fill('椅子の修理のため');
 
     await page.getByRole('button', { name: 'Cancel bookings and deactivate' }).click();
 
-    await expect(page.getByRole('button', { name: 'A Deactivated' })).toBeVisible();
+    await expect(page.getByText('Deactivated')).toBeVisible();
     expect((await renter.get(`/bookings/${booking.id}`)).body).toMatchObject({
       status: 'cancelled_by_salon',
       cancelReason: '椅子の修理のため',
@@ -188,13 +208,12 @@ test.describe('seats', () => {
   });
 
   test('a deactivated seat is reactivated', async ({ server, openAppAs }) => {
-    const { staff, seatId } = await createSalon(server);
+    const { staff, seatId } = await createSalon(server, { seatLabels: ['A'] });
     await staff.patch(`/seats/${seatId}`, { active: false });
     const page = await openAppAs(staff, '/salon/seats');
-    await page.getByRole('button', { name: 'A Deactivated' }).click();
 
-    await page.getByRole('button', { name: 'Reactivate seat' }).click();
+    await page.getByRole('switch', { name: 'A' }).click();
 
-    await expect(page.getByRole('button', { name: 'A Active' })).toBeVisible();
+    await expect(page.getByText('Active', { exact: true })).toBeVisible();
   });
 });

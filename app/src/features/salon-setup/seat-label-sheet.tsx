@@ -13,7 +13,6 @@ interface SeatLabelSheetProps {
   /** The sheet closes when the promise resolves. */
   onSubmit: (input: SeatInput) => Promise<unknown>;
   onClose: () => void;
-  children?: ReactNode;
 }
 
 /** The form that names a new seat or renames an existing one. */
@@ -23,7 +22,6 @@ export function SeatLabelSheet({
   submitLabel,
   onSubmit,
   onClose,
-  children,
 }: SeatLabelSheetProps): ReactNode {
   const t = useSalonSetupTranslation();
   const form = useSchemaForm({
@@ -44,9 +42,8 @@ export function SeatLabelSheet({
         label={t('seats.label')}
         placeholder={t('seats.labelPlaceholder')}
         autoComplete="off"
-        autoFocus={defaultLabel === ''}
+        autoFocus
       />
-      {children}
     </Sheet>
   );
 }

@@ -1,17 +1,15 @@
-import { MAX_SEATS, type Salon, type Seat } from '@stylist/domain/salons/schema';
+import { MAX_SEATS, type Salon } from '@stylist/domain/salons/schema';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
-import { StatusBadge } from '../../ui/feedback/badge';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { CardList } from '../../ui/layout/card';
-import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
-import { EditSeatSheet } from './edit-seat-sheet';
 import { OwnSalon } from './own-salon';
 import { useAddSeat } from './queries';
 import { SeatLabelSheet } from './seat-label-sheet';
+import { SeatRow } from './seat-row';
 import { useSalonSetupTranslation } from './translations';
 
 export function SeatsScreen(): ReactNode {
@@ -23,7 +21,6 @@ function SeatList({ salon }: { salon: Salon }): ReactNode {
   const t = useSalonSetupTranslation();
   const addSeat = useAddSeat(salon.id);
   const [isAdding, setIsAdding] = useState(false);
-  const [editedSeat, setEditedSeat] = useState<Seat | null>(null);
   const isFull = salon.seats.length >= MAX_SEATS;
 
   return (
@@ -46,18 +43,7 @@ function SeatList({ salon }: { salon: Salon }): ReactNode {
       ) : (
         <CardList>
           {salon.seats.map((seat) => (
-            <ListRow
-              key={seat.id}
-              icon={Armchair}
-              label={seat.label}
-              accessory={
-                <StatusBadge
-                  label={t(seat.active ? 'seats.active' : 'seats.inactive')}
-                  tone={seat.active ? 'good' : 'neutral'}
-                />
-              }
-              onPress={() => setEditedSeat(seat)}
-            />
+            <SeatRow key={seat.id} seat={seat} />
           ))}
         </CardList>
       )}
@@ -69,7 +55,6 @@ function SeatList({ salon }: { salon: Salon }): ReactNode {
           onClose={() => setIsAdding(false)}
         />
       )}
-      {editedSeat && <EditSeatSheet seat={editedSeat} onClose={() => setEditedSeat(null)} />}
     </Screen>
   );
 }
