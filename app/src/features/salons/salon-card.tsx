@@ -1,7 +1,7 @@
 import { formatArea } from '@stylist/domain/salons/address';
 import type { SalonSummary } from '@stylist/domain/salons/schema';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { CheckboxMark } from '../../ui/controls/checkbox';
 import { Touchable } from '../../ui/controls/touchable';
@@ -9,7 +9,7 @@ import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
 import { SalonPhoto } from '../files/salon-photo';
 import { SlotPrice } from './slot-price';
 
@@ -23,6 +23,8 @@ export interface SalonCardProps {
   highlighted?: boolean;
   /** If defined, the card is a checkbox that `onPress` toggles. */
   isChecked?: boolean;
+  /** A line below the price, inside the pressable area. */
+  note?: ReactNode;
   /** Rendered outside the pressable area, so it may contain buttons. */
   footer?: ReactNode;
 }
@@ -33,9 +35,11 @@ export function SalonCard({
   onPress,
   highlighted,
   isChecked,
+  note,
   footer,
 }: SalonCardProps): ReactNode {
   const language = useLanguage();
+  const styles = useStyles();
   const content = (
     <>
       <SalonPhoto photoUrl={salon.photos[0]} height={PHOTO_HEIGHT} />
@@ -57,6 +61,7 @@ export function SalonCard({
           </Text>
           <SlotPrice priceYen={salon.pricePerSlotYen} variant="heading" />
         </Row>
+        {Boolean(note) && <View style={styles.note}>{note}</View>}
       </Column>
     </>
   );
@@ -83,9 +88,18 @@ export function SalonCardSkeleton({ cardCount }: { cardCount?: number }): ReactN
   return <CardSkeleton cardCount={cardCount} photoHeight={PHOTO_HEIGHT} />;
 }
 
-const styles = StyleSheet.create({
-  checkbox: { left: SPACE.lg, position: 'absolute', top: SPACE.lg },
+const useStyles = createThemedStyles((colors) => ({
+  // The background keeps the checkbox visible on any photo.
+  checkbox: {
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS.control,
+    left: SPACE.sm,
+    padding: SPACE.sm,
+    position: 'absolute',
+    top: SPACE.sm,
+  },
+  note: { paddingTop: SPACE.xs },
   summary: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   badge: { maxWidth: '50%' },
   footer: { gap: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
-});
+}));

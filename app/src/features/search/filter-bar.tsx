@@ -33,7 +33,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         />
         <Chip
           role="button"
-          icon={Clock}
+          icon={filters.time ? undefined : Clock}
           label={filters.time ? formatSearchTime(filters.time, language) : t('time.title')}
           isSelected={filters.time !== null}
           onPress={() => setOpenSheet('time')}

@@ -54,10 +54,10 @@ describe('formatSearchArea', () => {
 
 describe('formatSearchTime', () => {
   test.each([
-    [{}, '1月8日(金)'],
-    [{ start: '09:30' }, '1月8日(金) 9:30'],
-    [{ slots: 8 }, '1月8日(金)・2時間'],
-    [{ start: '10:00', slots: 5 }, '1月8日(金) 10:00・75分'],
+    [{}, '1/8(金)'],
+    [{ start: '09:30' }, '1/8(金) 9:30'],
+    [{ slots: 8 }, '1/8(金)・2時間'],
+    [{ start: '10:00', slots: 5 }, '1/8(金) 10:00・75分'],
   ])('formats %o as %s', (fields, expected) => {
     expect(formatSearchTime({ date: DATE, ...fields }, 'ja')).toBe(expected);
   });

@@ -1,12 +1,14 @@
 import { isInsideBookingWindow } from '@stylist/domain/bookings/availability';
 import { getAllowedStartRange } from '@stylist/domain/bookings/rules';
 import { PREFECTURE_ENGLISH_NAMES, type Prefecture } from '@stylist/domain/directory/prefectures';
-import { formatDate, formatDuration, formatTimeOfDay } from '@stylist/domain/text/format';
+import { formatDuration, formatTimeOfDay, formatWeekday } from '@stylist/domain/text/format';
 import type { Language } from '@stylist/domain/text/language';
 import {
   combineDateAndTime,
+  getDateParts,
   getJstDate,
   getJstTimeOfDay,
+  getWeekday,
   type EpochMs,
   type IsoDate,
   type TimeOfDay,
@@ -61,9 +63,16 @@ export function formatSearchArea({ prefecture, city }: SearchArea, language: Lan
   return city ?? (language === 'ja' ? prefecture : PREFECTURE_ENGLISH_NAMES[prefecture]);
 }
 
-/** `1月8日(金) 10:00・75分`, without the parts that are not set. */
+/** `1/8(金)` or `Fri 1/8`: short enough for the filter chips to share one line. */
+function formatShortDate(date: IsoDate, language: Language): string {
+  const { month, day } = getDateParts(date);
+  const weekday = formatWeekday(getWeekday(date), language);
+  return language === 'ja' ? `${month}/${day}(${weekday})` : `${weekday} ${month}/${day}`;
+}
+
+/** `1/8(金) 10:00・75分`, without the parts that are not set. */
 export function formatSearchTime({ date, start, slots }: SearchTime, language: Language): string {
-  const dateText = formatDate(date, language);
+  const dateText = formatShortDate(date, language);
   const startText = start === undefined ? dateText : `${dateText} ${formatTimeOfDay(start)}`;
   if (slots === undefined) return startText;
   const separator = language === 'ja' ? '・' : ' · ';

@@ -73,7 +73,7 @@ export function SearchResults({
           {...getPressProps(salon)}
           salon={salon}
           badge={<RelationshipBadge salon={salon} />}
-          footer={
+          note={
             filters.time &&
             salon.bookableTime && (
               <FreeTimeLine bookableTime={salon.bookableTime} searchTime={filters.time} />
