@@ -52,6 +52,15 @@ export const REFUSALS = {
   room_not_open: [403, 'Room not open yet'],
   room_closed: [403, 'The interview has ended or was cancelled'],
   room_occupied: [403, 'Another staff member is in the room'],
+
+  invalid_code: [422, 'The code is wrong, expired or used'],
+  birth_date_required: [422, 'The email is unconfirmed; birthDate is required'],
+  salon_name_required: [422, 'The email is unconfirmed; salonName is required'],
+  recovery_fact_mismatch: [422, 'birthDate or salonName does not match'],
+  account_suspended: [403, 'The account or its salon is suspended'],
+  party_unavailable: [409, 'The salon or hairdresser is suspended or deleted'],
+  owner_required: [403, 'Only the owner of the salon may do this'],
+  handover_required: [409, 'The owner must hand the salon over first'],
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;
@@ -67,6 +76,8 @@ export const Problem = type({
   'errors?': FieldError.array(),
   /** Present with `conflicting_bookings`. */
   'bookings?': Booking.array(),
+  /** Present with `rate_limited`, if the remaining time is known. */
+  'retryAfterSeconds?': 'number.integer',
   /** Present with `price_changed`. */
   'currentPriceYen?': 'number.integer',
 });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { createExpoPushSender } from './adapters/expo-push-sender';
 import { postgresFileStore } from './adapters/postgres-file-store';
+import { createPostgresRateLimiter } from './adapters/postgres-rate-limiter';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createThreadedPdfRenderer } from './adapters/threaded-pdf-renderer';
 import { parseEnvironment, toConfig } from './core/config';
@@ -20,13 +21,15 @@ await runCommand(async () => {
   await migrateDatabase(databaseUrl);
 
   const log = createLogger(environment.LOG_LEVEL);
+  const pool = createPool(databaseUrl, log, environment.DATABASE_POOL_SIZE);
   // The relative URLs below refer to what `npm run build` writes beside the bundle of this file.
   const deps: Deps = {
     config: toConfig(environment, fileURLToPath(new URL('../../app/dist/web', import.meta.url))),
-    db: createDatabase(createPool(databaseUrl, log, environment.DATABASE_POOL_SIZE)),
+    db: createDatabase(pool),
     clock: { now: Date.now },
     log,
     tokens: createTokenCodec(environment.JWT_SECRET),
+    rateLimiter: createPostgresRateLimiter(pool),
     mailer: createSmtpMailer(environment.SMTP_URL),
     push: createExpoPushSender(log, environment.EXPO_ACCESS_TOKEN),
     files: postgresFileStore,

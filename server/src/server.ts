@@ -6,9 +6,14 @@ import type { Route } from './core/http/route';
 import type { Job } from './core/jobs/job';
 import { registerSocket } from './core/realtime/register-socket';
 import type { SocketRoute } from './core/realtime/request-handlers';
+import { deleteExpiredDataJob } from './features/account/delete-expired-data';
+import { accountRoutes } from './features/account/routes';
 import { applicationRoutes } from './features/applications/routes';
 import { authenticateToken } from './features/auth/authenticate';
+import { credentialRoutes } from './features/auth/credential-routes';
 import { authRoutes } from './features/auth/routes';
+import { sendEmailCodeJob } from './features/auth/send-email-code';
+import { sendSecurityAlertJob } from './features/auth/send-security-alert';
 import { bookingRoutes } from './features/bookings/routes';
 import { chatRoutes, chatSocketRoutes } from './features/chat/routes';
 import {
@@ -22,6 +27,7 @@ import { fileRoutes } from './features/files/routes';
 import { remindOfInterviewsJob } from './features/interviews/remind-of-interviews';
 import { interviewRoutes, interviewSocketRoutes } from './features/interviews/routes';
 import { sendInterviewMailJob } from './features/interviews/send-interview-mail';
+import { moderationRoutes } from './features/moderation/routes';
 import { checkPushReceiptsJob } from './features/notifications/check-push-receipts';
 import { notificationRoutes } from './features/notifications/routes';
 import { sendPushJob } from './features/notifications/send-push';
@@ -29,13 +35,18 @@ import { profileRoutes } from './features/profiles/routes';
 import { salonRoutes } from './features/salons/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { searchRoutes } from './features/search/routes';
+import { teamRoutes } from './features/teams/routes';
 
 const ROUTES: Route[] = [
   ...authRoutes,
+  ...credentialRoutes,
+  ...accountRoutes,
+  ...moderationRoutes,
   ...fileRoutes,
   ...directoryRoutes,
   ...profileRoutes,
   ...salonRoutes,
+  ...teamRoutes,
   ...applicationRoutes,
   ...interviewRoutes,
   ...contractRoutes,
@@ -54,6 +65,9 @@ export const JOBS: Job[] = [
   sendContractMailJob,
   sendInterviewMailJob,
   remindOfInterviewsJob,
+  sendEmailCodeJob,
+  sendSecurityAlertJob,
+  deleteExpiredDataJob,
   sendPushJob,
   checkPushReceiptsJob,
 ];

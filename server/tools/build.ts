@@ -4,7 +4,7 @@ import packageJson from '../package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: ['src/main.ts', 'src/adapters/pdfkit-renderer.ts'],
+  entryPoints: ['src/main.ts', 'src/operator.ts', 'src/adapters/pdfkit-renderer.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

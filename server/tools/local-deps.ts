@@ -36,6 +36,11 @@ export function createLocalDeps(
       publicUrl: 'http://localhost',
       mailFrom: 'Freelance Stylist Booking <no-reply@example.com>',
       webDirectory: null,
+      trustedProxies: ['loopback'],
+      legalLinks: {
+        termsUrl: 'https://example.com/terms',
+        privacyUrl: 'https://example.com/privacy',
+      },
       stunUrls: [],
       turn: null,
       ...config,
@@ -44,6 +49,8 @@ export function createLocalDeps(
     clock: { now: Date.now },
     log,
     tokens: createTokenCodec(generateSecret()),
+    // Tests create hundreds of users from one address. Those of the limits pass in the real one.
+    rateLimiter: { consume: () => Promise.resolve() },
     mailer: { send: () => Promise.resolve() },
     push: createLocalPushSender(() => undefined),
     files: postgresFileStore,

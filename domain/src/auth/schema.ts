@@ -61,6 +61,9 @@ export const User = type({
   salonId: 'string | null',
   email: 'string',
   language: Language,
+  isEmailConfirmed: 'boolean',
+  /** Whether the user owns the salon `salonId`. */
+  isOwner: 'boolean',
   pushEnabled: 'boolean',
   /** The name under which a staff member writes in chat. */
   displayName: 'string | null',

@@ -29,7 +29,8 @@ export const SalonInput = type({
 });
 export type SalonInput = typeof SalonInput.infer;
 
-export const SalonPatch = SalonInput.partial();
+/** Setting `active` to false pauses the listing; renters can still book. */
+export const SalonPatch = SalonInput.partial().merge({ 'active?': 'boolean' });
 export type SalonPatch = typeof SalonPatch.infer;
 
 export const SeatInput = type({ label: defineText({ maxLength: 30 }) });

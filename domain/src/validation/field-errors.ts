@@ -30,6 +30,8 @@ export const FieldErrorCode = type.enumerated(
   'hours_overlap',
   'photo_not_found',
   'time_in_past',
+  'code_format',
+  'password_incorrect',
 );
 export type FieldErrorCode = typeof FieldErrorCode.infer;
 

@@ -30,8 +30,13 @@ export function getOtherSide(actor: PartyActor): Side {
   return actor.role === 'hairdresser' ? 'salon' : 'hairdresser';
 }
 
-/** Returns the column and value that restrict a table of `Parties` to the rows of `actor`. */
-export function getPartyFilter(actor: PartyActor): { column: keyof Parties; id: string } {
+/** The column and value that restrict a table of `Parties` to one hairdresser or salon. */
+export interface PartyFilter {
+  column: keyof Parties;
+  id: string;
+}
+
+export function getPartyFilter(actor: PartyActor): PartyFilter {
   return actor.role === 'hairdresser'
     ? { column: 'hairdresserId', id: actor.userId }
     : { column: 'salonId', id: actor.salonId };

@@ -1,3 +1,4 @@
+import type { LegalLinks } from '@stylist/domain/account/schema';
 import { type } from 'arktype';
 import { SetupError } from './setup-error';
 
@@ -8,11 +9,15 @@ export interface Config {
   mailFrom: string;
   /** The directory of the exported web app, or null to serve the API alone. */
   webDirectory: string | null;
+  /** The addresses or CIDR ranges whose `X-Forwarded-For` header is believed. */
+  trustedProxies: string[];
+  legalLinks: LegalLinks;
   stunUrls: string[];
   /** `secret` is coturn's `static-auth-secret`. */
   turn: { urls: string[]; secret: string } | null;
 }
 
+const WebUrl = type(/^https?:\/\/\S+$/).describe('an https:// URL');
 const CommaSeparatedList = type.string.pipe((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const Environment = type({
@@ -22,6 +27,9 @@ const Environment = type({
   SMTP_URL: type(/^smtps?:\/\/\S+$/).describe('an smtp:// or smtps:// URL'),
   MAIL_FROM: type(/\S@\S/).describe('a sender address'),
   'EXPO_ACCESS_TOKEN?': 'string',
+  'TERMS_URL?': WebUrl,
+  'PRIVACY_URL?': WebUrl,
+  TRUSTED_PROXIES: CommaSeparatedList.default('loopback,uniquelocal'),
   STUN_URLS: CommaSeparatedList.default(''),
   TURN_URLS: CommaSeparatedList.default(''),
   TURN_SECRET: "string = ''",
@@ -51,6 +59,11 @@ export function toConfig(environment: Environment, webDirectory: string | null):
     publicUrl: new URL(environment.PUBLIC_URL).origin,
     mailFrom: environment.MAIL_FROM,
     webDirectory,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    legalLinks: {
+      termsUrl: environment.TERMS_URL ?? null,
+      privacyUrl: environment.PRIVACY_URL ?? null,
+    },
     stunUrls: environment.STUN_URLS,
     turn: turnUrls.length > 0 ? { urls: turnUrls, secret: turnSecret } : null,
   };

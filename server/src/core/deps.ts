@@ -6,6 +6,7 @@ import type { FileStore } from './file-store';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/document';
 import type { PushSender } from './push';
+import type { RateLimiter } from './rate-limits';
 import type { TokenCodec } from './tokens';
 
 export interface Clock {
@@ -19,6 +20,7 @@ export interface Deps {
   clock: Clock;
   log: Logger;
   tokens: TokenCodec;
+  rateLimiter: RateLimiter;
   mailer: Mailer;
   push: PushSender;
   files: FileStore;

@@ -1,7 +1,7 @@
-import { Problem, Refusal } from '@stylist/domain/refusals';
+import { Refusal } from '@stylist/domain/refusals';
 import { SECOND_MS } from '@stylist/domain/time/jst';
 import type { ServerClock } from '../clock/server-clock';
-import { NetworkError } from './errors';
+import { NetworkError, parseRefusal } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -10,9 +10,9 @@ export type Transport = (request: Request) => Promise<Response>;
 
 async function readRefusal(response: Response): Promise<Refusal> {
   const body: unknown = await response.json().catch(() => null);
-  if (Problem.allows(body)) return new Refusal(body.code, body);
-  // The body is a proxy's error page, or has a code that is newer than this build of the app.
-  return new Refusal(response.status >= 502 ? 'service_unavailable' : 'internal_error');
+  // A proxy answers with an HTML page while the server is unreachable.
+  const fallbackCode = response.status >= 502 ? 'service_unavailable' : 'internal_error';
+  return parseRefusal(body) ?? new Refusal(fallbackCode);
 }
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {

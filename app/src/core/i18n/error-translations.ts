@@ -51,6 +51,15 @@ const ja: ErrorTranslation = {
   room_not_open: 'まだ入室できません',
   room_closed: 'この面談は終了しました',
   room_occupied: 'ほかのスタッフが入室しています',
+
+  invalid_code: 'コードが正しくないか、有効期限が切れています。',
+  birth_date_required: '本人確認のため、登録した生年月日を入力してください。',
+  salon_name_required: '本人確認のため、登録したサロン名を入力してください。',
+  recovery_fact_mismatch: '登録されている内容と一致しません。',
+  account_suspended: 'このアカウントは利用停止中です。運営者にお問い合わせください。',
+  party_unavailable: '相手のアカウントは現在利用できません。',
+  owner_required: 'この操作は、サロンのオーナーのみ行えます。',
+  handover_required: '先に、ほかのスタッフへオーナーを引き継いでください。',
 };
 
 const en: ErrorTranslation = {
@@ -100,6 +109,15 @@ const en: ErrorTranslation = {
   room_not_open: 'Room not open yet',
   room_closed: 'This interview has ended',
   room_occupied: 'A colleague is already in the room',
+
+  invalid_code: 'That code is wrong or has expired.',
+  birth_date_required: 'To confirm it’s you, enter the birth date on your résumé.',
+  salon_name_required: 'To confirm it’s you, enter your salon’s name.',
+  recovery_fact_mismatch: 'That doesn’t match what we have on file.',
+  account_suspended: 'This account is suspended. Please contact the service’s operator.',
+  party_unavailable: 'The other party’s account isn’t available right now.',
+  owner_required: 'Only the salon’s owner can do this.',
+  handover_required: 'Hand ownership over to a colleague first.',
 };
 
 declare module 'i18next' {

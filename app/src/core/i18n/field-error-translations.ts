@@ -30,6 +30,8 @@ const ja: Record<FieldErrorCode, string> = {
   hours_overlap: '翌日の営業時間と重なっています',
   photo_not_found: '写真をもう一度追加してください',
   time_in_past: 'これから先の日時を指定してください',
+  code_format: 'コードを正しく入力してください',
+  password_incorrect: 'パスワードが違います',
 };
 
 const en: Record<FieldErrorCode, string> = {
@@ -61,6 +63,8 @@ const en: Record<FieldErrorCode, string> = {
   hours_overlap: 'These hours run into the next day’s',
   photo_not_found: 'Add the photo again',
   time_in_past: 'Choose a time in the future',
+  code_format: 'Enter the code exactly as you received it',
+  password_incorrect: 'That password is incorrect',
 };
 
 declare module 'i18next' {

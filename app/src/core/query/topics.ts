@@ -4,7 +4,7 @@ import type { GetPath } from '../api/create-api';
 
 /** The queries that become outdated when something under each topic changes. */
 const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
-  account: ['/me'],
+  account: ['/me', '/me/sessions', '/me/deletion-preview', '/team'],
   profile: ['/me', '/me/profile'],
   salon: [
     '/salons',
@@ -31,7 +31,7 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/bookings-outside-hours',
   ],
   availability: ['/salons', '/salons/{id}/availability'],
-  threads: ['/threads', '/threads/{id}', '/me/badges'],
+  threads: ['/blocked-contacts', '/threads', '/threads/{id}', '/me/badges'],
   notifications: ['/notifications', '/me/badges'],
 };
 

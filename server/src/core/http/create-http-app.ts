@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { Deps } from '../deps';
 import { sendProblem } from './problems';
 import { toJsonSchema } from './route-schema';
+import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -18,6 +19,7 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance,
     genReqId: () => randomUUID(),
+    trustProxy: deps.config.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendProblem,
   });
@@ -33,6 +35,7 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
     (_request, body, done) => done(null, body),
   );
 
+  await addSecurityHeaders(app, deps.config.publicUrl);
   await app.register(fastifyCookie, { hook: false });
   await app.register(fastifySwagger, {
     openapi: {

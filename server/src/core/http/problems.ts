@@ -22,6 +22,8 @@ export function reportProblem(error: unknown, log: FastifyBaseLogger): Problem {
 export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const problem = reportProblem(error, request.log);
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
-  if (problem.status === 503) reply.header('retry-after', 1);
+  if (problem.status === 429 || problem.status === 503) {
+    reply.header('retry-after', problem.retryAfterSeconds ?? 1);
+  }
   reply.status(problem.status).type('application/problem+json').send(problem);
 }

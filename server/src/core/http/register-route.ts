@@ -8,6 +8,7 @@ import { hashSha256 } from '../crypto';
 import type { IdempotencyKey } from '../db/idempotency';
 import type { Deps } from '../deps';
 import { assertAccess } from './access';
+import { enforceRateLimits } from './enforce-rate-limits';
 import { createInputParser } from './parse-input';
 import { getSuccessStatus, type Route } from './route';
 import { buildRouteSchema } from './route-schema';
@@ -73,6 +74,7 @@ export function registerRoute(
       const params = parseParams?.(request.params);
       const query = parseQuery?.(request.query);
       request.body = parseBody(request.body);
+      if (route.rateLimits) await enforceRateLimits(deps.rateLimiter, route.rateLimits, request);
       const idempotencyKey = route.idempotent ? readIdempotencyKey(deps, request) : null;
       const { actor, body } = request;
 

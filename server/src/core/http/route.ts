@@ -2,6 +2,7 @@ import type { Schema } from '@stylist/domain/validation/validate';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { IdempotencyKey } from '../db/idempotency';
 import type { Deps } from '../deps';
+import type { RateLimitName } from '../rate-limits';
 import type { Access, ActorByAccess } from './access';
 
 interface RouteContext<Level extends Access, Params, Query, Body> {
@@ -35,6 +36,7 @@ export interface Route<
   path: string;
   summary: string;
   access: Level;
+  rateLimits?: RateLimitName[];
   params?: Schema<Params>;
   query?: Schema<Query>;
   body?: Schema<Body>;

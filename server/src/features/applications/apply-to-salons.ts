@@ -3,6 +3,7 @@ import { getPhotoId } from '@stylist/domain/files/schema';
 import { Resume } from '@stylist/domain/profiles/schema';
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import { sql } from 'kysely';
 import type { HairdresserActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
@@ -11,6 +12,7 @@ import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
 import { findProfile } from '../profiles/get-profile';
+import { selectBlockingSides } from '../salons/pair-status';
 import { IS_SALON_LISTED } from '../salons/salon-columns';
 
 // Drops everything that a profile has beyond the résumé, in particular the contract details.
@@ -62,10 +64,18 @@ export function applyToSalons(
   return runTransaction(deps, actor, async (tx, now) => {
     const salons = await tx
       .selectFrom('salons')
-      .select(['id', 'name', IS_SALON_LISTED.as('isAvailable')])
+      .select([
+        'id',
+        'name',
+        sql<boolean>`${IS_SALON_LISTED} and ${selectBlockingSides(actor.userId)} = '{}'`.as(
+          'isAvailable',
+        ),
+      ])
       .where(isAnyOf('id', salonIds))
       // A fixed insertion order keeps two overlapping requests from deadlocking.
       .orderBy('id')
+      // Waits for a salon that is being closed, which would otherwise keep an open application.
+      .forShare()
       .execute();
     const availableIds = salons.filter((salon) => salon.isAvailable).map((salon) => salon.id);
 

@@ -17,6 +17,7 @@ export const applicationRoutes: Route[] = [
     path: '/applications',
     summary: 'Send the current résumé to one or more salons',
     access: 'hairdresser',
+    rateLimits: ['applyPerUser'],
     body: ApplyInput,
     idempotent: true,
     status: 201,

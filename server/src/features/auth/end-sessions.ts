@@ -1,12 +1,15 @@
+import type { EndSessionsInput } from '@stylist/domain/auth/recovery-schema';
+import { Refusal } from '@stylist/domain/refusals';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Actor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
 import type { Deps } from '../../core/deps';
 import { publishEvents } from '../../core/realtime/publish';
+import { confirmPassword } from './confirm-password';
 
 /** Revokes the sessions that match `filter`, closes their sockets, and returns their number. */
-export async function endSessions(
+async function endSessions(
   tx: Transaction,
   filter: ExpressionOrFactory<DB, 'sessions', SqlBool>,
 ): Promise<number> {
@@ -20,4 +23,31 @@ export async function signOut(deps: Deps, actor: Actor): Promise<void> {
   await deps.db
     .transaction()
     .execute((tx) => endSessions(tx, (eb) => eb('id', '=', actor.sessionId)));
+}
+
+export function endUserSessions(
+  tx: Transaction,
+  userId: string,
+  keptSessionId: string | null = null,
+): Promise<number> {
+  return endSessions(tx, (eb) =>
+    eb('userId', '=', userId).and('id', 'is distinct from', keptSessionId),
+  );
+}
+
+export async function endOtherSessions(
+  deps: Deps,
+  actor: Actor,
+  { password, sessionId }: EndSessionsInput,
+): Promise<void> {
+  const { userId } = actor;
+  await confirmPassword(deps, actor, password);
+  const endedCount = await deps.db
+    .transaction()
+    .execute((tx) =>
+      sessionId
+        ? endSessions(tx, (eb) => eb.and({ id: sessionId, userId }))
+        : endUserSessions(tx, userId, actor.sessionId),
+    );
+  if (sessionId && endedCount === 0) throw new Refusal('not_found');
 }

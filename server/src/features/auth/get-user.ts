@@ -1,6 +1,6 @@
 import type { User } from '@stylist/domain/auth/schema';
 import { Refusal } from '@stylist/domain/refusals';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../core/db/database';
 
 /** Returns undefined for a deleted user. */
@@ -13,7 +13,13 @@ export function findUser(
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .select(['id', 'authId', 'role', 'salonId', 'email', 'createdAt'])
     .select(['language', 'pushEnabled', 'displayName'])
-    .select((eb) => eb('profiles.userId', 'is not', null).$castTo<boolean>().as('hasProfile'))
+    .select([
+      sql<boolean>`profiles.user_id is not null`.as('hasProfile'),
+      sql<boolean>`email_confirmed_at is not null`.as('isEmailConfirmed'),
+      sql<boolean>`exists (select from salons where id = users.salon_id and owner_id = users.id)`.as(
+        'isOwner',
+      ),
+    ])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .$narrowType<{ email: NotNull }>()

@@ -26,6 +26,7 @@ export const authRoutes: Route[] = [
     path: '/auth/sign-up',
     summary: 'Create an account and sign in',
     access: 'public',
+    rateLimits: ['signUpPerAddress'],
     body: SignUpInput,
     status: 201,
     response: SessionGrant,
@@ -39,6 +40,7 @@ export const authRoutes: Route[] = [
     path: '/auth/sign-in',
     summary: 'Sign in',
     access: 'public',
+    rateLimits: ['signInPerAddress', 'signInPerAddressAndEmail'],
     body: SignInInput,
     response: SessionGrant,
     async handle({ deps, body, request, reply }) {

@@ -21,11 +21,17 @@ export async function signIn(
     // The password may have been changed, or the account deleted, during the verification.
     const current = await tx
       .selectFrom('users')
-      .select('passwordHash')
+      .select(['passwordHash', 'suspendedAt', 'salonId'])
       .where('id', '=', user.id)
       .forShare()
       .executeTakeFirstOrThrow();
     if (current.passwordHash !== user.passwordHash) throw new Refusal('invalid_credentials');
+    const salon = await tx
+      .selectFrom('salons')
+      .select('suspendedAt')
+      .where('id', '=', current.salonId)
+      .executeTakeFirst();
+    if (current.suspendedAt || salon?.suspendedAt) throw new Refusal('account_suspended');
     return startSession(deps, tx, user.id, userAgent);
   });
 }

@@ -3,6 +3,7 @@ import { Refusal, requireFound } from '@stylist/domain/refusals';
 import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
 import { sql } from 'kysely';
 import type { Transaction } from '../../core/db/database';
+import { isPairActive } from '../salons/pair-status';
 import { selectOpeningCalendar } from '../salons/salon-columns';
 import { lockSeat } from '../salons/seats';
 
@@ -44,10 +45,12 @@ export async function lockRental(
   if (!seat.active) throw new Refusal('seat_inactive');
 
   // A separate statement, so that it sees what committed while the locks were awaited.
-  const conditions = await tx
+  const { isActive, ...conditions } = await tx
     .selectFrom('salons')
+    .select(isPairActive(hairdresserId).as('isActive'))
     .select(['pricePerSlotYen', 'cancelCutoffHours', selectOpeningCalendar().as('calendar')])
     .where('id', '=', salonId)
     .executeTakeFirstOrThrow();
+  if (!isActive) throw new Refusal('party_unavailable');
   return { ...conditions, salonId, hairdresserId, seatId, contractId };
 }

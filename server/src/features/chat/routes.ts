@@ -16,7 +16,10 @@ import { markThreadRead } from './mark-thread-read';
 import { sendMessage } from './send-message';
 
 export const chatSocketRoutes: SocketRoute[] = [
-  defineSocketRoute('send_message', ({ deps, actor, data }) => sendMessage(deps, actor, data)),
+  defineSocketRoute('send_message', async ({ deps, actor, data }) => {
+    await deps.rateLimiter.consume('messagePerUser', actor.userId);
+    return sendMessage(deps, actor, data);
+  }),
 ];
 
 export const chatRoutes: Route[] = [

@@ -2,8 +2,9 @@ import type { ThreadDetail } from '@stylist/domain/chat/schema';
 import { parsePairId } from '@stylist/domain/parties';
 import { Refusal } from '@stylist/domain/refusals';
 import { sql } from 'kysely';
-import { getPartyFilter, type PartyActor } from '../../core/actor';
+import { getPartyFilter, getSide, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
+import { isPairActive, selectBlockingSides } from '../salons/pair-status';
 import { IS_SALON_LISTED } from '../salons/salon-columns';
 
 /** Throws `not_found` unless `actor` is one of the two parties in `pairId`. */
@@ -27,7 +28,8 @@ export async function getContactStatus(
     .selectFrom(['salons', 'users'])
     .select([
       IS_SALON_LISTED.as('isSalonListed'),
-      sql<boolean>`users.deleted_at is null`.as('canCommunicate'),
+      isPairActive(hairdresserId).as('isActive'),
+      selectBlockingSides(hairdresserId).as('blockingSides'),
       sql<boolean>`exists (select from threads where id = ${threadId})
         or exists (select from applications where salon_id = salons.id and hairdresser_id = users.id)
       `.as('hasHistory'),
@@ -37,5 +39,7 @@ export async function getContactStatus(
     .executeTakeFirst();
 
   if (!pair || (actor.role === 'salon_staff' && !pair.hasHistory)) throw new Refusal('not_found');
-  return pair.canCommunicate && (pair.hasHistory || pair.isSalonListed) ? 'open' : 'unavailable';
+  if (pair.blockingSides.includes(getSide(actor))) return 'blocked_by_you';
+  if (!pair.isActive || pair.blockingSides.length > 0) return 'unavailable';
+  return pair.hasHistory || pair.isSalonListed ? 'open' : 'unavailable';
 }

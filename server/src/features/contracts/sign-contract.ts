@@ -25,6 +25,13 @@ async function recordSignature(
   const contract = await getContractRow(tx, actor, contractId);
   assertPrintable(details, 'details.');
   await lockApplication(tx, actor, contract.applicationId);
+  // A suspended salon must not receive bank details through an offer that it made earlier.
+  const salon = await tx
+    .selectFrom('salons')
+    .select('suspendedAt')
+    .where('id', '=', contract.salonId)
+    .executeTakeFirstOrThrow();
+  if (salon.suspendedAt) throw new Refusal('party_unavailable');
 
   if (saveDetails || !(await hasSignedContract(tx, actor.userId))) {
     await saveContractDetails(tx, actor.userId, details);

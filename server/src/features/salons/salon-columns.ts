@@ -21,7 +21,8 @@ export const SALON_SUMMARY_COLUMNS = [
 ] as const;
 
 /** Whether the salon appears in search and accepts applications. */
-export const IS_SALON_LISTED = sql<boolean>`salons.active`;
+export const IS_SALON_LISTED = sql<boolean>`
+  (salons.active and salons.closed_at is null and salons.suspended_at is null)`;
 
 export function selectOpeningCalendar(): RawBuilder<OpeningCalendar> {
   return sql`jsonb_build_object('hours', salons.hours)`;

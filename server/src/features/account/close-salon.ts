@@ -1,0 +1,31 @@
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import type { Transaction } from '../../core/db/database';
+import { isAnyOf } from '../../core/db/expressions';
+import type { Deps } from '../../core/deps';
+import { deleteUnusedPhotos } from '../files/delete-unused-photos';
+import { lockSalon } from '../salons/lock-salon';
+import { publishSalonChange } from '../salons/publish-salon-change';
+
+/** The name and address stay, because hairdressers' past bookings show them. */
+export async function closeSalon(
+  deps: Deps,
+  tx: Transaction,
+  salonId: string,
+  now: EpochMs,
+): Promise<void> {
+  const { photoIds } = await lockSalon(tx, salonId);
+  await tx
+    .updateTable('salons')
+    .set({ closedAt: toInstant(now), photoIds: [] })
+    .where('id', '=', salonId)
+    .execute();
+  await deleteUnusedPhotos(deps, tx, isAnyOf('id', photoIds));
+  await tx.deleteFrom('invitations').where('salonId', '=', salonId).execute();
+  // Nobody is left to read the résumés that the salon received.
+  await tx
+    .updateTable('applications')
+    .set({ resumeSnapshot: null, resumePhotoId: null })
+    .where('salonId', '=', salonId)
+    .execute();
+  await publishSalonChange(tx, salonId);
+}

@@ -1,0 +1,72 @@
+import { Refusal } from '@stylist/domain/refusals';
+import type { EpochMs } from '@stylist/domain/time/jst';
+import type { Actor, PartyFilter } from '../../core/actor';
+import type { Transaction } from '../../core/db/database';
+import type { Deps } from '../../core/deps';
+import { closeContractedApplication } from '../applications/application-status';
+import { closeApplication } from '../applications/close-application';
+import { confirmPassword } from '../auth/confirm-password';
+import { endUserSessions } from '../auth/end-sessions';
+import { cancelFutureBookings } from '../bookings/cancel-future-bookings';
+import { voidLiveContract } from '../contracts/void-contract';
+import { endPendingInterview } from '../interviews/change-interview';
+import { notify } from '../notifications/notify';
+import { lockSalon } from '../salons/lock-salon';
+import { closeSalon } from './close-salon';
+import { eraseUser } from './erase-user';
+import { getDeletionScope } from './preview-deletion';
+
+async function closeOpenApplications(
+  tx: Transaction,
+  party: PartyFilter,
+  now: EpochMs,
+): Promise<void> {
+  const isSalon = party.column === 'salonId';
+  const applications = await tx
+    .selectFrom('applications')
+    .select(['id', 'salonId', 'hairdresserId', 'status'])
+    .where(party.column, '=', party.id)
+    .where('closedAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  for (const application of applications) {
+    const contractId =
+      application.status === 'contracted' && (await voidLiveContract(tx, application.id, now));
+    if (contractId) {
+      await closeContractedApplication(tx, application.id, now);
+      await endPendingInterview(tx, application.id, now);
+      const subject = { ...application, id: contractId };
+      await notify(tx, {
+        kind: 'contract_voided',
+        subject,
+        audience: isSalon ? 'hairdresser' : 'salon',
+        now,
+      });
+    } else {
+      await closeApplication(tx, application, isSalon ? 'declined' : 'withdrawn', now);
+    }
+  }
+}
+
+export async function deleteAccount(deps: Deps, actor: Actor, password: string): Promise<void> {
+  await confirmPassword(deps, actor, password);
+  await deps.db.transaction().execute(async (tx) => {
+    const now = deps.clock.now();
+    // Waits for the user's writes in progress, and refuses any later ones.
+    await endUserSessions(tx, actor.userId);
+    if (actor.salonId) await lockSalon(tx, actor.salonId);
+    const { requiresHandover, party } = await getDeletionScope(tx, actor.userId);
+    if (requiresHandover) throw new Refusal('handover_required');
+
+    if (party) {
+      await closeOpenApplications(tx, party, now);
+      await cancelFutureBookings(tx, party, now);
+    }
+    if (party?.column === 'salonId') await closeSalon(deps, tx, party.id, now);
+    await eraseUser(deps, tx, actor.userId, now);
+    // A sign-in may have committed before the user's row was updated.
+    await endUserSessions(tx, actor.userId);
+  });
+}

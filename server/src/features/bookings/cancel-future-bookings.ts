@@ -1,0 +1,48 @@
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import type { PartyFilter } from '../../core/actor';
+import type { Database, Transaction } from '../../core/db/database';
+import { cancelBookings } from './cancel-booking';
+
+// One stored reason is shown to both parties, whose languages can differ.
+const REASONS = {
+  hairdresser: 'アカウントが利用できなくなったため / The account is no longer available',
+  salon: 'サロンが利用できなくなったため / The salon is no longer available',
+};
+
+/** Lists the confirmed bookings of `party` that have not started. */
+export async function listFutureBookingIds(
+  db: Database,
+  party: PartyFilter,
+  now: EpochMs,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('seatTimes')
+    .select('id')
+    .where(party.column, '=', party.id)
+    .where((eb) => eb.and({ kind: 'booking', status: 'confirmed' }))
+    .where('startAt', '>', toInstant(now))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** For a hairdresser or salon that is being deleted or suspended. The cutoff does not apply. */
+export async function cancelFutureBookings(
+  tx: Transaction,
+  party: PartyFilter,
+  now: EpochMs,
+): Promise<void> {
+  // Waits for bookings in progress, which hold a share lock on their contract.
+  await tx
+    .selectFrom('contracts')
+    .select('id')
+    .where(party.column, '=', party.id)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const side = party.column === 'salonId' ? 'salon' : 'hairdresser';
+  await cancelBookings(tx, await listFutureBookingIds(tx, party, now), {
+    side,
+    reason: REASONS[side],
+    now,
+  });
+}
