@@ -24,7 +24,9 @@ function getRunnerOptions(deps: Deps, pool: pg.Pool, jobs: Job[]): RunnerOptions
     ];
     deps.log[pinoLevel]({ job: scope.taskIdentifier }, message);
   });
-  return { pgPool: pool, taskList, logger, noHandleSignals: true };
+  // Only with batching does a stopping runner wait until the results of its jobs are recorded.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  return { pgPool: pool, taskList, logger, preset, noHandleSignals: true };
 }
 
 export function startWorker(deps: Deps, pool: pg.Pool, jobs: Job[]): Promise<Runner> {
