@@ -5,6 +5,7 @@ import {
   createSalon,
   type TestSalon,
 } from '@stylist/server/test/support/builders';
+import { buildDailyHours } from '@stylist/server/test/support/sample-inputs';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/fixtures';
 import { getCell } from './support/seat-grid';
@@ -109,4 +110,29 @@ test('a block cancels bookings only after staff have seen every one', async ({
     expected,
     expected,
   ]);
+});
+
+test('a booking after midnight counts on the date on which the salon opened', async ({
+  server,
+  openAppAs,
+}) => {
+  const salon = await createSalon(server, { hours: buildDailyHours('18:00', '02:00') });
+  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 00:30`);
+  const page = await openAppAs(salon.staff, SCHEDULE_PATH);
+  await expect(page.getByText('Fri, Jan 8 · 0 bookings · ¥0')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Thu, Jan 7' }).click();
+
+  await expect(page.getByText('Thu, Jan 7 · 1 booking · ¥2,000')).toBeVisible();
+});
+
+test('the grid keeps its scroll offset while a booking is open', async ({ server, openAppAs }) => {
+  const salon = await createSalon(server, { seatLabels: ['A', 'B', 'C', 'D', 'E'] });
+  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 19:00`);
+  const page = await openAppAs(salon.staff, SCHEDULE_PATH);
+
+  await getCell(page, 'A', '19:00').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getCell(page, 'B', '19:00')).toBeInViewport();
 });

@@ -9,7 +9,7 @@ import { findObstacle, type GridDay, type GridEntry, type GridSeat } from './gri
 import { containsIndex, ROW_HEIGHT, type CellPosition } from './grid-layout';
 import { getRowSpan, type GridRow } from './grid-rows';
 import type { SelectionAction } from './selection';
-import { SlotCell } from './slot-cell';
+import { SlotCell, type SlotState } from './slot-cell';
 import { useSeatGridTranslation } from './translations';
 
 interface SeatColumnProps {
@@ -51,7 +51,6 @@ export const SeatColumn = memo(function SeatColumn({
   const t = useSeatGridTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const stateNames = t('states', { returnObjects: true });
 
   const pressCell = useCallback(
     (row: GridRow) => {
@@ -61,9 +60,15 @@ export const SeatColumn = memo(function SeatColumn({
     [columnIndex, seat.id, setTabStop, onSelectionAction],
   );
 
-  function formatLabel(range: TimeRange, state: string): string {
-    return `${seat.label}, ${formatGridRange(range, day.date, language)}, ${state}`;
-  }
+  const formatLabel = useCallback(
+    (range: TimeRange, stateText: string) =>
+      `${seat.label}, ${formatGridRange(range, day.date, language)}, ${stateText}`,
+    [seat.label, day.date, language],
+  );
+  const formatCellLabel = useCallback(
+    (row: GridRow, state: SlotState) => formatLabel(row, t(`states.${state}`)),
+    [formatLabel, t],
+  );
 
   function renderCell(row: GridRow): ReactNode {
     const obstacle = findObstacle(day, seat, row);
@@ -72,8 +77,8 @@ export const SeatColumn = memo(function SeatColumn({
       <SlotCell
         key={row.start}
         row={row}
-        label={formatLabel(row, stateNames[isSelected ? 'selected' : (obstacle ?? 'free')])}
-        isFree={obstacle === null}
+        state={isSelected ? 'selected' : (obstacle ?? 'free')}
+        formatLabel={formatCellLabel}
         tabStopRef={row.index === tabStopRow ? tabStopRef : undefined}
         onPress={pressCell}
       />

@@ -1,14 +1,18 @@
 import { memo, type ReactNode, type RefObject } from 'react';
 import { Pressable, View } from 'react-native';
 import { createThemedStyles } from '../../ui/theme';
+import type { Obstacle } from './grid-day';
 import { ROW_HEIGHT } from './grid-layout';
 import type { GridRow } from './grid-rows';
 import { getFocusProps } from './use-roving-focus';
 
+export type SlotState = 'free' | 'selected' | Obstacle;
+
 interface SlotCellProps {
   row: GridRow;
-  label: string;
-  isFree: boolean;
+  state: SlotState;
+  /** Called by the cell, so that a tap formats only the names of cells whose state changes. */
+  formatLabel: (row: GridRow, state: SlotState) => string;
   tabStopRef: RefObject<View | null> | undefined;
   onPress: (row: GridRow) => void;
 }
@@ -16,17 +20,18 @@ interface SlotCellProps {
 /** A cell that is not free can be pressed too, so that the screen can say why it is unavailable. */
 export const SlotCell = memo(function SlotCell({
   row,
-  label,
-  isFree,
+  state,
+  formatLabel,
   tabStopRef,
   onPress,
 }: SlotCellProps): ReactNode {
   const styles = useStyles();
+  const isFree = state === 'free' || state === 'selected';
   return (
     <Pressable
       {...getFocusProps(tabStopRef)}
       role="button"
-      aria-label={label}
+      aria-label={formatLabel(row, state)}
       onPress={() => onPress(row)}
       style={({ pressed }) => [
         styles.cell,
