@@ -7,7 +7,7 @@ import {
   type ServerFrame,
 } from '@stylist/domain/realtime/frames';
 import { SECOND_MS } from '@stylist/domain/time/jst';
-import { WebSocket as ReconnectingWebSocket } from 'partysocket';
+import ReconnectingWebSocket from 'partysocket/ws';
 import { NetworkError } from '../api/errors';
 import type { Session } from '../session/session';
 import { createStore, type ReadonlyStore } from '../store';
