@@ -51,8 +51,8 @@ function fitsOnPage(pdf: Pdf, height: number): boolean {
   return pdf.y + height <= pdf.page.maxY();
 }
 
-function drawRule(pdf: Pdf, lineWidth: number, color: string): void {
-  pdf.moveTo(MARGIN, pdf.y).lineTo(pdf.page.width - MARGIN, pdf.y);
+function drawRule(pdf: Pdf, y: number, lineWidth: number, color: string): void {
+  pdf.moveTo(MARGIN, y).lineTo(pdf.page.width - MARGIN, y);
   pdf.lineWidth(lineWidth).stroke(color);
 }
 
@@ -80,10 +80,10 @@ function layOutRow(
         left += width;
       }
       // The top rule is drawn after the cells, whose shading would cover it.
-      drawRule(pdf, ROW_RULE_WIDTH, COLORS.line);
+      drawRule(pdf, top, ROW_RULE_WIDTH, COLORS.line);
       pdf.x = MARGIN;
       pdf.y = top + height;
-      drawRule(pdf, ROW_RULE_WIDTH, COLORS.line);
+      drawRule(pdf, pdf.y, ROW_RULE_WIDTH, COLORS.line);
     },
   };
 }
@@ -132,7 +132,7 @@ function drawTitle(pdf: Pdf, title: string, subtitle: string | undefined): void 
   applyStyle(pdf, 'title').text(title, { align: 'center' });
   if (subtitle) applyStyle(pdf, 'subtitle').text(subtitle, { align: 'center' });
   pdf.y += SPACE_ABOVE.heading;
-  drawRule(pdf, 1, COLORS.primary);
+  drawRule(pdf, pdf.y, 1, COLORS.primary);
 }
 
 function drawFooters(pdf: Pdf, footer: string): void {

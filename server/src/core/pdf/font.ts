@@ -3,16 +3,12 @@ import { assertNoFieldErrors } from '@stylist/domain/refusals';
 import type { FieldError } from '@stylist/domain/validation/field-errors';
 import { openSync, type Font } from 'fontkit';
 
-function resolveFontPath(weight: string): string {
-  return createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`,
-  );
-}
+const require = createRequire(import.meta.url);
 
 /** Both weights cover the same characters. */
 export const PDF_FONT_PATHS = {
-  regular: resolveFontPath('400Regular'),
-  bold: resolveFontPath('700Bold'),
+  regular: require.resolve('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf'),
 };
 
 const font = openSync(PDF_FONT_PATHS.regular) as Font;
