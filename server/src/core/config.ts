@@ -1,5 +1,5 @@
 import type { LegalLinks } from '@stylist/domain/account/schema';
-import { type } from 'arktype';
+import { type, type Type } from 'arktype';
 import { SetupError } from './setup-error';
 
 export interface Config {
@@ -20,11 +20,20 @@ export interface Config {
 const WebUrl = type(/^https?:\/\/\S+$/).describe('an https:// URL');
 const CommaSeparatedList = type.string.pipe((text) => text.split(/[\s,]+/).filter(Boolean));
 
+/** Rejects what `new URL` would throw on, because that error prints the URL with its password. */
+function defineUrl(pattern: RegExp): Type<string> {
+  return type.string.narrow((text) => pattern.test(text) && URL.canParse(text));
+}
+
 const Environment = type({
   DATABASE_URL: type(/^postgres(ql)?:\/\//).describe('a postgres:// URL'),
   JWT_SECRET: type('string >= 32').describe('a random string of at least 32 characters'),
-  PUBLIC_URL: type(/^https?:\/\/[^/\s]+\/?$/).describe('an origin such as https://example.com'),
-  SMTP_URL: type(/^smtps?:\/\/\S+$/).describe('an smtp:// or smtps:// URL'),
+  PUBLIC_URL: defineUrl(/^https?:\/\/[^/\s]+\/?$/).describe(
+    'an origin such as https://example.com',
+  ),
+  SMTP_URL: defineUrl(/^smtps?:\/\/\S+$/).describe(
+    'an smtp:// or smtps:// URL with percent-encoded credentials',
+  ),
   MAIL_FROM: type(/\S@\S/).describe('a sender address'),
   'EXPO_ACCESS_TOKEN?': 'string',
   'TERMS_URL?': WebUrl,
@@ -34,8 +43,8 @@ const Environment = type({
   TURN_URLS: CommaSeparatedList.default(''),
   TURN_SECRET: "string = ''",
   HOST: "string = '0.0.0.0'",
-  PORT: "string.integer.parse = '3000'",
-  DATABASE_POOL_SIZE: "string.integer.parse = '16'",
+  PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
+  DATABASE_POOL_SIZE: type('string.integer.parse').to('number >= 1').default('16'),
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
 }).pipe((environment, traversal) =>
   environment.TURN_URLS.length > 0 && environment.TURN_SECRET === ''

@@ -30,9 +30,13 @@ test.for([
   ['DATABASE_URL', 'mysql://db.example.com'],
   ['PUBLIC_URL', 'booking.example.com'],
   ['PUBLIC_URL', 'https://example.com/booking'],
+  ['PUBLIC_URL', 'https://example.com:port'],
   ['SMTP_URL', ''],
+  ['SMTP_URL', 'smtps://user:unescaped/password@smtp.example.com'],
   ['MAIL_FROM', 'no-reply'],
   ['PORT', 'http'],
+  ['PORT', '80800'],
+  ['DATABASE_POOL_SIZE', '0'],
 ])('refuses %s=%s in one line', ([name, value]) => {
   expect(() => parseEnvironment({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(
     matchAdvice(name),
