@@ -1,3 +1,4 @@
+import type { ApplicationStatus } from '../applications/status';
 import { MINUTE_MS, type EpochMs } from '../time/jst';
 import type { TimeRange } from '../time/ranges';
 import type { FieldError } from '../validation/field-errors';
@@ -25,6 +26,15 @@ export function applyCurrentStatus<Value extends InterviewState>(
 ): Value {
   const hasEnded = interview.status === 'scheduled' && getRoomPhase(interview, now) === 'closed';
   return hasEnded ? { ...interview, status: 'done' } : interview;
+}
+
+/** An application has one pending interview at most, and gets no new one after an offer. */
+export function canScheduleInterview(
+  status: ApplicationStatus,
+  latestInterview: Pick<Interview, 'status'> | null,
+): boolean {
+  const isInReview = status === 'sent' || status === 'interview_scheduled';
+  return isInReview && latestInterview?.status !== 'scheduled';
 }
 
 export function getInterviewRange({

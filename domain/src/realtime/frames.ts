@@ -24,9 +24,14 @@ export const SOCKET_REQUESTS = {
   /** Replaces the set of salons for which `changed` events are sent to a non-member. */
   watch_salons: type({ salonIds: Id.array().atMostLength(MAX_WATCHED_SALONS) }),
   send_message: MessageInput,
-  /** The client generates `peerId` once per call, and sends it again after reconnecting. */
-  join_room: type({ roomName: Id, roomToken: 'string <= 2000', peerId: Id }),
-  leave_room: type({ roomName: Id }),
+  /** `peerId` is generated once per call. After reconnecting, it is sent with `isResuming`. */
+  join_room: type({
+    roomName: Id,
+    roomToken: 'string <= 2000',
+    peerId: Id,
+    'isResuming?': 'boolean',
+  }),
+  leave_room: type({ roomName: Id, peerId: Id }),
   /** `signal` is opaque to the server. */
   send_signal: type({ roomName: Id, signal: 'string <= 50000' }),
 };

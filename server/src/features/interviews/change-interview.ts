@@ -1,4 +1,4 @@
-import { findPastStartErrors } from '@stylist/domain/interviews/rules';
+import { findPastStartErrors, getRoomPhase } from '@stylist/domain/interviews/rules';
 import type { Interview, InterviewInput } from '@stylist/domain/interviews/schema';
 import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
 import type { EpochMs } from '@stylist/domain/time/jst';
@@ -35,14 +35,20 @@ async function reviseInterview(
   tx: Transaction,
   interviewId: string,
   changes: Updateable<Interviews>,
+  now: EpochMs,
 ): Promise<InterviewRow> {
   await enqueueInterviewMail(tx, interviewId);
-  return tx
+  const interview = await tx
     .updateTable('interviews')
     .set((eb) => ({ ...changes, revision: eb('revision', '+', 1) }))
     .where('id', '=', interviewId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  // Participants may resume a call outside the room's window, so they have to be removed.
+  if (getRoomPhase(interview, now) !== 'open') {
+    await tx.deleteFrom('roomParticipants').where('interviewId', '=', interviewId).execute();
+  }
+  return interview;
 }
 
 export function moveInterview(
@@ -54,11 +60,8 @@ export function moveInterview(
   return runTransaction(deps, actor, async (tx, now) => {
     await lockScheduledInterview(tx, actor, interviewId, now);
     assertNoFieldErrors(findPastStartErrors(input, now));
-    const interview = await reviseInterview(tx, interviewId, {
-      ...input,
-      remindedAt: null,
-      metAt: null,
-    });
+    const changes = { ...input, remindedAt: null, metAt: null };
+    const interview = await reviseInterview(tx, interviewId, changes, now);
     await notifyOfInterview(tx, interview, 'moved', now);
     return interview;
   });
@@ -71,7 +74,7 @@ export function cancelInterview(
 ): Promise<Interview> {
   return runTransaction(deps, actor, async (tx, now) => {
     const application = await lockScheduledInterview(tx, actor, interviewId, now);
-    const interview = await reviseInterview(tx, interviewId, { status: 'cancelled' });
+    const interview = await reviseInterview(tx, interviewId, { status: 'cancelled' }, now);
     if (application.status === 'interview_scheduled') {
       await transitionApplication(tx, application.id, 'sent', now);
     }
@@ -94,6 +97,6 @@ export async function endPendingInterview(
       .where('id', '=', interview.id)
       .execute();
   } else if (interview) {
-    await reviseInterview(tx, interview.id, { status: 'cancelled' });
+    await reviseInterview(tx, interview.id, { status: 'cancelled' }, now);
   }
 }

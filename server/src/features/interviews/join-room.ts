@@ -4,16 +4,26 @@ import { toInstant } from '@stylist/domain/time/jst';
 import { getPartyFilter, getSide, type PartyActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
-import { publishEvents } from '../../core/realtime/publish';
+import { publishEvents, type RealtimeEvent } from '../../core/realtime/publish';
 import { assertAdmission, getParticipants } from './room-admission';
 import { createPeerEvent } from './room-presence';
+
+function createReplacedEvent(
+  roomName: string,
+  { connectionId, peerId }: { connectionId: string; peerId: string },
+): RealtimeEvent {
+  return {
+    channels: [`connection:${connectionId}`],
+    frame: { type: 'room_replaced', roomName, peerId },
+  };
+}
 
 /** Admits `connectionId` to the room and tells each participant about the other. */
 export function joinRoom(
   deps: Deps,
   actor: PartyActor,
   connectionId: string,
-  { roomName, roomToken, peerId }: RequestData<'join_room'>,
+  { roomName, roomToken, peerId, isResuming }: RequestData<'join_room'>,
 ): Promise<void> {
   const { userId } = actor;
   const party = getPartyFilter(actor);
@@ -33,6 +43,11 @@ export function joinRoom(
     const { occupant, peer } = await getParticipants(tx, actor, interview.id);
     const isCallUnderWay = occupant?.userId === userId && occupant.peerId === peerId;
     if (!isCallUnderWay) assertAdmission(actor, interview, occupant, now);
+    // A call that was replaced while its socket was down must not displace its replacement.
+    if (isResuming && occupant && !isCallUnderWay) {
+      await publishEvents(tx, createReplacedEvent(roomName, { connectionId, peerId }));
+      return;
+    }
 
     const participant = { userId, peerId, connectionId, disconnectedAt: null };
     await tx
@@ -42,10 +57,7 @@ export function joinRoom(
       .execute();
 
     if (occupant && !isCallUnderWay) {
-      await publishEvents(tx, {
-        channels: [`connection:${occupant.connectionId}`],
-        frame: { type: 'room_replaced', roomName, peerId: occupant.peerId },
-      });
+      await publishEvents(tx, createReplacedEvent(roomName, occupant));
     }
     const peerState = peer
       ? { peerId: peer.peerId, isConnected: peer.disconnectedAt === null }

@@ -35,7 +35,7 @@ function findMembership(
 export function leaveRoom(
   { db, clock }: Deps,
   connectionId: string,
-  { roomName, hasLeft }: { roomName: string; hasLeft: boolean },
+  { roomName, peerId, hasLeft }: RequestData<'leave_room'> & { hasLeft: boolean },
 ): Promise<void> {
   return db.transaction().execute(async (tx) => {
     // The lock orders this against a join, so that the peer's last event is the current state.
@@ -46,9 +46,10 @@ export function leaveRoom(
       .forNoKeyUpdate()
       .execute();
     const membership = await findMembership(tx, connectionId, roomName);
-    if (!membership) return;
+    // A newer call on the same socket may have replaced the call that is leaving.
+    if (membership?.peerId !== peerId) return;
 
-    const { interviewId, peerId, otherConnectionId } = membership;
+    const { interviewId, otherConnectionId } = membership;
     const key = { interviewId, connectionId };
     if (hasLeft) {
       await tx

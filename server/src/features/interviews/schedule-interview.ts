@@ -1,4 +1,4 @@
-import { findPastStartErrors } from '@stylist/domain/interviews/rules';
+import { canScheduleInterview, findPastStartErrors } from '@stylist/domain/interviews/rules';
 import type { Interview, InterviewInput } from '@stylist/domain/interviews/schema';
 import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
 import type { SalonActor } from '../../core/actor';
@@ -21,7 +21,7 @@ export function scheduleInterview(
     const [interviewId] = await createOnce(tx, idempotencyKey, async () => {
       const { salonId, hairdresserId, status } = await lockApplication(tx, actor, applicationId);
       assertNoFieldErrors(findPastStartErrors(input, now));
-      if (status === 'offered' || (await findPendingInterview(tx, applicationId, now))) {
+      if (!canScheduleInterview(status, await findPendingInterview(tx, applicationId, now))) {
         throw new Refusal('application_status_conflict');
       }
       await transitionApplication(tx, applicationId, 'interview_scheduled', now);
