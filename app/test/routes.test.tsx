@@ -2,10 +2,12 @@
 import { beforeAll, expect, test } from '@jest/globals';
 import {
   createBooking,
+  createHairdresser,
   createRenter,
   createSalon,
   type TestUser,
 } from '@stylist/server/test/support/builders';
+import { createInterview } from '@stylist/server/test/support/interview-builders';
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getCurrentPath, launchApp, launchAppAs, routeModules } from './support/launch-app';
@@ -20,12 +22,14 @@ beforeAll(async () => {
   const salon = await createSalon(server);
   const renter = await createRenter(server, salon);
   const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
+  const interview = await createInterview(await createHairdresser(server), salon);
   users = [renter, salon.staff];
   idsByCollection = {
     applicants: renter.applicationId,
     applications: renter.applicationId,
     bookings: booking.id,
     contracts: renter.contractId,
+    interviews: interview.id,
     salons: salon.id,
   };
 });

@@ -1,11 +1,14 @@
 import './configure-platform';
 import type { Services } from '../core/services';
+import { createWebRtcRoom } from '../core/video/webrtc-room';
 import { getApiOrigin } from './api-origin';
 import { exportFile } from './export-file';
 import { PdfView } from './pdf-view';
 import { pickPhoto } from './pick-photo';
 import { createStorage, refreshTokenStore } from './storage';
 import { deleteTemporaryFiles } from './temporary-files';
+import { VideoView } from './video-view';
+import { openPermissionSettings, webRtcPlatform } from './webrtc-platform';
 
 export function createServices(apiOrigin = getApiOrigin()): Services {
   return {
@@ -16,5 +19,10 @@ export function createServices(apiOrigin = getApiOrigin()): Services {
     exportFile,
     deleteTemporaryFiles,
     PdfView,
+    video: {
+      createRoom: (options) => createWebRtcRoom(webRtcPlatform, options),
+      VideoView,
+      openPermissionSettings,
+    },
   };
 }

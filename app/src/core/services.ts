@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { VideoService } from './video/video-room';
 
 export interface KeyValueStorage {
   getString: (key: string) => string | undefined;
@@ -39,4 +40,5 @@ export interface Services {
   /** Deletes the unencrypted copies of viewed and shared files. Null in browsers, which make none. */
   deleteTemporaryFiles: (() => void) | null;
   PdfView: ComponentType<PdfViewProps>;
+  video: VideoService;
 }

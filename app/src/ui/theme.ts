@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -100,8 +101,16 @@ export const TEXT_STYLES = StyleSheet.create({
   caption: defineTextStyle(12, 16, '400'),
 });
 
+/** Fixes the color scheme of a subtree, whatever the system's setting is. */
+export const ColorSchemeOverride = createContext<'light' | 'dark' | null>(null);
+
+function useIsDarkScheme(): boolean {
+  const systemScheme = useColorScheme();
+  return (use(ColorSchemeOverride) ?? systemScheme) === 'dark';
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useIsDarkScheme() ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Creates the light and dark style sheets once, and returns the hook that selects between them. */
@@ -111,7 +120,7 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const lightStyles = StyleSheet.create(defineStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(defineStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useIsDarkScheme() ? darkStyles : lightStyles;
   };
 }
 

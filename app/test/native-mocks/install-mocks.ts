@@ -1,5 +1,7 @@
 // Replaces what has native code. jest-expo already mocks the file system and the other Expo modules.
 import { jest } from '@jest/globals';
+import { NativeModules } from 'react-native';
+import { inCallModule, webRtcModule } from './webrtc';
 
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => jest.requireActual('./fetch'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
@@ -23,6 +25,10 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => 'Pdf');
+
+// The JavaScript of these two libraries runs unchanged, apart from its debug log.
+Object.assign(NativeModules, { WebRTCModule: webRtcModule, InCallManager: inCallModule });
+jest.mock('react-native-webrtc/lib/commonjs/Logger');
 
 // FlashList renders only the rows that fit, and nothing has a size without a native layout pass.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

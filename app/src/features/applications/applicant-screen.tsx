@@ -1,5 +1,6 @@
 import type { Application } from '@stylist/domain/applications/schema';
 import { canTransition } from '@stylist/domain/applications/status';
+import { canScheduleInterview } from '@stylist/domain/interviews/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
@@ -9,6 +10,8 @@ import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { ContractPdfRow, ContractRow } from '../contracts/contract-rows';
 import { VoidContractRow } from '../contracts/void-contract-row';
+import { InterviewCard } from '../interviews/interview-card';
+import { ScheduleInterviewButton } from '../interviews/schedule-interview-button';
 import { ApplicationStatusBadge } from './application-status-badge';
 import { DeclineRow } from './decline-row';
 import { useApplication } from './queries';
@@ -33,11 +36,16 @@ export function ApplicantScreen({ applicationId }: { applicationId: string }): R
           onRefresh={query.refetch}
           footer={
             canTransition(application.status, 'offered') && (
-              <Button
-                variant="filled"
-                label={t('offer.title')}
-                onPress={() => router.push(`/applications/${applicationId}/offer`)}
-              />
+              <>
+                {canScheduleInterview(application.status, application.interview) && (
+                  <ScheduleInterviewButton applicationId={applicationId} />
+                )}
+                <Button
+                  variant="filled"
+                  label={t('offer.title')}
+                  onPress={() => router.push(`/applications/${applicationId}/offer`)}
+                />
+              </>
             )
           }
         >
@@ -49,9 +57,10 @@ export function ApplicantScreen({ applicationId }: { applicationId: string }): R
 }
 
 function ApplicantDetails({ application }: { application: Application }): ReactNode {
-  const { contract } = application;
+  const { contract, interview } = application;
   return (
     <>
+      {interview?.status === 'scheduled' && <InterviewCard interview={interview} />}
       {contract && (
         <CardList>
           <ContractRow contract={contract} />

@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { Avatar } from '../files/avatar';
 import { SalonPhoto } from '../files/salon-photo';
+import { InterviewBanner } from '../interviews/interview-banner';
 import { ApplicationStatusBadge } from './application-status-badge';
 import { useApplicationsTranslation } from './translations';
 
@@ -43,6 +44,7 @@ export function ApplicationCard({ application, ...cardProps }: ApplicationCardPr
           description={formatArea(salon, language)}
         />
       </Row>
+      {application.interview && <InterviewBanner interview={application.interview} />}
       {application.status === 'offered' && (
         <Row gap="sm" padding="md" style={styles.prompt}>
           <Icon icon={PenLine} color="warn" size={18} />
@@ -70,6 +72,7 @@ export function ApplicantCard({ application, ...cardProps }: ApplicationCardProp
           description={resume && t('applicants.experience', { count: resume.yearsExperience })}
         />
       </Row>
+      {application.interview && <InterviewBanner interview={application.interview} />}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { BookSeatButton } from '../contracts/book-seat-button';
 import { ContractRow } from '../contracts/contract-rows';
+import { JoinInterviewButton } from '../interviews/join-interview-button';
 import { SalonCard } from '../salons/salon-card';
 import { ApplicationStatusBadge } from './application-status-badge';
 import { ApplyAgainButton } from './apply-again-button';
@@ -37,13 +38,25 @@ export function ApplicationScreen({ applicationId }: { applicationId: string }):
     );
   }
 
+  function renderFooter(application: Application): ReactNode {
+    const { interview } = application;
+    const nextAction = renderNextAction(application);
+    if (interview?.status !== 'scheduled') return nextAction;
+    return (
+      <>
+        <JoinInterviewButton interview={interview} variant={nextAction ? 'tonal' : 'filled'} />
+        {nextAction}
+      </>
+    );
+  }
+
   return (
     <QueryScreen title={t('detail.title')} query={query}>
       {(application) => (
         <Screen
           title={t('detail.title')}
           onRefresh={query.refetch}
-          footer={renderNextAction(application)}
+          footer={renderFooter(application)}
         >
           <SalonCard
             salon={application.salon}

@@ -14,8 +14,9 @@ const VOID_CONTRACT = { ...SIGNED_CONTRACT, status: 'void', voidedAt } as const;
 function listSteps(
   status: ApplicationProgress['status'],
   contract: ApplicationProgress['contract'],
+  interview = null,
 ) {
-  return buildTimeline({ status, contract, createdAt }).map(
+  return buildTimeline({ status, contract, createdAt, interview }).map(
     ({ kind, state }) => `${kind}:${state}`,
   );
 }
@@ -27,7 +28,7 @@ describe('getDisplayStatus', () => {
     ['declined', VOID_CONTRACT, 'declined'],
     ['sent', VOID_OFFER, 'sent'],
   ] as const)('maps status %s with contract %j to %s', (status, contract, expected) => {
-    expect(getDisplayStatus({ status, contract, createdAt })).toBe(expected);
+    expect(getDisplayStatus({ status, contract })).toBe(expected);
   });
 });
 
@@ -40,6 +41,17 @@ describe('buildTimeline', () => {
       'booking:upcoming',
     ]);
   });
+
+  test.each([
+    ['interview_scheduled', 'scheduled', ['interview:current', 'contract:upcoming']],
+    ['interview_scheduled', 'done', ['interview:done', 'review:current']],
+    ['sent', 'cancelled', ['interviewCancelled:stopped', 'review:current']],
+  ] as const)(
+    'status %s with a %s interview continues with %j',
+    (status, interviewStatus, expected) => {
+      expect(listSteps(status, null, { status: interviewStatus }).slice(1, 3)).toEqual(expected);
+    },
+  );
 
   test('an offer makes the signature the current step', () => {
     expect(listSteps('offered', OFFER)).toEqual([
@@ -74,7 +86,9 @@ describe('buildTimeline', () => {
   );
 
   test('an ended contract lists each event with its own time', () => {
-    expect(buildTimeline({ status: 'contracted', contract: VOID_CONTRACT, createdAt })).toEqual([
+    expect(
+      buildTimeline({ status: 'contracted', contract: VOID_CONTRACT, createdAt, interview: null }),
+    ).toEqual([
       { kind: 'sent', state: 'done', occurredAt: createdAt },
       { kind: 'offered', state: 'done', occurredAt: offeredAt },
       { kind: 'signed', state: 'done', occurredAt: signedAt },

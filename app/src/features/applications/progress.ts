@@ -1,13 +1,20 @@
 import type { Application } from '@stylist/domain/applications/schema';
 import type { ApplicationStatus } from '@stylist/domain/applications/status';
+import type { Interview } from '@stylist/domain/interviews/schema';
 import type { Instant } from '@stylist/domain/time/jst';
 
-export type ApplicationProgress = Pick<Application, 'status' | 'createdAt' | 'contract'>;
+export type ApplicationProgress = Pick<
+  Application,
+  'status' | 'createdAt' | 'contract' | 'interview'
+>;
 
 /** `ended` is an application that is still `contracted`, but whose contract has been voided. */
 export type DisplayStatus = ApplicationStatus | 'ended';
 
-export function getDisplayStatus({ status, contract }: ApplicationProgress): DisplayStatus {
+export function getDisplayStatus({
+  status,
+  contract,
+}: Pick<Application, 'status' | 'contract'>): DisplayStatus {
   return status === 'contracted' && contract?.status === 'void' ? 'ended' : status;
 }
 
@@ -22,7 +29,19 @@ interface UndatedStep {
   state: 'current' | 'upcoming' | 'stopped';
 }
 
-export type TimelineStep = DatedStep | UndatedStep;
+interface InterviewStep {
+  kind: 'interview' | 'interviewCancelled';
+  state: 'current' | 'done' | 'stopped';
+  interview: Interview;
+}
+
+export type TimelineStep = DatedStep | UndatedStep | InterviewStep;
+
+const INTERVIEW_STEPS: Record<Interview['status'], Omit<InterviewStep, 'interview'>> = {
+  scheduled: { kind: 'interview', state: 'current' },
+  done: { kind: 'interview', state: 'done' },
+  cancelled: { kind: 'interviewCancelled', state: 'stopped' },
+};
 
 const STEPS_BEFORE_OFFER: UndatedStep[] = [
   { kind: 'review', state: 'current' },
@@ -60,9 +79,15 @@ function listContractSteps(contract: Application['contract']): DatedStep[] {
 }
 
 export function buildTimeline(application: ApplicationProgress): TimelineStep[] {
+  const { interview } = application;
+  // A scheduled interview is the current step instead of the review.
+  const finalSteps = FINAL_STEPS[getDisplayStatus(application)].filter(
+    ({ kind }) => kind !== 'review' || interview?.status !== 'scheduled',
+  );
   return [
     { kind: 'sent', state: 'done', occurredAt: application.createdAt },
+    ...(interview ? [{ ...INTERVIEW_STEPS[interview.status], interview }] : []),
     ...listContractSteps(application.contract),
-    ...FINAL_STEPS[getDisplayStatus(application)],
+    ...finalSteps,
   ];
 }

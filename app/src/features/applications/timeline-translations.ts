@@ -7,6 +7,8 @@ const ja = {
   hairdresser: {
     titles: {
       sent: '応募を送信',
+      interview: 'ビデオ面談',
+      interviewCancelled: '面談はキャンセルされました',
       review: 'サロンが選考中',
       contract: '契約',
       offered: '契約書を受領',
@@ -32,6 +34,8 @@ const ja = {
   salon_staff: {
     titles: {
       sent: '応募を受付',
+      interview: 'ビデオ面談',
+      interviewCancelled: '面談はキャンセルされました',
       review: '選考中',
       contract: '契約',
       offered: '契約書を送信',
@@ -63,6 +67,8 @@ const en: EnglishTranslation<typeof ja> = {
   hairdresser: {
     titles: {
       sent: 'Application sent',
+      interview: 'Video interview',
+      interviewCancelled: 'The interview was cancelled',
       review: 'The salon is reviewing it',
       contract: 'Sign a contract',
       offered: 'Contract received',
@@ -88,6 +94,8 @@ const en: EnglishTranslation<typeof ja> = {
   salon_staff: {
     titles: {
       sent: 'Application received',
+      interview: 'Video interview',
+      interviewCancelled: 'The interview was cancelled',
       review: 'Your review',
       contract: 'Contract',
       offered: 'Contract offered',

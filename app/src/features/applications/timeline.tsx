@@ -11,6 +11,7 @@ import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
+import { formatInterviewTime } from '../interviews/format-interview';
 import { buildTimeline, type TimelineStep } from './progress';
 import { useTimelineTranslation } from './timeline-translations';
 
@@ -25,6 +26,7 @@ export function Timeline({ application }: { application: Application }): ReactNo
   const steps = buildTimeline(application);
 
   function describeStep(step: TimelineStep): string {
+    if ('interview' in step) return formatInterviewTime(step.interview, language);
     if (!('occurredAt' in step)) return t(`${role}.descriptions.${step.kind}`);
     const time = formatDateTime(Date.parse(step.occurredAt), language);
     return step.kind === 'sent'

@@ -1,0 +1,45 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import { createInterview } from '@stylist/server/test/support/interview-builders';
+import { test as partyTest } from './party-fixtures';
+import { expectVideoFlow, recordWebRtcObjects } from './webrtc';
+
+interface Fixtures {
+  /** Starts 5 minutes after the server's time. */
+  interview: { id: string; applicationId: string };
+  /** Opens the application of `interview`, by default with the camera and microphone allowed. */
+  openApplicationAs: (user: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
+  /** Both participants, in a call with video flowing. */
+  call: { hairdresserPage: Page; staffPage: Page };
+}
+
+export function joinInterview(page: Page) {
+  return page.getByRole('button', { name: 'Join interview' }).click();
+}
+
+export const test = partyTest.extend<Fixtures>({
+  interview: async ({ hairdresser, salon }, use) => use(await createInterview(hairdresser, salon)),
+
+  async openApplicationAs({ openAppAs, interview }, use, testInfo) {
+    // Two browsers encode and decode video in software.
+    testInfo.slow();
+    await use(async (user, options = {}) => {
+      const page = await openAppAs(user, `/applications/${interview.applicationId}`, {
+        permissions: ['camera', 'microphone'],
+        ...options,
+      });
+      await page.evaluate(recordWebRtcObjects);
+      await page.addInitScript(recordWebRtcObjects);
+      return page;
+    });
+  },
+
+  async call({ openApplicationAs, hairdresser, salon }, use) {
+    const [hairdresserPage, staffPage] = await Promise.all([
+      openApplicationAs(hairdresser),
+      openApplicationAs(salon.staff),
+    ]);
+    await Promise.all([joinInterview(hairdresserPage), joinInterview(staffPage)]);
+    await expectVideoFlow(hairdresserPage, staffPage);
+    await use({ hairdresserPage, staffPage });
+  },
+});
