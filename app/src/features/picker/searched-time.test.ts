@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildDay, GRID_DATE, toRange, toTime } from '../../../test/grid-builders';
+import { buildDay, GRID_DATE, toRange, toTime } from '../../../test/support/grid-builders';
 import {
   clampToBookableDate,
   findSearchedSelection,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildDay, toRange, toTime } from '../../../test/grid-builders';
+import { buildDay, toRange, toTime } from '../../../test/support/grid-builders';
 import { buildRows, findRowIndex, getRowSpan } from './grid-rows';
 
 const alwaysOpenDay = buildDay({ windows: ['00:00-47:45'] });

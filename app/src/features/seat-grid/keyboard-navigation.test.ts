@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildDay, toTime } from '../../../test/grid-builders';
+import { buildDay, toTime } from '../../../test/support/grid-builders';
 import { buildRows, findRowIndex } from './grid-rows';
 import { getNextPosition } from './keyboard-navigation';
 

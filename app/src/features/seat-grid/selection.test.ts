@@ -1,6 +1,6 @@
 import { DAY_MS } from '@stylist/domain/time/jst';
 import { describe, expect, test } from 'vitest';
-import { buildDay, toRange, toTime } from '../../../test/grid-builders';
+import { buildDay, toRange, toTime } from '../../../test/support/grid-builders';
 import type { GridDay } from './grid-day';
 import { EMPTY_SELECTION_STATE, reduceSelection, type SelectionAction } from './selection';
 

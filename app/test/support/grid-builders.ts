@@ -1,6 +1,6 @@
 import { combineDateAndTime, DAY_MS, toInstant } from '@stylist/domain/time/jst';
 import { serializeRange } from '@stylist/domain/time/ranges';
-import { buildPickerDay } from '../src/features/picker/picker-day';
+import { buildPickerDay } from '../../src/features/picker/picker-day';
 
 export const GRID_DATE = '2027-01-08';
 
@@ -14,7 +14,7 @@ export function toRange(text: string) {
   return { start: toTime(text.slice(0, 5)), end: toTime(text.slice(6)) };
 }
 
-export function toInstantRange(text: string) {
+function toInstantRange(text: string) {
   return serializeRange(toRange(text));
 }
 
