@@ -42,6 +42,7 @@ test.describe('salon form', () => {
     const staff = await signUpUser(server, 'salon_staff');
     const page = await openAppAs(staff, '/applicants');
     await page.getByRole('button', { name: 'Set up your salon' }).click();
+    await page.getByRole('button', { name: 'Create a salon' }).click();
     await page.getByLabel('Salon name').fill('サンプルサロン 中目黒');
     await selectOption(page, 'Prefecture', 'Tokyo');
     await selectOption(page, 'City', '目黒区');

@@ -23,6 +23,7 @@ export const OwnershipTransferInput = PasswordConfirmation.merge({ userId: Id })
 export type OwnershipTransferInput = typeof OwnershipTransferInput.infer;
 
 const Invitation = type({ id: 'string', expiresAt: 'string' });
+export type Invitation = typeof Invitation.infer;
 
 /** `code` is returned only once, because the server stores its hash. */
 export const NewInvitation = Invitation.merge({ code: 'string' });
@@ -39,3 +40,4 @@ export const Team = type({
   invitations: Invitation.array(),
 });
 export type Team = typeof Team.infer;
+export type TeamMember = Team['members'][number];

@@ -68,6 +68,14 @@ export async function createSalon(
 
 export type TestSalon = Awaited<ReturnType<typeof createSalon>>;
 
+/** Creates a staff member who has joined `salon` by invitation. */
+export async function createColleague(server: Server, salon: TestSalon, displayName = '受付 見本') {
+  const { code } = await requireSuccess(salon.staff.post('/team/invitations'));
+  const colleague = await signUpUser(server, 'salon_staff');
+  await requireSuccess(colleague.post('/team/join', { code, displayName }));
+  return colleague;
+}
+
 /** Returns the id of the application. */
 export async function applyToSalon(hairdresser: TestUser, salon: TestSalon): Promise<string> {
   const { items } = await requireSuccess(

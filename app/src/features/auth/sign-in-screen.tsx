@@ -1,7 +1,6 @@
 import { SignInInput } from '@stylist/domain/auth/schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { readData } from '../../core/api/create-api';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useRuntime } from '../../core/runtime';
 import { Button } from '../../ui/controls/button';
@@ -10,25 +9,34 @@ import { Column } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
 import { SalonIllustration } from '../../ui/salon-illustration';
 import { Text } from '../../ui/text';
+import { LanguageButton } from '../settings/language-controls';
 import { AuthErrorNotice } from './auth-error-notice';
 import { EmailField, PasswordField } from './credential-fields';
+import { signIn } from './queries';
 import { useAuthTranslation } from './translations';
 
 export function SignInScreen(): ReactNode {
   const t = useAuthTranslation();
-  const { publicApi, session } = useRuntime();
+  const runtime = useRuntime();
   const params = useLocalSearchParams<{ next?: string }>();
   const form = useSchemaForm({
     schema: SignInInput,
     defaultValues: { email: '', password: '' },
-    async onSubmit(credentials) {
-      const body = { ...credentials, refreshTokenDelivery: session.refreshTokenDelivery };
-      await session.start(await readData(publicApi.POST('/auth/sign-in', { body })));
-    },
+    onSubmit: (credentials) => signIn(runtime, credentials),
   });
 
+  function openPasswordReset(): void {
+    const email = form.getValues('email');
+    router.push({ pathname: '/reset-password', params: { ...params, email } });
+  }
+
   return (
-    <Screen title={t('signIn.title')} isRoot offlineMessage={t('offline')}>
+    <Screen
+      title={t('signIn.title')}
+      isRoot
+      actions={<LanguageButton />}
+      offlineMessage={t('offline')}
+    >
       <Card flush>
         <SalonIllustration height={132} />
         <Column gap="xs" padding="lg">
@@ -56,6 +64,7 @@ export function SignInScreen(): ReactNode {
           label={t('signIn.toSignUp')}
           onPress={() => router.push({ pathname: '/sign-up', params })}
         />
+        <Button variant="text" label={t('signIn.toReset')} onPress={openPasswordReset} />
       </Column>
     </Screen>
   );

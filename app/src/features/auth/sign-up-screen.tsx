@@ -9,6 +9,7 @@ import { Button } from '../../ui/controls/button';
 import { Screen } from '../../ui/layout/screen';
 import { AuthErrorNotice } from './auth-error-notice';
 import { EmailField, PasswordField } from './credential-fields';
+import { LegalConsent } from './legal-links';
 import { RolePicker } from './role-picker';
 import { useAuthTranslation } from './translations';
 
@@ -55,6 +56,7 @@ export function SignUpScreen(): ReactNode {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField control={form.control} name="password" isNew onSubmitEditing={form.submit} />
+      <LegalConsent />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { showToast } from '../../ui/feedback/toast';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { ConfirmEmailPrompt } from '../account/confirm-email-prompt';
 import { SettingsButton } from '../settings/settings-button';
 import { ContractDetailsView } from './contract-details-view';
 import { ProfileEditor } from './profile-editor';
@@ -30,6 +31,7 @@ export function ProfileScreen(): ReactNode {
       {(profile) =>
         profile ? (
           <Screen {...headerProps} onRefresh={query.refetch}>
+            <ConfirmEmailPrompt />
             <ResumeView resume={profile} version={profile.resumeVersion} />
             <Button
               icon={Pencil}

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
 import { showToast } from '../../ui/feedback/toast';
-import { SettingsButton } from '../settings/settings-button';
 import { useCreateSalon } from './queries';
 import { SalonEditor } from './salon-editor';
 import { getNewSalonValues } from './salon-form';
@@ -15,11 +15,13 @@ export function CreateSalonScreen(): ReactNode {
     <SalonEditor
       title={t('create.title')}
       subtitle={t('create.subtitle')}
-      isRoot
-      actions={<SettingsButton />}
       defaultValues={getNewSalonValues(language)}
       submitLabel={t('create.submit')}
-      onSubmit={(input) => createSalon.mutateAsync(input).then(() => showToast(t('create.done')))}
+      onSubmit={async (input) => {
+        await createSalon.mutateAsync(input);
+        showToast(t('create.done'));
+        router.dismissTo('/salon');
+      }}
     />
   );
 }

@@ -13,9 +13,12 @@ import { NextStepCard } from '../../ui/feedback/next-step-card';
 import { CardList } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
+import { ConfirmEmailPrompt } from '../account/confirm-email-prompt';
 import { SalonCard } from '../salons/salon-card';
 import { getSalonPath } from '../salons/salon-paths';
 import { SettingsButton } from '../settings/settings-button';
+import { TeamRow } from '../teams/team-row';
+import { ListingSwitch } from './listing-switch';
 import { OutsideHoursNotice } from './outside-hours-notice';
 import { OwnSalon } from './own-salon';
 import { findSetupStep, type SetupStep } from './setup-step';
@@ -43,12 +46,14 @@ export function SalonHubScreen(): ReactNode {
             badge={
               <StatusBadge
                 label={t(salon.active ? 'hub.listed' : 'hub.unlisted')}
-                tone={salon.active ? 'good' : 'neutral'}
+                tone={salon.active ? 'good' : 'warn'}
               />
             }
             onPress={() => router.push(getSalonPath(salon.id))}
           />
           <SalonMenu salon={salon} />
+          <ListingSwitch salon={salon} />
+          <ConfirmEmailPrompt />
         </Screen>
       )}
     </OwnSalon>
@@ -87,6 +92,7 @@ function SalonMenu({ salon }: { salon: Salon }): ReactNode {
         description={t('hub.seatCount', { count: activeSeatCount })}
         onPress={() => router.push('/salon/seats')}
       />
+      <TeamRow />
     </CardList>
   );
 }

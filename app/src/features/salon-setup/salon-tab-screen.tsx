@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../core/session/user-scope';
-import { CreateSalonScreen } from './create-salon-screen';
+import { CreateOrJoinScreen } from '../teams/create-or-join-screen';
 import { SalonHubScreen } from './salon-hub-screen';
 
 export function SalonTabScreen(): ReactNode {
-  return useCurrentUser().salonId ? <SalonHubScreen /> : <CreateSalonScreen />;
+  return useCurrentUser().salonId ? <SalonHubScreen /> : <CreateOrJoinScreen />;
 }

@@ -24,6 +24,11 @@ const ja = {
     editDescription: '写真・営業時間・料金・契約条項',
     seatCount: '予約できる席：{{count}}席',
   },
+  listing: {
+    label: '検索に掲載',
+    active: 'オフにすると、新しい応募の受付を一時停止できます。',
+    paused: '新しい応募を停止中です。契約中の美容師は引き続き予約できます。',
+  },
   steps: {
     seats: { title: '次は、席を追加しましょう', body: '予約の受付には席が必要です。' },
     hours: { title: '営業時間を設定しましょう', body: 'すべての曜日が定休日になっています。' },
@@ -75,6 +80,11 @@ const en: EnglishTranslation<typeof ja> = {
     editDescription: 'Photos, hours, price and terms',
     seatCount: '{{count}} seats open for booking',
     seatCount_one: '{{count}} seat open for booking',
+  },
+  listing: {
+    label: 'Show in search',
+    active: 'Turn off to pause new applications.',
+    paused: 'New applications are paused. Your renters can still book.',
   },
   steps: {
     seats: { title: 'Next, add your seats', body: 'Hairdressers need a seat to book.' },

@@ -4,6 +4,7 @@ const ja = {
   title: '設定',
   language: '言語',
   account: 'アカウント',
+  privacy: 'プライバシー',
   signOut: {
     action: 'ログアウト',
     title: 'ログアウトしますか？',
@@ -17,6 +18,7 @@ const en: EnglishTranslation<typeof ja> = {
   title: 'Settings',
   language: 'Language',
   account: 'Account',
+  privacy: 'Privacy',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

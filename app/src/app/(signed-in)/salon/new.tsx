@@ -1,0 +1,3 @@
+import { CreateSalonScreen } from '../../../features/salon-setup/create-salon-screen';
+
+export default CreateSalonScreen;

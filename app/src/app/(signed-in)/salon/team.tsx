@@ -1,0 +1,3 @@
+import { TeamScreen } from '../../../features/teams/team-screen';
+
+export default TeamScreen;

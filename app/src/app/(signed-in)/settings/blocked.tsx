@@ -1,0 +1,3 @@
+import { BlockedContactsScreen } from '../../../features/moderation/blocked-contacts-screen';
+
+export default BlockedContactsScreen;
