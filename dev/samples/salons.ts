@@ -7,7 +7,9 @@ import type { SceneName } from './pictures/scenes';
 export interface SampleSalon {
   /** The local part of the owner's email address. */
   key: string;
-  listing: Required<Omit<SalonInput, 'photos' | 'rules' | 'contractTerms'>>;
+  listing: Required<
+    Omit<SalonInput, 'photos' | 'rules' | 'contractTerms' | 'phone' | 'entryInstructions'>
+  >;
   seatLabels: string[];
   houseRule: string;
   interior: Interior;

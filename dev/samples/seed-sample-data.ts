@@ -27,6 +27,9 @@ async function createListing(deps: Deps, ownerId: string, sample: SampleSalon): 
       photos,
       rules: buildRules(sample),
       contractTerms: buildContractTerms(sample),
+      phone: '03-0000-0000',
+      entryInstructions:
+        '（見本）入口横のキーボックス、暗証番号は 0000 です。ロッカーは受付の奥にあります。',
     });
     const salon = await createSalon(deps, actor, input);
     return salon.id;

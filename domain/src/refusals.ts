@@ -61,6 +61,11 @@ export const REFUSALS = {
   party_unavailable: [409, 'The salon or hairdresser is suspended or deleted'],
   owner_required: [403, 'Only the owner of the salon may do this'],
   handover_required: [409, 'The owner must hand the salon over first'],
+
+  start_too_old: [422, 'The start is more than 60 days ago'],
+  booking_ended: [409, 'The booking has ended'],
+  booking_changed: [409, 'version differs from the current version'],
+  watch_limit_reached: [409, 'The hairdresser has the maximum number of seat watches'],
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

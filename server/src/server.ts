@@ -14,7 +14,11 @@ import { credentialRoutes } from './features/auth/credential-routes';
 import { authRoutes } from './features/auth/routes';
 import { sendEmailCodeJob } from './features/auth/send-email-code';
 import { sendSecurityAlertJob } from './features/auth/send-security-alert';
+import { notifyWatchersJob } from './features/bookings/notify-watchers';
+import { remindOfDeadlinesJob } from './features/bookings/remind-of-deadlines';
 import { bookingRoutes } from './features/bookings/routes';
+import { seatWatchRoutes } from './features/bookings/watch-routes';
+import { calendarRoutes } from './features/calendar/routes';
 import { chatRoutes, chatSocketRoutes } from './features/chat/routes';
 import {
   renderContractPdfJob,
@@ -51,7 +55,9 @@ const ROUTES: Route[] = [
   ...interviewRoutes,
   ...contractRoutes,
   ...bookingRoutes,
+  ...seatWatchRoutes,
   ...scheduleRoutes,
+  ...calendarRoutes,
   ...searchRoutes,
   ...chatRoutes,
   ...notificationRoutes,
@@ -68,6 +74,8 @@ export const JOBS: Job[] = [
   sendEmailCodeJob,
   sendSecurityAlertJob,
   deleteExpiredDataJob,
+  remindOfDeadlinesJob,
+  notifyWatchersJob,
   sendPushJob,
   checkPushReceiptsJob,
 ];

@@ -20,12 +20,14 @@ const COLUMN_TYPES = {
   'notifications.kind': 'NotificationKind',
   'profiles.contract_details': 'ContractDetails | null',
   'profiles.history': 'JSONColumnType<HistoryEntry[]>',
+  'salon_exceptions.hours': 'DailyHours | null',
   'salons.hours': 'JSONColumnType<WeekdayHours[]>',
   'salons.prefecture': 'Prefecture',
 };
 
 const TYPE_MODULES = {
   ContractDetails: '@stylist/domain/profiles/contract-details',
+  DailyHours: '@stylist/domain/salons/opening-hours',
   HistoryEntry: '@stylist/domain/profiles/schema',
   NotificationKind: '@stylist/domain/notifications/schema',
   Prefecture: '@stylist/domain/directory/prefectures',

@@ -11,6 +11,8 @@ import { overlapsRange, subtractRanges, type TimeRange } from '../time/ranges';
 import { countSlots, createSlotRange, MAX_SLOTS, SLOT_MS } from '../time/slots';
 import { getAllowedStartRange } from './rules';
 
+const NEAREST_RANGE_COUNT = 3;
+
 /** Returns the time that bookings of `slots` slots can cover when they start inside `starts`. */
 function getCoveredRange(starts: TimeRange, slots: number): TimeRange {
   return { start: starts.start, end: starts.end + (slots - 1) * SLOT_MS };
@@ -57,13 +59,18 @@ export function isInsideBookingWindow({ date, start }: TimeFilter, now: EpochMs)
   return overlapsRange(possibleStarts, getAllowedStartRange(now));
 }
 
+export interface SeatMatch<Seat> {
+  seat: Seat;
+  range: TimeRange;
+}
+
 /** Returns the earliest bookable range that matches `filter`, on the first seat that has it. */
 export function findBookableRange<Seat extends { taken: readonly TimeRange[] }>(
   calendar: OpeningCalendar,
   seats: readonly Seat[],
   { date, start, slots }: TimeFilter,
   now: EpochMs,
-): { seat: Seat; range: TimeRange } | null {
+): SeatMatch<Seat> | null {
   const starts = start ? getFilterBounds({ date, start, slots: 1 }) : getDayRange(calendar, date);
   const windows = getOpenWindows(calendar, getCoveredRange(starts, slots));
 
@@ -79,4 +86,31 @@ export function findBookableRange<Seat extends { taken: readonly TimeRange[] }>(
     }
   }
   return match;
+}
+
+/** Returns the bookable ranges in `bounds` that are as long as `target` and start closest to it. */
+export function findNearestRanges<Seat extends { taken: readonly TimeRange[] }>(
+  calendar: OpeningCalendar,
+  seats: readonly Seat[],
+  { target, bounds }: { target: TimeRange; bounds: TimeRange },
+  now: EpochMs,
+): SeatMatch<Seat>[] {
+  const slots = countSlots(target);
+  const windows = getOpenWindows(calendar, bounds);
+  const matchesByStart = new Map<EpochMs, SeatMatch<Seat>>();
+  for (const seat of seats) {
+    for (const free of getFreeRanges(windows, seat.taken, now)) {
+      const start = Math.min(Math.max(target.start, free.start), free.end - slots * SLOT_MS);
+      const isBookable = start >= free.start && start < getAllowedStartRange(now).end;
+      if (isBookable && !matchesByStart.has(start)) {
+        matchesByStart.set(start, { seat, range: createSlotRange(start, slots) });
+      }
+    }
+  }
+
+  const getDistance = ({ range }: SeatMatch<Seat>): number => Math.abs(range.start - target.start);
+  return [...matchesByStart.values()]
+    .sort((left, right) => getDistance(left) - getDistance(right))
+    .slice(0, NEAREST_RANGE_COUNT)
+    .sort((left, right) => left.range.start - right.range.start);
 }

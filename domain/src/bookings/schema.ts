@@ -9,16 +9,25 @@ export const BookingStatus = type(
 );
 export type BookingStatus = typeof BookingStatus.infer;
 
-const SeatTimeInput = type({ seatId: Id, startAt: SlotInstantField, slots: SlotCount });
+export const SeatTimeInput = type({ seatId: Id, startAt: SlotInstantField, slots: SlotCount });
+export type SeatTimeInput = typeof SeatTimeInput.infer;
 
 /** `expectedPriceYen` is the total that the user saw; a different current total is refused. */
-export const BookingInput = SeatTimeInput.merge({ 'expectedPriceYen?': 'number.integer >= 0' });
+export const ExpectedPrice = type({ 'expectedPriceYen?': 'number.integer >= 0' });
+
+/** Staff name the renter in `hairdresserId`. A hairdresser always books for themselves. */
+export const BookingInput = SeatTimeInput.merge(ExpectedPrice).merge({ 'hairdresserId?': Id });
 export type BookingInput = typeof BookingInput.infer;
 
 export const CancelReason = defineText({ maxLength: 500, multiline: true });
 
-/** Staff must give `reason`. */
-export const CancelInput = type({ 'reason?': CancelReason });
+export const CancelInput = type({
+  /** Required from staff. */
+  'reason?': CancelReason,
+  /** Also cancels the later bookings of the same weekly series. */
+  'includeLaterRepeats?': 'boolean',
+  'version?': 'number.integer',
+});
 export type CancelInput = typeof CancelInput.infer;
 
 /**
@@ -62,7 +71,16 @@ export const Booking = SeatTime.merge({
   pricePerSlotYen: 'number.integer',
   priceYen: 'number.integer',
   businessDate: 'string',
+  cancelCutoffHours: 'number.integer',
+  /** Whether the deadline is the start, because staff entered or changed the booking. */
+  isCutoffWaived: 'boolean',
   cancelDeadlineAt: 'string',
+  staffAddedSlots: 'number.integer',
+  /** Incremented by every change of seat, time or status. */
+  version: 'number.integer',
+  seriesId: 'string | null',
+  /** Always null for staff. */
+  memo: 'string | null',
   cancelReason: 'string | null',
   salonName: 'string',
   seatLabel: 'string',

@@ -1,7 +1,9 @@
 import { toPairId } from '../parties';
 import { formatDateTimeRange } from '../text/format';
 import type { Language } from '../text/language';
+import { getJstDate, getJstTimeOfDay } from '../time/jst';
 import { parseRange } from '../time/ranges';
+import { countSlots } from '../time/slots';
 import { NOTIFICATION_TYPES } from './notification-types';
 import type { Notification } from './schema';
 
@@ -10,6 +12,13 @@ export interface NotificationDescription {
   title: string;
   body: string;
   path: string;
+}
+
+function getPickerPath({ salonId, subjectId, startAt, endAt }: Notification): string {
+  const path = `/salons/${salonId}/book?seatId=${subjectId}`;
+  if (!startAt || !endAt) return path;
+  const range = parseRange({ startAt, endAt });
+  return `${path}&date=${getJstDate(range.start)}&start=${getJstTimeOfDay(range.start)}&slots=${countSlots(range)}`;
 }
 
 function getPath(notification: Notification): string {
@@ -23,6 +32,8 @@ function getPath(notification: Notification): string {
       return `/contracts/${subjectId}`;
     case 'booking':
       return `/bookings/${subjectId}`;
+    case 'seat':
+      return getPickerPath(notification);
     case 'message':
       return `/threads/${toPairId(notification)}`;
   }

@@ -1,7 +1,7 @@
 import type { Language } from '../text/language';
 import type { NotificationKind } from './schema';
 
-export type SubjectType = 'application' | 'interview' | 'contract' | 'booking' | 'message';
+export type SubjectType = 'application' | 'interview' | 'contract' | 'booking' | 'seat' | 'message';
 
 /** What each kind of notification refers to, and its title in each language. */
 export const NOTIFICATION_TYPES: Record<
@@ -60,6 +60,25 @@ export const NOTIFICATION_TYPES: Record<
     subject: 'interview',
     ja: 'ビデオ面談に入室できます',
     en: 'The interview room is open',
+  },
+  booking_entered_by_salon: {
+    subject: 'booking',
+    ja: 'サロンが予約を登録しました',
+    en: 'The salon entered a booking for you',
+  },
+  booking_repeated: { subject: 'booking', ja: '毎週の予約が入りました', en: 'New weekly bookings' },
+  booking_extended: { subject: 'booking', ja: '予約が延長されました', en: 'Booking extended' },
+  booking_shortened: { subject: 'booking', ja: '予約が短縮されました', en: 'Booking shortened' },
+  booking_moved: { subject: 'booking', ja: '予約の時間・席が変更されました', en: 'Booking moved' },
+  booking_deadline_near: {
+    subject: 'booking',
+    ja: 'まもなくキャンセル期限です',
+    en: 'The cancellation deadline is near',
+  },
+  seat_freed: {
+    subject: 'seat',
+    ja: 'お待ちの時間に空きが出ました',
+    en: 'A time you wanted is free',
   },
   message_received: { subject: 'message', ja: '新着メッセージ', en: 'New message' },
 };

@@ -14,6 +14,13 @@ export const NotificationKind = type.enumerated(
   'interview_moved',
   'interview_cancelled',
   'interview_room_opened',
+  'booking_entered_by_salon',
+  'booking_repeated',
+  'booking_extended',
+  'booking_shortened',
+  'booking_moved',
+  'booking_deadline_near',
+  'seat_freed',
   'message_received',
 );
 export type NotificationKind = typeof NotificationKind.infer;

@@ -35,3 +35,8 @@ export const WeeklyHoursInput = type({
   });
 
 export const WeeklyHours = type({ weekday: Weekday, open: 'string', close: 'string' }).array();
+
+export const HoursExceptions = type({
+  date: 'string',
+  hours: type({ open: 'string', close: 'string' }).or('null'),
+}).array();

@@ -27,9 +27,17 @@ export interface WeekdayHours extends DailyHours {
   weekday: number;
 }
 
+export interface HoursException {
+  date: IsoDate;
+  /** Null if the salon does not open on `date`. */
+  hours: DailyHours | null;
+}
+
 /** Everything that determines when a salon is open. A weekday without an entry is closed. */
 export interface OpeningCalendar {
   hours: readonly WeekdayHours[];
+  /** The first exception for a date replaces its weekly hours. */
+  exceptions?: readonly HoursException[];
 }
 
 export function toDailyWindow(date: IsoDate, { open, close }: DailyHours): TimeRange {
@@ -40,7 +48,10 @@ export function toDailyWindow(date: IsoDate, { open, close }: DailyHours): TimeR
 /** Returns the window that opens on `date`, or null if the salon does not open that day. */
 export function getDailyWindow(calendar: OpeningCalendar, date: IsoDate): TimeRange | null {
   const weekday = getWeekday(date);
-  const hours = calendar.hours.find((entry) => entry.weekday === weekday);
+  const exception = calendar.exceptions?.find((entry) => entry.date === date);
+  const hours = exception
+    ? exception.hours
+    : calendar.hours.find((entry) => entry.weekday === weekday);
   return hours ? toDailyWindow(date, hours) : null;
 }
 

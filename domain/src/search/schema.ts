@@ -5,12 +5,16 @@ import { City, SalonListing } from '../salons/schema';
 import { rejectField } from '../validation/field-errors';
 import { IsoDateField, SlotCount, StartTimeField } from '../validation/time-fields';
 
+const SlotCountParameter = type('string.integer.parse').to(SlotCount);
+
 export const SalonSearchQuery = PageQuery.merge({
   'prefecture?': Prefecture,
   'city?': City,
   'date?': IsoDateField,
   'start?': StartTimeField,
-  'slots?': type('string.integer.parse').to(SlotCount),
+  'slots?': SlotCountParameter,
+  /** `true` lists only the salons with a signed contract, paused ones included. */
+  'contracted?': "'true' | 'false'",
 }).pipe((query, traversal) =>
   query.date === undefined && (query.start !== undefined || query.slots !== undefined)
     ? rejectField(traversal, { code: 'required', detail: 'start and slots need a date' }, ['date'])
@@ -35,3 +39,13 @@ export const SalonSearchResult = SalonListing.merge({
   bookableTime: BookableTime.or('null'),
 });
 export type SalonSearchResult = typeof SalonSearchResult.infer;
+
+export const SuggestionQuery = type({
+  date: IsoDateField,
+  start: StartTimeField,
+  slots: SlotCountParameter,
+});
+export type SuggestionQuery = typeof SuggestionQuery.infer;
+
+export const TimeSuggestions = type({ salon: SalonListing, times: BookableTime.array() });
+export type TimeSuggestions = typeof TimeSuggestions.infer;

@@ -32,6 +32,8 @@ export const FieldErrorCode = type.enumerated(
   'time_in_past',
   'code_format',
   'password_incorrect',
+  'range_too_long',
+  'phone_format',
 );
 export type FieldErrorCode = typeof FieldErrorCode.infer;
 

@@ -35,7 +35,7 @@ export function createSalonDriver(server: TestServer, salon: TestSalon, renter: 
   return {
     async resetSalon({ week, isSeatActive, nowSeconds }: Scenario) {
       server.clock.setTime(formatInstant(nowSeconds));
-      await server.pool.query('delete from seat_times');
+      await server.pool.query('delete from booking_events; delete from seat_times');
       const hours = week.flatMap((entry, weekday) =>
         entry
           ? { weekday, open: formatSlot(entry.open), close: formatSlot(entry.open + entry.length) }

@@ -60,6 +60,11 @@ const ja: ErrorTranslation = {
   party_unavailable: '相手のアカウントは現在利用できません。',
   owner_required: 'この操作は、サロンのオーナーのみ行えます。',
   handover_required: '先に、ほかのスタッフへオーナーを引き継いでください。',
+
+  start_too_old: '登録できるのは、60日前までです。',
+  booking_ended: '終了した予約は延長できません。サロンにご相談ください。',
+  booking_changed: '予約の内容が変更されています。最新の内容を確認してください。',
+  watch_limit_reached: '空き待ちの登録が上限に達しています。不要なものを解除してください。',
 };
 
 const en: ErrorTranslation = {
@@ -118,6 +123,11 @@ const en: ErrorTranslation = {
   party_unavailable: 'The other party’s account isn’t available right now.',
   owner_required: 'Only the salon’s owner can do this.',
   handover_required: 'Hand ownership over to a colleague first.',
+
+  start_too_old: 'You can enter bookings up to 60 days back.',
+  booking_ended: 'This booking has ended. Ask the salon to add the extra time.',
+  booking_changed: 'This booking has just changed. Check its latest details.',
+  watch_limit_reached: 'You’re waiting for too many times. Remove one first.',
 };
 
 declare module 'i18next' {

@@ -32,6 +32,8 @@ const ja: Record<FieldErrorCode, string> = {
   time_in_past: 'これから先の日時を指定してください',
   code_format: 'コードを正しく入力してください',
   password_incorrect: 'パスワードが違います',
+  range_too_long: '期間は{{max}}日以内にしてください',
+  phone_format: '電話番号を市外局番から入力してください',
 };
 
 const en: Record<FieldErrorCode, string> = {
@@ -65,6 +67,8 @@ const en: Record<FieldErrorCode, string> = {
   time_in_past: 'Choose a time in the future',
   code_format: 'Enter the code exactly as you received it',
   password_incorrect: 'That password is incorrect',
+  range_too_long: 'Choose {{max}} days or fewer',
+  phone_format: 'Enter the phone number with its area code',
 };
 
 declare module 'i18next' {

@@ -7,6 +7,9 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
   account: ['/me', '/me/sessions', '/me/deletion-preview', '/team'],
   profile: ['/me', '/me/profile'],
   salon: [
+    '/me/salons',
+    '/time-suggestions',
+    '/bookings/{id}/repeats',
     '/salons',
     '/salons/{id}',
     '/salons/{id}/availability',
@@ -14,6 +17,7 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/bookings-outside-hours',
   ],
   applications: [
+    '/me/salons',
     '/me/badges',
     '/applications',
     '/applications/{id}',
@@ -23,6 +27,11 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}',
   ],
   bookings: [
+    '/bookings/{id}/history',
+    '/bookings/{id}/repeats',
+    '/seat-watches',
+    '/time-suggestions',
+    '/me/salons',
     '/bookings',
     '/bookings/{id}',
     '/salons',
@@ -30,7 +39,12 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/schedule',
     '/salons/{id}/bookings-outside-hours',
   ],
-  availability: ['/salons', '/salons/{id}/availability'],
+  availability: [
+    '/time-suggestions',
+    '/bookings/{id}/repeats',
+    '/salons',
+    '/salons/{id}/availability',
+  ],
   threads: ['/blocked-contacts', '/threads', '/threads/{id}', '/me/badges'],
   notifications: ['/notifications', '/me/badges'],
 };

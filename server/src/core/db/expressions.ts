@@ -1,4 +1,7 @@
+import type { Instant } from '@stylist/domain/time/jst';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+
+export type InstantOperand = Instant | Expression<Instant>;
 
 /** `column = any(values)`. Unlike `in`, it has one SQL text for every list length, zero included. */
 export function isAnyOf(

@@ -16,11 +16,12 @@ export async function closeSalon(
   const { photoIds } = await lockSalon(tx, salonId);
   await tx
     .updateTable('salons')
-    .set({ closedAt: toInstant(now), photoIds: [] })
+    .set({ closedAt: toInstant(now), photoIds: [], phone: '', entryInstructions: '' })
     .where('id', '=', salonId)
     .execute();
   await deleteUnusedPhotos(deps, tx, isAnyOf('id', photoIds));
   await tx.deleteFrom('invitations').where('salonId', '=', salonId).execute();
+  await tx.deleteFrom('seatWatches').where('salonId', '=', salonId).execute();
   // Nobody is left to read the résumés that the salon received.
   await tx
     .updateTable('applications')

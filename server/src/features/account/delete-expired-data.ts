@@ -24,6 +24,7 @@ export const deleteExpiredDataJob: Job = {
       .deleteFrom('idempotencyKeys')
       .where('createdAt', '<', toInstant(now - IDEMPOTENCY_KEY_LIFETIME_MS))
       .execute();
+    await db.deleteFrom('seatWatches').where('startAt', '<', toInstant(now)).execute();
     // These two are stamped with the system time rather than with `deps.clock`.
     await sql`delete from oversized_events where created_at < now() - interval '1 minute'`.execute(
       db,

@@ -28,6 +28,7 @@ export async function eraseUser(
       email: null,
       passwordHash: null,
       displayName: null,
+      calendarToken: null,
       salonId: null,
       deletedAt: toInstant(now),
     })
@@ -42,5 +43,12 @@ export async function eraseUser(
     .execute();
   await tx.updateTable('reports').set({ details: '' }).where('reporterId', '=', userId).execute();
   await tx.deleteFrom('contactBlocks').where('hairdresserId', '=', userId).execute();
+  await tx.deleteFrom('seatWatches').where('hairdresserId', '=', userId).execute();
+  await tx
+    .updateTable('seatTimes')
+    .set({ memo: null })
+    .where('hairdresserId', '=', userId)
+    .where('memo', 'is not', null)
+    .execute();
   await deleteUnusedPhotos(deps, tx, sql`uploader_id = ${userId}`);
 }

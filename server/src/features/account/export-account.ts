@@ -13,6 +13,7 @@ const HAIRDRESSER_TABLES = [
   'contracts',
   'interviews',
   'seatTimes',
+  'seatWatches',
   'threads',
 ] as const;
 
@@ -37,9 +38,9 @@ async function exportHairdresserRecords(db: Database, userId: string): Promise<o
 }
 
 /** A salon's applicants and contracts are other people's data, so staff get only their own part. */
-async function exportStaffRecords(db: Database, actor: Actor): Promise<object> {
+async function exportStaffRecords({ db, clock }: Deps, actor: Actor): Promise<object> {
   return {
-    salon: actor.salonId && (await getSalon(db, actor, actor.salonId)),
+    salon: actor.salonId && (await getSalon(db, actor, actor.salonId, clock.now())),
     messages: await selectMessages(db)
       .where('senderId', '=', actor.userId)
       .orderBy('sentAt')
@@ -73,7 +74,7 @@ export async function exportAccount(deps: Deps, actor: Actor): Promise<Buffer> {
     sessions: await listSessions(deps, actor),
     ...(actor.role === 'hairdresser'
       ? await exportHairdresserRecords(db, userId)
-      : await exportStaffRecords(db, actor)),
+      : await exportStaffRecords(deps, actor)),
     reports: await db.selectFrom('reports').selectAll().where('reporterId', '=', userId).execute(),
     photos: await exportPhotos(deps, userId),
   };

@@ -3,7 +3,7 @@ import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Actor, PartyFilter } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import { getUser } from '../auth/get-user';
-import { listFutureBookingIds } from '../bookings/cancel-future-bookings';
+import { listFutureBookings } from '../bookings/cancel-future-bookings';
 
 interface DeletionScope {
   requiresHandover: boolean;
@@ -29,7 +29,7 @@ export async function previewDeletion(
   now: EpochMs,
 ): Promise<DeletionPreview> {
   const { requiresHandover, party } = await getDeletionScope(db, actor.userId);
-  const bookingIds = party ? await listFutureBookingIds(db, party, now) : [];
+  const bookings = party ? await listFutureBookings(db, party, now) : [];
   const applications = party
     ? await db
         .selectFrom('applications')
@@ -42,7 +42,7 @@ export async function previewDeletion(
   return {
     requiresHandover,
     closesSalon: party?.column === 'salonId',
-    futureBookingCount: bookingIds.length,
+    futureBookingCount: bookings.length,
     pendingApplicationCount: applications.length - signedContractCount,
     signedContractCount,
   };

@@ -1,39 +1,75 @@
-import { hasCancelDeadlinePassed, isCancelledStatus } from '@stylist/domain/bookings/rules';
+import { hasCancelDeadlinePassed } from '@stylist/domain/bookings/rules';
 import type { Booking, CancelInput } from '@stylist/domain/bookings/schema';
-import type { Side } from '@stylist/domain/parties';
-import { assertNoFieldErrors, Refusal, requireFound } from '@stylist/domain/refusals';
-import type { EpochMs } from '@stylist/domain/time/jst';
-import { getPartyFilter, getSide, type PartyActor } from '../../core/actor';
+import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
+import type { NotNull } from 'kysely';
+import type { PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
-import { getBooking, selectBookings, toBooking } from './select-bookings';
+import { lockSeats } from '../salons/seats';
+import { recordBookingEvents, toChangeAuthor, type ChangeAuthor } from './booking-history';
+import { lockChangeableBooking } from './lock-booking';
+import { enqueueWatchCheck } from './notify-watchers';
+import { getBooking } from './select-bookings';
 
-interface Cancellation {
-  side: Side;
-  reason: string | null;
-  now: EpochMs;
+interface BookingReference {
+  id: string;
+  seatId: string;
 }
 
-/** Cancels those of `bookingIds` that are still confirmed, and notifies both sides of each. */
+/** Cancels those of `bookings` that are still confirmed, and notifies both sides of each. */
 export async function cancelBookings(
   tx: Transaction,
-  bookingIds: string[],
-  { side, reason, now }: Cancellation,
+  bookings: BookingReference[],
+  reason: string | null,
+  author: ChangeAuthor,
 ): Promise<void> {
+  const { side, now } = author;
+  await lockSeats(
+    tx,
+    bookings.map(({ seatId }) => seatId),
+  );
   const cancelled = await tx
     .updateTable('seatTimes')
-    .set({ status: `cancelled_by_${side}`, cancelReason: reason })
-    .where(isAnyOf('id', bookingIds))
+    .set({ status: `cancelled_by_${side}`, cancelReason: reason, remindAt: null })
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .where(
+      isAnyOf(
+        'id',
+        bookings.map(({ id }) => id),
+      ),
+    )
     .where('status', '=', 'confirmed')
-    .returning(['id', 'salonId', 'hairdresserId'])
-    .$narrowType<{ hairdresserId: string }>()
+    .returning(['id', 'salonId', 'hairdresserId', 'startAt', 'endAt'])
+    .$narrowType<{ hairdresserId: NotNull }>()
     .execute();
+
+  await recordBookingEvents(
+    tx,
+    cancelled.map(({ id }) => id),
+    'cancelled',
+    author,
+  );
   for (const subject of cancelled) {
     await notify(tx, { kind: `booking_cancelled_by_${side}`, subject, audience: 'both', now });
   }
+  for (const salonId of new Set(cancelled.map((booking) => booking.salonId)))
+    await enqueueWatchCheck(tx, salonId);
+}
+
+function listLaterRepeats(
+  tx: Transaction,
+  { seriesId, startAt }: Booking,
+): Promise<BookingReference[]> {
+  return tx
+    .selectFrom('seatTimes')
+    .select(['id', 'seatId'])
+    .where('seriesId', '=', seriesId)
+    .where('status', '=', 'confirmed')
+    .where('startAt', '>', startAt)
+    .execute();
 }
 
 export function cancelBooking(
@@ -42,23 +78,33 @@ export function cancelBooking(
   bookingId: string,
   input: CancelInput,
 ): Promise<Booking> {
-  const side = getSide(actor);
-  const party = getPartyFilter(actor);
   return runTransaction(deps, actor, async (tx, now) => {
-    const row = await selectBookings(tx)
-      .where('id', '=', bookingId)
-      .where(party.column, '=', party.id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    const booking = toBooking(requireFound(row), now);
-    if (isCancelledStatus(booking.status)) throw new Refusal('booking_already_cancelled');
-    if (side === 'hairdresser' && hasCancelDeadlinePassed(booking, now)) {
-      throw new Refusal('cancel_deadline_passed');
-    }
-    if (side === 'salon' && !input.reason)
-      assertNoFieldErrors([{ field: 'reason', code: 'required' }]);
+    const first = await getBooking(tx, actor, bookingId, now);
+    const bookings = [
+      first,
+      ...(input.includeLaterRepeats ? await listLaterRepeats(tx, first) : []),
+    ];
 
-    await cancelBookings(tx, [bookingId], { side, reason: input.reason ?? null, now });
+    await lockSeats(
+      tx,
+      bookings.map(({ seatId }) => seatId),
+    );
+    for (const { id } of bookings) {
+      const booking = await lockChangeableBooking(
+        tx,
+        id,
+        id === bookingId ? input.version : undefined,
+        now,
+      );
+      if (actor.role === 'hairdresser' && hasCancelDeadlinePassed(booking, now)) {
+        throw new Refusal('cancel_deadline_passed');
+      }
+    }
+    if (actor.role === 'salon_staff' && !input.reason) {
+      assertNoFieldErrors([{ field: 'reason', code: 'required' }]);
+    }
+
+    await cancelBookings(tx, bookings, input.reason ?? null, toChangeAuthor(actor, now));
     return getBooking(tx, actor, bookingId, now);
   });
 }

@@ -10,19 +10,18 @@ const REASONS = {
 };
 
 /** Lists the confirmed bookings of `party` that have not started. */
-export async function listFutureBookingIds(
+export function listFutureBookings(
   db: Database,
   party: PartyFilter,
   now: EpochMs,
-): Promise<string[]> {
-  const rows = await db
+): Promise<{ id: string; seatId: string }[]> {
+  return db
     .selectFrom('seatTimes')
-    .select('id')
+    .select(['id', 'seatId'])
     .where(party.column, '=', party.id)
     .where((eb) => eb.and({ kind: 'booking', status: 'confirmed' }))
     .where('startAt', '>', toInstant(now))
     .execute();
-  return rows.map(({ id }) => id);
 }
 
 /** For a hairdresser or salon that is being deleted or suspended. The cutoff does not apply. */
@@ -40,9 +39,9 @@ export async function cancelFutureBookings(
     .forNoKeyUpdate()
     .execute();
   const side = party.column === 'salonId' ? 'salon' : 'hairdresser';
-  await cancelBookings(tx, await listFutureBookingIds(tx, party, now), {
+  await cancelBookings(tx, await listFutureBookings(tx, party, now), REASONS[side], {
     side,
-    reason: REASONS[side],
+    userId: null,
     now,
   });
 }

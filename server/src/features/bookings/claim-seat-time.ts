@@ -1,12 +1,11 @@
+// The exclusion constraint decides whether time is free. Callers hold the locks of the seats.
 import { Refusal } from '@stylist/domain/refusals';
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Transaction } from '../../core/db/database';
 import type { SeatTimes } from '../../core/db/db-types.gen';
+import { isConstraintViolation } from '../../core/db/errors';
 
-/**
- * Inserts a booking or block and returns its id. The exclusion constraint decides whether the
- * time is free. The caller holds the seat's lock.
- */
+/** Inserts a booking or block and returns its id. */
 export async function claimSeatTime(
   tx: Transaction,
   seatTime: Insertable<SeatTimes>,
@@ -19,4 +18,17 @@ export async function claimSeatTime(
     .executeTakeFirst();
   if (!row) throw new Refusal('slot_taken');
   return row.id;
+}
+
+/** Changes a booking in one statement, so that it cannot clash with its own previous time. */
+export async function updateSeatTime(
+  tx: Transaction,
+  id: string,
+  changes: Updateable<SeatTimes>,
+): Promise<void> {
+  try {
+    await tx.updateTable('seatTimes').set(changes).where('id', '=', id).execute();
+  } catch (error) {
+    throw isConstraintViolation(error, 'seat_times_no_overlap') ? new Refusal('slot_taken') : error;
+  }
 }

@@ -1,47 +1,88 @@
+import { getNewBookingTerms } from '@stylist/domain/bookings/changes';
 import { calculatePriceYen, findBookingTimeViolation } from '@stylist/domain/bookings/rules';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
 import { Refusal } from '@stylist/domain/refusals';
-import { getBusinessDate } from '@stylist/domain/salons/opening-hours';
 import { toInstant } from '@stylist/domain/time/jst';
-import { serializeRange } from '@stylist/domain/time/ranges';
+import { serializeRange, type TimeRange } from '@stylist/domain/time/ranges';
 import { createSlotRange } from '@stylist/domain/time/slots';
-import type { HairdresserActor } from '../../core/actor';
+import { getOtherSide, type PartyActor } from '../../core/actor';
+import type { Transaction } from '../../core/db/database';
 import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
+import { recordBookingEvents, toChangeAuthor, type ChangeAuthor } from './booking-history';
 import { claimSeatTime } from './claim-seat-time';
-import { lockRental } from './lock-rental';
+import { assertCanTakeTime, lockRental, type Rental } from './lock-rental';
+import { getReminderTime } from './remind-of-deadlines';
 import { getBooking } from './select-bookings';
+
+export function assertExpectedPrice(
+  expectedPriceYen: number | undefined,
+  currentPriceYen: number,
+): void {
+  if (expectedPriceYen !== undefined && expectedPriceYen !== currentPriceYen) {
+    throw new Refusal('price_changed', { currentPriceYen });
+  }
+}
+
+/** Checks the rules for a new booking, stores it and returns its id. */
+export async function insertBooking(
+  tx: Transaction,
+  rental: Rental,
+  range: TimeRange,
+  author: ChangeAuthor,
+  seriesId: string | null = null,
+): Promise<string> {
+  const { salonId, seatId, hairdresserId, contractId } = rental;
+  const { side, now } = author;
+  assertCanTakeTime(rental);
+  const violation = findBookingTimeViolation(rental.calendar, range, now, side);
+  if (violation) throw new Refusal(violation);
+
+  const terms = getNewBookingTerms(rental, range, side);
+  const id = await claimSeatTime(tx, {
+    ...terms,
+    ...serializeRange(range),
+    kind: 'booking',
+    salonId,
+    seatId,
+    hairdresserId,
+    contractId,
+    seriesId,
+    remindAt: getReminderTime(range.start, terms, now),
+    createdAt: toInstant(now),
+  });
+  await recordBookingEvents(tx, [id], 'created', author);
+  return id;
+}
+
+function getRenterId(actor: PartyActor, { hairdresserId }: BookingInput): string {
+  if (actor.role === 'hairdresser') return actor.userId;
+  if (hairdresserId) return hairdresserId;
+  throw new Refusal('validation_failed', {
+    errors: [{ field: 'hairdresserId', code: 'required' }],
+  });
+}
 
 export function createBooking(
   deps: Deps,
-  actor: HairdresserActor,
+  actor: PartyActor,
   input: BookingInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Booking> {
-  const range = createSlotRange(Date.parse(input.startAt), input.slots);
+  const { seatId, slots } = input;
+  const range = createSlotRange(Date.parse(input.startAt), slots);
   return runTransaction(deps, actor, async (tx, now) => {
     const [bookingId] = await createOnce(tx, idempotencyKey, async () => {
-      const { calendar, ...rental } = await lockRental(tx, actor.userId, input.seatId);
-      const violation = findBookingTimeViolation(calendar, range, now);
-      if (violation) throw new Refusal(violation);
-      const currentPriceYen = calculatePriceYen(input.slots, rental.pricePerSlotYen);
-      if ((input.expectedPriceYen ?? currentPriceYen) !== currentPriceYen) {
-        throw new Refusal('price_changed', { currentPriceYen });
-      }
-
-      const id = await claimSeatTime(tx, {
-        ...rental,
-        ...serializeRange(range),
-        kind: 'booking',
-        businessDate: getBusinessDate(calendar, range.start),
-        createdAt: toInstant(now),
-      });
+      const hairdresserId = getRenterId(actor, input);
+      const rental = await lockRental(tx, actor, { hairdresserId, seatId, range });
+      const id = await insertBooking(tx, rental, range, toChangeAuthor(actor, now));
+      assertExpectedPrice(input.expectedPriceYen, calculatePriceYen(slots, rental.pricePerSlotYen));
       await notify(tx, {
-        kind: 'booking_created',
-        subject: { ...rental, id },
-        audience: 'salon',
+        kind: actor.role === 'hairdresser' ? 'booking_created' : 'booking_entered_by_salon',
+        subject: { ...rental, ...serializeRange(range), id },
+        audience: getOtherSide(actor),
         now,
       });
       return [id];

@@ -27,7 +27,7 @@ const selectSalonDay = precompileQuery(
       .select([
         'pricePerSlotYen',
         'cancelCutoffHours',
-        selectOpeningCalendar().as('calendar'),
+        selectOpeningCalendar(startAt, endAt).as('calendar'),
         selectSeats().as('seats'),
         selectTakenTimes(startAt, limitToOpeningDay(date, endAt)).as('takenTimes'),
       ])

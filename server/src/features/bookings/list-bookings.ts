@@ -21,7 +21,7 @@ function precompileListQuery(
     (db, { hairdresserId, salonId, now, cursor }: Placeholders<ListValues>) => {
       const isUpcoming = sql<boolean>`(status = 'confirmed' and ${endsAfter(now)})`;
       const direction = period === 'upcoming' ? 'asc' : 'desc';
-      let query = selectBookings(db)
+      let query = selectBookings(db, hairdresserId)
         .where((eb) => (period === 'upcoming' ? isUpcoming : eb.not(isUpcoming)))
         .orderBy('startAt', direction)
         .orderBy('id', direction)

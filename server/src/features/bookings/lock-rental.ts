@@ -1,26 +1,37 @@
+import type { SalonConditions } from '@stylist/domain/bookings/changes';
 import type { Parties } from '@stylist/domain/parties';
 import { Refusal, requireFound } from '@stylist/domain/refusals';
-import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
+import { toInstant } from '@stylist/domain/time/jst';
+import type { TimeRange } from '@stylist/domain/time/ranges';
 import { sql } from 'kysely';
+import type { PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isPairActive } from '../salons/pair-status';
 import { selectOpeningCalendar } from '../salons/salon-columns';
-import { lockSeat } from '../salons/seats';
+import { lockSeats } from '../salons/seats';
 
-/** A hairdresser's right to book one seat, with the salon's current conditions. */
-export interface Rental extends Parties {
+/** A hairdresser's standing to take time on one seat, with the salon's current conditions. */
+export interface Rental extends Parties, SalonConditions {
   seatId: string;
-  contractId: string;
-  calendar: OpeningCalendar;
-  pricePerSlotYen: number;
-  cancelCutoffHours: number;
+  contractId: string | null;
+  isSeatActive: boolean;
+  isPairActive: boolean;
+}
+
+interface RentalRequest {
+  hairdresserId: string;
+  seatId: string;
+  /** The time for which `calendar` must be valid. */
+  range: TimeRange;
+  /** The seat that a moved booking leaves, which is locked together with `seatId`. */
+  previousSeatId?: string;
 }
 
 /** Locks the contract against a void and the seat against other writes, until `tx` ends. */
 export async function lockRental(
   tx: Transaction,
-  hairdresserId: string,
-  seatId: string,
+  actor: PartyActor,
+  { hairdresserId, seatId, range, previousSeatId = seatId }: RentalRequest,
 ): Promise<Rental> {
   const { salonId, contractId } = await tx
     .selectFrom('seats')
@@ -37,20 +48,31 @@ export async function lockRental(
         .as('contractId'),
     ])
     .where('id', '=', seatId)
+    .$if(actor.role === 'salon_staff', (query) => query.where('salonId', '=', actor.salonId))
     .executeTakeFirst()
     .then(requireFound);
-  if (!contractId) throw new Refusal('contract_required');
 
-  const seat = await lockSeat(tx, salonId, seatId);
-  if (!seat.active) throw new Refusal('seat_inactive');
+  await lockSeats(tx, [seatId, previousSeatId]);
 
   // A separate statement, so that it sees what committed while the locks were awaited.
-  const { isActive, ...conditions } = await tx
+  const conditions = await tx
     .selectFrom('salons')
-    .select(isPairActive(hairdresserId).as('isActive'))
-    .select(['pricePerSlotYen', 'cancelCutoffHours', selectOpeningCalendar().as('calendar')])
-    .where('id', '=', salonId)
+    .innerJoin('seats', 'seats.salonId', 'salons.id')
+    .select([
+      'pricePerSlotYen',
+      'cancelCutoffHours',
+      'seats.active as isSeatActive',
+      isPairActive(hairdresserId).as('isPairActive'),
+      selectOpeningCalendar(toInstant(range.start), toInstant(range.end)).as('calendar'),
+    ])
+    .where('seats.id', '=', seatId)
     .executeTakeFirstOrThrow();
-  if (!isActive) throw new Refusal('party_unavailable');
   return { ...conditions, salonId, hairdresserId, seatId, contractId };
+}
+
+/** Required for every new, longer or moved booking. */
+export function assertCanTakeTime(rental: Rental): void {
+  if (!rental.contractId) throw new Refusal('contract_required');
+  if (!rental.isSeatActive) throw new Refusal('seat_inactive');
+  if (!rental.isPairActive) throw new Refusal('party_unavailable');
 }

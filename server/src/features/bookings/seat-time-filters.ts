@@ -1,8 +1,7 @@
 import type { Instant, IsoDate } from '@stylist/domain/time/jst';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { InstantOperand } from '../../core/db/expressions';
 import { selectOpeningCalendar } from '../salons/salon-columns';
-
-type InstantOperand = Instant | Expression<Instant>;
 
 /**
  * Matches rows of `seat_times` that end after `instant`. No row is longer than 24 hours, so the
@@ -27,8 +26,9 @@ export function limitToOpeningDay(
   date: Expression<IsoDate>,
   endAt: Expression<Instant>,
 ): RawBuilder<Instant> {
+  const calendar = selectOpeningCalendar(sql`${date}::date`, endAt);
   return sql`case
-    when ${selectOpeningCalendar()} @? '$.*[*] ? (@.close < @.open || @.close == "24:00")'
+    when ${calendar} @? '$.** ? (@.close < @.open || @.close == "24:00")'
       then ${endAt}::timestamptz
     else least(${endAt}::timestamptz, (${date}::date + 1)::timestamptz)
   end`;

@@ -1,19 +1,17 @@
 import {
   calculatePriceYen,
+  getBookingCancelDeadline,
   getBookingStatus,
-  getCancelDeadline,
 } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
 import { requireFound } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
-import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
 
-export type BookingRow = Omit<Booking, 'priceYen' | 'cancelDeadlineAt'> & {
-  cancelCutoffHours: number;
-};
+export type BookingRow = Omit<Booking, 'priceYen' | 'cancelDeadlineAt'>;
 
 type BookingOnlyColumn = 'hairdresserId' | 'pricePerSlotYen' | 'cancelCutoffHours' | 'businessDate';
 
@@ -22,14 +20,20 @@ const HAIRDRESSER_NAME = sql<string>`coalesce(
   (select name from profiles where user_id = seat_times.hairdresser_id),
   (select signed_name from contracts where id = seat_times.contract_id))`;
 
-export function selectBookings(db: Database): SelectQueryBuilder<DB, 'seatTimes', BookingRow> {
+/** `memo` is null except on the bookings of `viewerId`. */
+export function selectBookings(
+  db: Database,
+  viewerId: string | Expression<string> | null = null,
+): SelectQueryBuilder<DB, 'seatTimes', BookingRow> {
   return db
     .selectFrom('seatTimes')
     .select(['id', 'seatId', 'salonId', 'hairdresserId', 'status', 'startAt', 'endAt', 'slots'])
     .select(['pricePerSlotYen', 'cancelCutoffHours', 'businessDate', 'cancelReason'])
+    .select(['version', 'seriesId', 'isCutoffWaived', 'staffAddedSlots'])
     .select([
       sql<string>`(select name from salons where id = seat_times.salon_id)`.as('salonName'),
       sql<string>`(select label from seats where id = seat_times.seat_id)`.as('seatLabel'),
+      sql<string | null>`case when hairdresser_id = ${viewerId} then memo end`.as('memo'),
       HAIRDRESSER_NAME.as('hairdresserName'),
     ])
     .where('kind', '=', sql.lit('booking' as const))
@@ -41,7 +45,7 @@ export function toBooking(row: BookingRow, now: EpochMs): Booking {
     ...row,
     status: getBookingStatus(row, now),
     priceYen: calculatePriceYen(row.slots, row.pricePerSlotYen),
-    cancelDeadlineAt: toInstant(getCancelDeadline(Date.parse(row.startAt), row.cancelCutoffHours)),
+    cancelDeadlineAt: toInstant(getBookingCancelDeadline(Date.parse(row.startAt), row)),
   };
 }
 
@@ -52,7 +56,7 @@ export async function getBooking(
   now: EpochMs,
 ): Promise<Booking> {
   const party = getPartyFilter(actor);
-  const row = await selectBookings(db)
+  const row = await selectBookings(db, actor.userId)
     .where('id', '=', bookingId)
     .where(party.column, '=', party.id)
     .executeTakeFirst();

@@ -18,6 +18,7 @@ const TOPICS_BY_SUBJECT: Record<SubjectType, Topic> = {
   interview: 'applications',
   contract: 'applications',
   booking: 'bookings',
+  seat: 'bookings',
   message: 'threads',
 };
 

@@ -57,6 +57,6 @@ export function createSalon(
       return [id];
     });
     const user = await getUser(tx, actor.userId);
-    return getSalon(tx, { ...actor, salonId: user.salonId }, salonId);
+    return getSalon(tx, { ...actor, salonId: user.salonId }, salonId, now);
   });
 }

@@ -1,9 +1,9 @@
-import { IdParams } from '@stylist/domain/api';
+import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
 import { Salon, SalonInput, SalonPatch, Seat, SeatInput } from '@stylist/domain/salons/schema';
 import { defineRoute, type Route } from '../../core/http/route';
 import { addSeat } from './add-seat';
 import { createSalon } from './create-salon';
-import { getSalon } from './get-salon';
+import { getSalon, listRentedSalons } from './get-salon';
 import { updateSalon } from './update-salon';
 
 export const salonRoutes: Route[] = [
@@ -26,7 +26,16 @@ export const salonRoutes: Route[] = [
     access: 'user',
     params: IdParams,
     response: Salon,
-    handle: ({ deps, actor, params }) => getSalon(deps.db, actor, params.id),
+    handle: ({ deps, actor, params }) => getSalon(deps.db, actor, params.id, deps.clock.now()),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/me/salons',
+    summary: 'List the salons with a signed contract or an upcoming booking',
+    access: 'hairdresser',
+    response: definePage(Salon),
+    handle: ({ deps, actor }) =>
+      listRentedSalons(deps.db, actor, deps.clock.now()).then(toSinglePage),
   }),
   defineRoute({
     method: 'PATCH',

@@ -1,9 +1,10 @@
 import { toPhotoUrl } from '@stylist/domain/files/schema';
-import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
+import type { HoursException, OpeningCalendar } from '@stylist/domain/salons/opening-hours';
 import type { SalonListing, Seat } from '@stylist/domain/salons/schema';
 import { expressionBuilder, sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { DB } from '../../core/db/db-types.gen';
+import type { InstantOperand } from '../../core/db/expressions';
 
 // Every expression in this module refers to `salons` in the enclosing query.
 const eb = expressionBuilder<DB, 'salons'>();
@@ -24,8 +25,24 @@ export const SALON_SUMMARY_COLUMNS = [
 export const IS_SALON_LISTED = sql<boolean>`
   (salons.active and salons.closed_at is null and salons.suspended_at is null)`;
 
-export function selectOpeningCalendar(): RawBuilder<OpeningCalendar> {
-  return sql`jsonb_build_object('hours', salons.hours)`;
+/** Selects the exceptions whose hours can affect the time from `startAt` through `endAt`. */
+export function selectExceptions(
+  startAt: InstantOperand,
+  endAt: InstantOperand,
+): RawBuilder<HoursException[]> {
+  return sql`to_jsonb(array(
+    select jsonb_build_object('date', date, 'hours', hours) from salon_exceptions
+    where salon_id = salons.id
+      and date between ${startAt}::timestamptz::date - 1 and ${endAt}::timestamptz::date
+    order by date))`;
+}
+
+/** Selects a calendar that is valid from `startAt` through `endAt`. */
+export function selectOpeningCalendar(
+  startAt: InstantOperand,
+  endAt: InstantOperand,
+): RawBuilder<OpeningCalendar> {
+  return sql`jsonb_build_object('hours', salons.hours, 'exceptions', ${selectExceptions(startAt, endAt)})`;
 }
 
 export function selectSeats(): RawBuilder<Seat[]> {

@@ -1,22 +1,35 @@
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import type { Seat } from '@stylist/domain/salons/schema';
+import { sql, type Expression } from 'kysely';
 import type { Transaction } from '../../core/db/database';
 import { isConstraintViolation } from '../../core/db/errors';
+import { isAnyOf } from '../../core/db/expressions';
 import { assertPrintable } from '../../core/pdf/font';
 import { publishSalonChange } from './publish-salon-change';
 
-/**
- * Every write that takes time on a seat holds this lock. It prevents the deadlocks that
- * concurrent writes cause on an exclusion constraint, and orders bookings against deactivation.
- */
-export function lockSeat(tx: Transaction, salonId: string, seatId: string): Promise<Seat> {
+// Every write to a row of `seat_times` holds the lock of its seat. That prevents the deadlocks of
+// concurrent writes on an exclusion constraint, and orders bookings against deactivation.
+function lockMatchingSeats(tx: Transaction, filter: Expression<boolean>): Promise<Seat[]> {
   return tx
     .selectFrom('seats')
     .select(['id', 'salonId', 'label', 'active'])
-    .where((eb) => eb.and({ id: seatId, salonId }))
+    .where(filter)
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirst()
-    .then(requireFound);
+    .execute();
+}
+
+export async function lockSeat(tx: Transaction, salonId: string, seatId: string): Promise<Seat> {
+  const [seat] = await lockMatchingSeats(tx, sql`id = ${seatId} and salon_id = ${salonId}`);
+  return requireFound(seat);
+}
+
+export async function lockSeats(tx: Transaction, seatIds: string[]): Promise<void> {
+  await lockMatchingSeats(tx, isAnyOf('id', seatIds));
+}
+
+export async function lockAllSeats(tx: Transaction, salonId: string): Promise<void> {
+  await lockMatchingSeats(tx, sql`salon_id = ${salonId}`);
 }
 
 /** Inserts `seat`, or updates its label and active flag. */

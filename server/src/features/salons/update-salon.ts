@@ -16,7 +16,7 @@ export function updateSalon(
   patch: SalonPatch,
 ): Promise<Salon> {
   const { photos, hours, ...fields } = patch;
-  return runTransaction(deps, actor, async (tx) => {
+  return runTransaction(deps, actor, async (tx, now) => {
     assertOwnSalon(actor, salonId);
     assertSalonPrintable(patch);
     const { photoIds } = await lockSalon(tx, salonId);
@@ -30,6 +30,6 @@ export function updateSalon(
       .where('id', '=', salonId)
       .execute();
     await publishSalonChange(tx, salonId);
-    return getSalon(tx, actor, salonId);
+    return getSalon(tx, actor, salonId, now);
   });
 }

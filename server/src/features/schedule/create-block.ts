@@ -32,7 +32,7 @@ export function createBlock(
         .where(occupiesRange(startAt, endAt))
         .orderBy('startAt')
         .execute();
-      await resolveConflicts(tx, conflicts, input.cancelBookings, now);
+      await resolveConflicts(tx, actor, conflicts, input.cancelBookings, now);
       await publishSalonChange(tx, salonId);
       const createdAt = toInstant(now);
       return [await claimSeatTime(tx, { ...block, kind: 'block', salonId, createdAt })];

@@ -1,8 +1,9 @@
-import { getGridWindows } from '@stylist/domain/bookings/availability';
+import { getFilterBounds, getGridWindows } from '@stylist/domain/bookings/availability';
 import type { Schedule } from '@stylist/domain/bookings/grid-schema';
 import { getDayRange } from '@stylist/domain/salons/opening-hours';
 import { toInstant, type IsoDate } from '@stylist/domain/time/jst';
 import { serializeRange } from '@stylist/domain/time/ranges';
+import { MAX_SLOTS } from '@stylist/domain/time/slots';
 import type { NotNull } from 'kysely';
 import type { SalonActor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
@@ -18,9 +19,10 @@ export async function getSchedule(
   date: IsoDate,
 ): Promise<Schedule> {
   assertOwnSalon(actor, salonId);
+  const { startAt, endAt } = serializeRange(getFilterBounds({ date, slots: MAX_SLOTS }));
   const { calendar, seats } = await db
     .selectFrom('salons')
-    .select([selectOpeningCalendar().as('calendar'), selectSeats().as('seats')])
+    .select([selectOpeningCalendar(startAt, endAt).as('calendar'), selectSeats().as('seats')])
     .where('id', '=', salonId)
     .executeTakeFirstOrThrow();
   const day = getDayRange(calendar, date);

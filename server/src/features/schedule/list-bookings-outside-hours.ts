@@ -1,6 +1,6 @@
 import type { Booking } from '@stylist/domain/bookings/schema';
 import { isInsideOpeningHours } from '@stylist/domain/salons/opening-hours';
-import { toInstant } from '@stylist/domain/time/jst';
+import { DAY_MS, toInstant } from '@stylist/domain/time/jst';
 import { parseRange } from '@stylist/domain/time/ranges';
 import type { SalonActor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
@@ -19,7 +19,7 @@ export async function listBookingsOutsideHours(
   const now = clock.now();
   const { calendar } = await db
     .selectFrom('salons')
-    .select(selectOpeningCalendar().as('calendar'))
+    .select(selectOpeningCalendar(toInstant(now - DAY_MS), 'infinity').as('calendar'))
     .where('id', '=', salonId)
     .executeTakeFirstOrThrow();
   const rows = await selectBookings(db)

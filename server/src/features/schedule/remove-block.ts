@@ -2,6 +2,7 @@ import { requireFound } from '@stylist/domain/refusals';
 import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
+import { enqueueWatchCheck } from '../bookings/notify-watchers';
 import { publishSalonChange } from '../salons/publish-salon-change';
 
 export function removeBlock(deps: Deps, actor: SalonActor, blockId: string): Promise<void> {
@@ -12,6 +13,7 @@ export function removeBlock(deps: Deps, actor: SalonActor, blockId: string): Pro
       .returning('id')
       .executeTakeFirst()
       .then(requireFound);
+    await enqueueWatchCheck(tx, actor.salonId);
     await publishSalonChange(tx, actor.salonId);
   });
 }

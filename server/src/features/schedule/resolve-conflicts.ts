@@ -1,23 +1,25 @@
 import type { ConflictCancellation } from '@stylist/domain/bookings/schema';
 import { Refusal } from '@stylist/domain/refusals';
 import type { EpochMs } from '@stylist/domain/time/jst';
+import type { SalonActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
+import { toChangeAuthor } from '../bookings/booking-history';
 import { cancelBookings } from '../bookings/cancel-booking';
 import { toBooking, type BookingRow } from '../bookings/select-bookings';
 
 /** Cancels `conflicts` if `cancellation` lists every one of them, and otherwise refuses with them. */
 export async function resolveConflicts(
   tx: Transaction,
+  actor: SalonActor,
   conflicts: BookingRow[],
   cancellation: ConflictCancellation | undefined,
   now: EpochMs,
 ): Promise<void> {
   if (conflicts.length === 0) return;
-  const conflictIds = conflicts.map(({ id }) => id);
   const confirmedIds = new Set(cancellation?.bookingIds);
-  if (!cancellation || conflictIds.some((id) => !confirmedIds.has(id))) {
+  if (!cancellation || conflicts.some(({ id }) => !confirmedIds.has(id))) {
     const bookings = conflicts.map((row) => toBooking(row, now));
     throw new Refusal('conflicting_bookings', { bookings });
   }
-  await cancelBookings(tx, conflictIds, { side: 'salon', reason: cancellation.reason, now });
+  await cancelBookings(tx, conflicts, cancellation.reason, toChangeAuthor(actor, now));
 }

@@ -1,12 +1,14 @@
 import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
 import { GridQuery, Schedule } from '@stylist/domain/bookings/grid-schema';
 import { Block, BlockInput, Booking, SeatPatch } from '@stylist/domain/bookings/schema';
+import { DateRangeInput, ExceptionInput } from '@stylist/domain/salons/exception-schema';
 import { Seat } from '@stylist/domain/salons/schema';
 import { defineRoute, type Route } from '../../core/http/route';
 import { createBlock } from './create-block';
 import { getSchedule } from './get-schedule';
 import { listBookingsOutsideHours } from './list-bookings-outside-hours';
 import { removeBlock } from './remove-block';
+import { removeExceptions, setExceptions } from './set-exceptions';
 import { updateSeat } from './update-seat';
 
 export const scheduleRoutes: Route[] = [
@@ -29,6 +31,24 @@ export const scheduleRoutes: Route[] = [
     response: definePage(Booking),
     handle: ({ deps, actor, params }) =>
       listBookingsOutsideHours(deps, actor, params.id).then(toSinglePage),
+  }),
+  defineRoute({
+    method: 'PUT',
+    path: '/salons/:id/exceptions',
+    summary: 'Close the salon, or set other hours, on a range of dates',
+    access: 'salon',
+    params: IdParams,
+    body: ExceptionInput,
+    handle: ({ deps, actor, params, body }) => setExceptions(deps, actor, params.id, body),
+  }),
+  defineRoute({
+    method: 'DELETE',
+    path: '/salons/:id/exceptions',
+    summary: 'Restore the weekly hours on a range of dates',
+    access: 'salon',
+    params: IdParams,
+    query: DateRangeInput,
+    handle: ({ deps, actor, params, query }) => removeExceptions(deps, actor, params.id, query),
   }),
   defineRoute({
     method: 'POST',

@@ -4,6 +4,7 @@ import { toInstant } from '@stylist/domain/time/jst';
 import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
+import { enqueueWatchCheck } from '../bookings/notify-watchers';
 import { endsAfter } from '../bookings/seat-time-filters';
 import { selectBookings } from '../bookings/select-bookings';
 import { lockSeat, saveSeat } from '../salons/seats';
@@ -25,9 +26,10 @@ export function updateSeat(
         .where(endsAfter(toInstant(now)))
         .orderBy('startAt')
         .execute();
-      await resolveConflicts(tx, conflicts, cancelBookings, now);
+      await resolveConflicts(tx, actor, conflicts, cancelBookings, now);
     }
     await saveSeat(tx, seat);
+    if (changes.active) await enqueueWatchCheck(tx, salonId);
     return seat;
   });
 }

@@ -1,7 +1,13 @@
-import { definePage } from '@stylist/domain/api';
-import { SalonSearchQuery, SalonSearchResult } from '@stylist/domain/search/schema';
+import { definePage, toSinglePage } from '@stylist/domain/api';
+import {
+  SalonSearchQuery,
+  SalonSearchResult,
+  SuggestionQuery,
+  TimeSuggestions,
+} from '@stylist/domain/search/schema';
 import { defineRoute, type Route } from '../../core/http/route';
 import { searchSalons } from './search-salons';
+import { suggestTimes } from './suggest-times';
 
 export const searchRoutes: Route[] = [
   defineRoute({
@@ -12,5 +18,14 @@ export const searchRoutes: Route[] = [
     query: SalonSearchQuery,
     response: definePage(SalonSearchResult),
     handle: ({ deps, actor, query }) => searchSalons(deps, actor, query),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/time-suggestions',
+    summary: 'List the nearest free times at contracted salons where a time is not bookable',
+    access: 'hairdresser',
+    query: SuggestionQuery,
+    response: definePage(TimeSuggestions),
+    handle: ({ deps, actor, query }) => suggestTimes(deps, actor, query).then(toSinglePage),
   }),
 ];

@@ -26,6 +26,7 @@ export async function searchSalons(
     prefecture,
     ...(city?.endsWith('区') ? { ward: city } : { municipality: city }),
     ...(timeFilter && { date, ...serializeRange(getFilterBounds(timeFilter)) }),
+    ...(query.contracted === 'true' && { contractedOnly: true as const }),
     ...(start && { requireFreeSeat: true as const }),
   };
 

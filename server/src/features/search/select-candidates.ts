@@ -40,6 +40,13 @@ interface CandidateFilter {
   endAt?: Instant;
   /** Skips salons that have no seat free from `startAt` to `endAt`. */
   requireFreeSeat?: true;
+  contractedOnly?: true;
+}
+
+/** A paused salon matches, because its renters can still book. */
+function isContractedWith(userId: Expression<string>): RawBuilder<boolean> {
+  return sql`salons.suspended_at is null and salons.id = any(array(
+    select salon_id from contracts where hairdresser_id = ${userId} and status = 'signed'))`;
 }
 
 function hasFreeSeat(
@@ -57,7 +64,7 @@ export const selectCandidates = precompileQuery<CandidateFilter, Candidate>(
     const occupancy: RawBuilder<SalonOccupancy | null> =
       date && startAt && endAt
         ? jsonBuildObject({
-            calendar: selectOpeningCalendar(),
+            calendar: selectOpeningCalendar(startAt, endAt),
             cancelCutoffHours: sql<number>`salons.cancel_cutoff_hours`,
             seats: selectSeats(),
             takenTimes: selectTakenTimes(startAt, limitToOpeningDay(date, endAt)),
@@ -68,7 +75,7 @@ export const selectCandidates = precompileQuery<CandidateFilter, Candidate>(
       .selectFrom('salons')
       .select(SALON_SUMMARY_COLUMNS)
       .select([selectOpenApplication(filter.userId).as('application'), occupancy.as('occupancy')])
-      .where(IS_SALON_LISTED)
+      .where(filter.contractedOnly ? isContractedWith(filter.userId) : IS_SALON_LISTED)
       .orderBy('sortOrder')
       .limit(filter.limit);
     if (filter.prefecture) query = query.where('prefecture', '=', filter.prefecture);

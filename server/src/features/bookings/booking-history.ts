@@ -1,0 +1,52 @@
+import type { BookingEvent } from '@stylist/domain/bookings/change-schema';
+import type { Side } from '@stylist/domain/parties';
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import { sql } from 'kysely';
+import { getSide, type PartyActor } from '../../core/actor';
+import type { Transaction } from '../../core/db/database';
+import type { Deps } from '../../core/deps';
+import { getBooking } from './select-bookings';
+
+/** Who changes a booking, and when. */
+export interface ChangeAuthor {
+  side: Side;
+  /** Null if the change follows from a deletion or suspension. */
+  userId: string | null;
+  now: EpochMs;
+}
+
+export function toChangeAuthor(actor: PartyActor, now: EpochMs): ChangeAuthor {
+  return { side: getSide(actor), userId: actor.userId, now };
+}
+
+/** Records the current state of `bookingIds`. Call it after the write. */
+export async function recordBookingEvents(
+  tx: Transaction,
+  bookingIds: string[],
+  kind: BookingEvent['kind'],
+  { side, userId, now }: ChangeAuthor,
+): Promise<void> {
+  await sql`
+    insert into booking_events
+      (booking_id, version, kind, side, actor_id, seat_id, start_at, end_at, price_yen, created_at)
+    select id, version, ${kind}, ${side}, ${userId}, seat_id, start_at, end_at,
+      slots * price_per_slot_yen, ${toInstant(now)}
+    from seat_times where id = any(${bookingIds})`.execute(tx);
+}
+
+export async function listBookingEvents(
+  { db, clock }: Deps,
+  actor: PartyActor,
+  bookingId: string,
+): Promise<BookingEvent[]> {
+  const booking = await getBooking(db, actor, bookingId, clock.now());
+  return db
+    .selectFrom('bookingEvents')
+    .innerJoin('seats', 'seats.id', 'seatId')
+    .leftJoin('users', 'users.id', 'actorId')
+    .selectAll('bookingEvents')
+    .select(['label as seatLabel', 'displayName as staffName'])
+    .where('bookingId', '=', booking.id)
+    .orderBy('version')
+    .execute();
+}
