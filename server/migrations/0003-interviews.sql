@@ -31,7 +31,9 @@ create table room_participants (
   -- Identifies one call of one client, and outlives that client's reconnections.
   peer_id uuid not null,
   connection_id uuid not null,
-  disconnected_at timestamptz,
+  is_connected boolean not null,
+  -- Renewed while the socket is open, because a crashed process leaves is_connected true.
+  seen_at timestamptz not null,
   primary key (interview_id, side)
 );
 create index room_participants_connection on room_participants (connection_id);

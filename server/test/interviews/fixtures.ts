@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { requireSuccess } from '../support/api-client';
 import {
+  createColleague,
   createHairdresser,
   createSalon,
-  signUpUser,
   type TestSalon,
   type TestUser,
 } from '../support/builders';
@@ -23,14 +23,7 @@ export const test = baseTest.extend<{
 }>({
   salon: async ({ server }, use) => use(await createSalon(server)),
   hairdresser: async ({ server }, use) => use(await createHairdresser(server)),
-  async colleague({ server, salon }, use) {
-    const colleague = await signUpUser(server, 'salon_staff');
-    await server.pool.query('update users set salon_id = $1 where id = $2', [
-      salon.id,
-      colleague.id,
-    ]);
-    await use(colleague);
-  },
+  colleague: async ({ server, salon }, use) => use(await createColleague(server, salon)),
   interview: async ({ hairdresser, salon }, use) => use(await createInterview(hairdresser, salon)),
 });
 

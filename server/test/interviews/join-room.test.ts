@@ -1,7 +1,8 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createHairdresser } from '../support/builders';
 import { createInterview } from '../support/interview-builders';
 import { getOutcome, matchRefusal } from '../support/responses';
+import { startServerProcess } from '../support/server-process';
 import { connectSocket } from '../support/socket-client';
 import { TODAY, toJst } from '../support/test-clock';
 import { createRoomClient, joinRoom, requestToken, test, TOMORROW_INPUT } from './fixtures';
@@ -130,6 +131,43 @@ describe('a colleague', () => {
     await staffCall.sendLeave();
 
     expect((await requestToken(colleague, interview)).status).toBe(200);
+  });
+
+  test('is admitted a minute after the process of the other crashed', async ({
+    server,
+    salon,
+    colleague,
+    interview,
+    onTestFinished,
+  }) => {
+    const otherProcess = await startServerProcess(server);
+    onTestFinished(otherProcess.kill);
+    await joinRoom(otherProcess, salon.staff, interview);
+
+    await otherProcess.kill();
+    server.clock.advanceBy(61_000);
+
+    expect((await requestToken(colleague, interview)).status).toBe(200);
+  });
+
+  test('stays refused while the socket of the other renews its lease', async ({
+    server,
+    salon,
+    colleague,
+    interview,
+    onTestFinished,
+  }) => {
+    const staffClient = await createRoomClient(server, salon.staff, interview);
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    await staffClient.sendJoin();
+
+    server.clock.advanceBy(61_000);
+    vi.runOnlyPendingTimers();
+
+    await expect
+      .poll(() => requestToken(colleague, interview).then(getOutcome))
+      .toBe('room_occupied');
   });
 
   test.for([

@@ -5,6 +5,7 @@ import { getPartyFilter, getSide, type PartyActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { publishEvents, type RealtimeEvent } from '../../core/realtime/publish';
+import { hasLeaseExpired } from './presence-lease';
 import { assertAdmission, getParticipants } from './room-admission';
 import { createPeerEvent } from './room-presence';
 
@@ -49,7 +50,7 @@ export function joinRoom(
       return;
     }
 
-    const participant = { userId, peerId, connectionId, disconnectedAt: null };
+    const participant = { userId, peerId, connectionId, isConnected: true, seenAt: toInstant(now) };
     await tx
       .insertInto('roomParticipants')
       .values({ ...participant, interviewId: interview.id, side: getSide(actor) })
@@ -60,7 +61,7 @@ export function joinRoom(
       await publishEvents(tx, createReplacedEvent(roomName, occupant));
     }
     const peerState = peer
-      ? { peerId: peer.peerId, isConnected: peer.disconnectedAt === null }
+      ? { peerId: peer.peerId, isConnected: peer.isConnected && !hasLeaseExpired(peer, now) }
       : null;
     await publishEvents(tx, createPeerEvent(connectionId, roomName, peerState));
     if (peer) {

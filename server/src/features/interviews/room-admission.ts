@@ -1,14 +1,12 @@
 import { getRoomPhase } from '@stylist/domain/interviews/rules';
 import { Refusal } from '@stylist/domain/refusals';
-import { MINUTE_MS, type EpochMs } from '@stylist/domain/time/jst';
+import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Selectable } from 'kysely';
 import { getSide, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { RoomParticipants } from '../../core/db/db-types.gen';
 import type { InterviewRow } from './get-interview';
-
-/** How long a staff member whose socket closed keeps a colleague out, for example over a reload. */
-const RECONNECT_GRACE_MS = MINUTE_MS;
+import { hasLeaseExpired } from './presence-lease';
 
 type Participant = Selectable<RoomParticipants>;
 
@@ -38,7 +36,5 @@ export function assertAdmission(
   const phase = getRoomPhase(interview, now);
   if (phase !== 'open') throw new Refusal(`room_${phase}`);
   if (!occupant || occupant.userId === actor.userId) return;
-  const hasOccupantLeft =
-    occupant.disconnectedAt && now > Date.parse(occupant.disconnectedAt) + RECONNECT_GRACE_MS;
-  if (!hasOccupantLeft) throw new Refusal('room_occupied');
+  if (!hasLeaseExpired(occupant, now)) throw new Refusal('room_occupied');
 }

@@ -59,7 +59,7 @@ export function leaveRoom(
     } else {
       await tx
         .updateTable('roomParticipants')
-        .set({ disconnectedAt: toInstant(clock.now()) })
+        .set({ isConnected: false, seenAt: toInstant(clock.now()) })
         .where((eb) => eb.and(key))
         .execute();
     }

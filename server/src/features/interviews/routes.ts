@@ -6,12 +6,14 @@ import { cancelInterview, moveInterview } from './change-interview';
 import { getInterview } from './get-interview';
 import { issueRoomToken } from './issue-room-token';
 import { joinRoom } from './join-room';
+import { startLeaseRenewal } from './presence-lease';
 import { leaveRoom, relaySignal } from './room-presence';
 import { scheduleInterview } from './schedule-interview';
 
 export const interviewSocketRoutes: SocketRoute[] = [
   defineSocketRoute('join_room', async ({ deps, actor, connection, data }) => {
     await joinRoom(deps, actor, connection.id, data);
+    startLeaseRenewal(deps, connection);
     connection.closeHandlers.set(data.roomName, () =>
       leaveRoom(deps, connection.id, { ...data, hasLeft: false }),
     );
