@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createColleague } from '@stylist/server/test/support/builders';
 import { createInterview } from '@stylist/server/test/support/interview-builders';
 import { TODAY, toJst } from '@stylist/server/test/support/test-clock';
 import { joinInterview, test } from './support/interview-fixtures';
@@ -65,6 +66,37 @@ test('joining on a second device ends the call on the first', async ({
 
   await expect(firstPage.getByText('You joined somewhere else')).toBeVisible();
   await expect(secondPage.getByText(WAITING_TEXT)).toBeVisible();
+});
+
+test('a second staff member is told that a colleague is in the room', async ({
+  server,
+  salon,
+  openApplicationAs,
+}) => {
+  const firstPage = await openApplicationAs(salon.staff);
+  const secondPage = await openApplicationAs(await createColleague(server, salon));
+  await joinInterview(firstPage);
+  await expect(firstPage.getByText(WAITING_TEXT)).toBeVisible();
+
+  await joinInterview(secondPage);
+
+  await expect(secondPage.getByText('A colleague is already in the room')).toBeVisible();
+});
+
+test('a missing camera is explained, with the choice of joining without it', async ({
+  hairdresser,
+  openApplicationAs,
+}) => {
+  const page = await openApplicationAs(hairdresser);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Requested device not found', 'NotFoundError'));
+  });
+
+  await joinInterview(page);
+
+  await expect(page.getByText('No camera or microphone available')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Join with audio only' })).toBeVisible();
 });
 
 test('staff read the résumé without leaving the room', async ({ salon, openApplicationAs }) => {

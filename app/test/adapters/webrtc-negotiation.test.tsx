@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { Refusal } from '@stylist/domain/refusals';
 import { CONNECT_TIMEOUT_MS, ICE_RESTART_DELAY_MS } from '../../src/core/video/recovery';
-import { device, emitConnectionState } from '../native-mocks/webrtc';
+import { device, emitConnectionState, webRtcModule } from '../native-mocks/webrtc';
 import {
   ANSWERING_PEER_ID,
   flushPromises,
@@ -26,6 +26,14 @@ function reconnectSocket() {
   room.socket.isConnected.setState(true);
   return flushPromises();
 }
+
+test('a peer connection that cannot be created ends the call with join_failed', async () => {
+  jest.spyOn(webRtcModule, 'peerConnectionInit').mockReturnValueOnce(false);
+
+  await room.receivePeer(ANSWERING_PEER_ID);
+
+  expect(room.getState().endReason).toBe('join_failed');
+});
 
 describe('as the offerer', () => {
   beforeEach(() => room.receivePeer(ANSWERING_PEER_ID));

@@ -61,7 +61,14 @@ export function openSignalling(options: SignallingOptions): Signalling {
 
   const unsubscribers = [
     socket.isConnected.subscribe(joinRoom),
-    socket.subscribeToEvents(handleFrame),
+    socket.subscribeToEvents((frame) => {
+      try {
+        handleFrame(frame);
+      } catch (error) {
+        // Creating a peer connection throws if, for example, an ICE server's URL is invalid.
+        onError(error);
+      }
+    }),
   ];
   joinRoom();
 
