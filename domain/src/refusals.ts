@@ -66,6 +66,14 @@ export const REFUSALS = {
   booking_ended: [409, 'The booking has ended'],
   booking_changed: [409, 'version differs from the current version'],
   watch_limit_reached: [409, 'The hairdresser has the maximum number of seat watches'],
+
+  booking_invoiced: [409, 'The booking is on an issued invoice'],
+  billing_details_required: [409, 'The salon has no billing details'],
+  month_not_finished: [409, 'The month has not ended'],
+  nothing_to_invoice: [409, 'The month has no unbilled bookings'],
+  invoice_preview_outdated: [409, 'The drafts differ from the preview'],
+  invoice_total_negative: [422, 'Adjustments make an invoice total negative'],
+  invoice_cancelled: [409, 'The invoice is cancelled'],
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -14,16 +14,17 @@ import { credentialRoutes } from './features/auth/credential-routes';
 import { authRoutes } from './features/auth/routes';
 import { sendEmailCodeJob } from './features/auth/send-email-code';
 import { sendSecurityAlertJob } from './features/auth/send-security-alert';
+import { invoicePdf } from './features/billing/invoice-pdf';
+import { invoiceRoutes } from './features/billing/invoice-routes';
+import { sendInvoiceMailJob } from './features/billing/send-invoice-mail';
+import { statementRoutes } from './features/billing/statement-routes';
 import { notifyWatchersJob } from './features/bookings/notify-watchers';
 import { remindOfDeadlinesJob } from './features/bookings/remind-of-deadlines';
 import { bookingRoutes } from './features/bookings/routes';
 import { seatWatchRoutes } from './features/bookings/watch-routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { chatRoutes, chatSocketRoutes } from './features/chat/routes';
-import {
-  renderContractPdfJob,
-  sweepContractPdfsJob,
-} from './features/contracts/render-contract-pdf';
+import { contractPdf } from './features/contracts/contract-pdf';
 import { contractRoutes } from './features/contracts/routes';
 import { sendContractMailJob } from './features/contracts/send-contract-mail';
 import { directoryRoutes } from './features/directory/routes';
@@ -36,6 +37,7 @@ import { checkPushReceiptsJob } from './features/notifications/check-push-receip
 import { notificationRoutes } from './features/notifications/routes';
 import { sendPushJob } from './features/notifications/send-push';
 import { profileRoutes } from './features/profiles/routes';
+import { rosterRoutes } from './features/roster/routes';
 import { salonRoutes } from './features/salons/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { searchRoutes } from './features/search/routes';
@@ -58,6 +60,9 @@ const ROUTES: Route[] = [
   ...seatWatchRoutes,
   ...scheduleRoutes,
   ...calendarRoutes,
+  ...statementRoutes,
+  ...invoiceRoutes,
+  ...rosterRoutes,
   ...searchRoutes,
   ...chatRoutes,
   ...notificationRoutes,
@@ -66,8 +71,11 @@ const ROUTES: Route[] = [
 const SOCKET_ROUTES: SocketRoute[] = [...chatSocketRoutes, ...interviewSocketRoutes];
 
 export const JOBS: Job[] = [
-  renderContractPdfJob,
-  sweepContractPdfsJob,
+  contractPdf.renderJob,
+  contractPdf.sweepJob,
+  invoicePdf.renderJob,
+  invoicePdf.sweepJob,
+  sendInvoiceMailJob,
   sendContractMailJob,
   sendInterviewMailJob,
   remindOfInterviewsJob,

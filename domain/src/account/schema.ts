@@ -12,5 +12,8 @@ export const DeletionPreview = type({
   futureBookingCount: 'number.integer',
   pendingApplicationCount: 'number.integer',
   signedContractCount: 'number.integer',
+  /** What a hairdresser still owes, or a salon is still owed. Deletion does not cancel it. */
+  unbilledYen: 'number.integer',
+  unpaidYen: 'number.integer',
 });
 export type DeletionPreview = typeof DeletionPreview.infer;

@@ -79,6 +79,8 @@ export const Booking = SeatTime.merge({
   /** Incremented by every change of seat, time or status. */
   version: 'number.integer',
   seriesId: 'string | null',
+  /** While it is set, the booking cannot be changed or cancelled. */
+  invoiceId: 'string | null',
   /** Always null for staff. */
   memo: 'string | null',
   cancelReason: 'string | null',

@@ -34,6 +34,8 @@ function getPath(notification: Notification): string {
       return `/bookings/${subjectId}`;
     case 'seat':
       return getPickerPath(notification);
+    case 'invoice':
+      return `/invoices/${subjectId}`;
     case 'message':
       return `/threads/${toPairId(notification)}`;
   }

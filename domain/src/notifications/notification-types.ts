@@ -1,7 +1,8 @@
 import type { Language } from '../text/language';
 import type { NotificationKind } from './schema';
 
-export type SubjectType = 'application' | 'interview' | 'contract' | 'booking' | 'seat' | 'message';
+export type SubjectType =
+  'application' | 'interview' | 'contract' | 'booking' | 'seat' | 'invoice' | 'message';
 
 /** What each kind of notification refers to, and its title in each language. */
 export const NOTIFICATION_TYPES: Record<
@@ -79,6 +80,12 @@ export const NOTIFICATION_TYPES: Record<
     subject: 'seat',
     ja: 'お待ちの時間に空きが出ました',
     en: 'A time you wanted is free',
+  },
+  invoice_issued: { subject: 'invoice', ja: '請求書が届きました', en: 'New invoice' },
+  invoice_cancelled: {
+    subject: 'invoice',
+    ja: '請求書が取り消されました',
+    en: 'Invoice cancelled',
   },
   message_received: { subject: 'message', ja: '新着メッセージ', en: 'New message' },
 };

@@ -21,6 +21,8 @@ export const NotificationKind = type.enumerated(
   'booking_moved',
   'booking_deadline_near',
   'seat_freed',
+  'invoice_issued',
+  'invoice_cancelled',
   'message_received',
 );
 export type NotificationKind = typeof NotificationKind.infer;

@@ -8,6 +8,7 @@ export const Topic = type.enumerated(
   'applications',
   'bookings',
   'availability',
+  'billing',
   'threads',
   'notifications',
 );

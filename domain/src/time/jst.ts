@@ -67,6 +67,10 @@ export function addMonths(yearMonth: YearMonth, monthCount: number): YearMonth {
   return getMonth(getJstDate(Date.UTC(year, month - 1 + monthCount)));
 }
 
+export function getLastDateOfMonth(month: YearMonth): IsoDate {
+  return addDays(`${addMonths(month, 1)}-01`, -1);
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay();

@@ -64,7 +64,8 @@ export function defineInteger({
   unit,
 }: IntegerOptions): Type<(input: string | number) => Out<number>> {
   return type('string | number').pipe((input, traversal) => {
-    const text = toHalfWidth(String(input)).replace(unit, '').trim();
+    // Japanese bookkeeping marks a negative amount with a triangle.
+    const text = toHalfWidth(String(input)).replace(unit, '').replace(/^[△▲]/, '-').trim();
     if (text === '') return rejectField(traversal, { code: 'required' });
     // A comma is accepted only as a thousands separator: `1,5` is ambiguous.
     if (!/^-?(\d+|\d{1,3}([,、]\d{3})+)$/.test(text)) {

@@ -16,6 +16,11 @@ export const IsoDateField = type.string.pipe((input, traversal) =>
     : rejectField(traversal, { code: 'date_format', detail: 'must be YYYY-MM-DD' }),
 );
 
+export const YearMonthField = type.string
+  .matching(/^20\d\d-(0[1-9]|1[0-2])$/)
+  .describe('YYYY-MM')
+  .as<string>();
+
 export const InstantField = type.string.pipe((input, traversal) => {
   const time = Date.parse(input);
   return ISO_INSTANT.test(input) && isValidDate(input.slice(0, 10)) && !Number.isNaN(time)

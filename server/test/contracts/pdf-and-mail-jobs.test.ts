@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { afterEach, describe, expect, vi } from 'vitest';
-import { renderContractPdfJob } from '../../src/features/contracts/render-contract-pdf';
+import { contractPdf } from '../../src/features/contracts/contract-pdf';
 import { createSignedContract, requestBooking } from '../support/builders';
 import { retryFailedJobs } from '../support/database-state';
 import { test, updateSalon } from '../support/rental-fixtures';
@@ -69,7 +69,7 @@ describe('the PDF job', () => {
   });
 
   test('sends one mail however often it runs', async ({ server, renter }) => {
-    const runJob = () => renderContractPdfJob.run(server.deps, { contractId: renter.contractId });
+    const runJob = () => contractPdf.renderJob.run(server.deps, { id: renter.contractId });
 
     await Promise.all([runJob(), runJob()]);
     await server.runJobs();

@@ -65,6 +65,14 @@ const ja: ErrorTranslation = {
   booking_ended: '終了した予約は延長できません。サロンにご相談ください。',
   booking_changed: '予約の内容が変更されています。最新の内容を確認してください。',
   watch_limit_reached: '空き待ちの登録が上限に達しています。不要なものを解除してください。',
+
+  booking_invoiced: '請求済みの予約は変更できません。先に請求書を訂正してください。',
+  billing_details_required: '先に請求情報を登録してください。',
+  month_not_finished: '請求書は、月が終わってから発行できます。',
+  nothing_to_invoice: 'この月に未請求の予約はありません。すでに発行済みの可能性があります。',
+  invoice_preview_outdated: '確認後に予約が変更されました。最新の金額を確認してください。',
+  invoice_total_negative: '値引きが請求額を超えています。',
+  invoice_cancelled: 'この請求書は取り消されています。',
 };
 
 const en: ErrorTranslation = {
@@ -128,6 +136,15 @@ const en: ErrorTranslation = {
   booking_ended: 'This booking has ended. Ask the salon to add the extra time.',
   booking_changed: 'This booking has just changed. Check its latest details.',
   watch_limit_reached: 'You’re waiting for too many times. Remove one first.',
+
+  booking_invoiced: 'This booking has been invoiced. Correct the invoice first.',
+  billing_details_required: 'Enter the salon’s billing details first.',
+  month_not_finished: 'Invoices can be issued once the month has ended.',
+  nothing_to_invoice:
+    'There’s nothing left to invoice for this month. It may have been issued already.',
+  invoice_preview_outdated: 'Bookings changed after the preview. Check the new amounts.',
+  invoice_total_negative: 'Deductions are larger than the invoice.',
+  invoice_cancelled: 'This invoice has been cancelled.',
 };
 
 declare module 'i18next' {

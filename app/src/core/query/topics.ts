@@ -17,6 +17,7 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/bookings-outside-hours',
   ],
   applications: [
+    '/roster',
     '/me/salons',
     '/me/badges',
     '/applications',
@@ -27,6 +28,11 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}',
   ],
   bookings: [
+    '/statements',
+    '/statements/{id}',
+    '/usage-report',
+    '/invoice-drafts',
+    '/roster',
     '/bookings/{id}/history',
     '/bookings/{id}/repeats',
     '/seat-watches',
@@ -38,6 +44,15 @@ const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
     '/salons/{id}/availability',
     '/salons/{id}/schedule',
     '/salons/{id}/bookings-outside-hours',
+  ],
+  billing: [
+    '/billing-details',
+    '/invoice-drafts',
+    '/invoices',
+    '/invoices/{id}',
+    '/statements/{id}',
+    '/bookings/{id}',
+    '/roster',
   ],
   availability: [
     '/time-suggestions',

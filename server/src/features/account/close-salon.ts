@@ -22,6 +22,8 @@ export async function closeSalon(
   await deleteUnusedPhotos(deps, tx, isAnyOf('id', photoIds));
   await tx.deleteFrom('invitations').where('salonId', '=', salonId).execute();
   await tx.deleteFrom('seatWatches').where('salonId', '=', salonId).execute();
+  await tx.deleteFrom('billingDetails').where('salonId', '=', salonId).execute();
+  await tx.deleteFrom('rosterRecords').where('salonId', '=', salonId).execute();
   // Nobody is left to read the résumés that the salon received.
   await tx
     .updateTable('applications')

@@ -12,6 +12,7 @@ const HAIRDRESSER_TABLES = [
   'applications',
   'contracts',
   'interviews',
+  'invoices',
   'seatTimes',
   'seatWatches',
   'threads',

@@ -3,6 +3,7 @@ import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Actor, PartyFilter } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import { getUser } from '../auth/get-user';
+import { getOpenBalance } from '../billing/get-open-balance';
 import { listFutureBookings } from '../bookings/cancel-future-bookings';
 
 interface DeletionScope {
@@ -45,5 +46,6 @@ export async function previewDeletion(
     futureBookingCount: bookings.length,
     pendingApplicationCount: applications.length - signedContractCount,
     signedContractCount,
+    ...(party ? await getOpenBalance(db, party, now) : { unbilledYen: 0, unpaidYen: 0 }),
   };
 }

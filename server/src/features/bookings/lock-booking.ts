@@ -20,6 +20,7 @@ export async function lockChangeableBooking(
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   if (isCancelledStatus(row.status)) throw new Refusal('booking_already_cancelled');
+  if (row.invoiceId) throw new Refusal('booking_invoiced');
   if (expectedVersion !== undefined && expectedVersion !== row.version)
     throw new Refusal('booking_changed');
   return toBooking(row, now);

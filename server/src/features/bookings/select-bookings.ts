@@ -29,7 +29,7 @@ export function selectBookings(
     .selectFrom('seatTimes')
     .select(['id', 'seatId', 'salonId', 'hairdresserId', 'status', 'startAt', 'endAt', 'slots'])
     .select(['pricePerSlotYen', 'cancelCutoffHours', 'businessDate', 'cancelReason'])
-    .select(['version', 'seriesId', 'isCutoffWaived', 'staffAddedSlots'])
+    .select(['version', 'seriesId', 'invoiceId', 'isCutoffWaived', 'staffAddedSlots'])
     .select([
       sql<string>`(select name from salons where id = seat_times.salon_id)`.as('salonName'),
       sql<string>`(select label from seats where id = seat_times.seat_id)`.as('seatLabel'),

@@ -11,8 +11,8 @@ import { lockApplication, transitionApplication } from '../applications/applicat
 import { getUser } from '../auth/get-user';
 import { notify } from '../notifications/notify';
 import { saveContractDetails } from '../profiles/save-profile';
+import { contractPdf } from './contract-pdf';
 import { getContract, getContractRow, hasSignedContract } from './get-contract';
-import { enqueueContractPdf } from './render-contract-pdf';
 import { hashSignedContent } from './signed-content';
 
 async function recordSignature(
@@ -54,7 +54,7 @@ async function recordSignature(
 
   await transitionApplication(tx, contract.applicationId, 'contracted', now);
   await notify(tx, { kind: 'contract_signed', subject: contract, audience: 'salon', now });
-  await enqueueContractPdf(tx, contractId);
+  await contractPdf.enqueueRender(tx, contractId);
 }
 
 export function signContract(

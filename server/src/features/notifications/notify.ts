@@ -19,6 +19,7 @@ const TOPICS_BY_SUBJECT: Record<SubjectType, Topic> = {
   contract: 'applications',
   booking: 'bookings',
   seat: 'bookings',
+  invoice: 'billing',
   message: 'threads',
 };
 

@@ -1,0 +1,50 @@
+import type { BillingLine } from '@stylist/domain/billing/invoice-schema';
+import type { MonthRange } from '@stylist/domain/billing/statement-schema';
+import { calculatePriceYen } from '@stylist/domain/bookings/rules';
+import { getLastDateOfMonth, toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import { sql, type RawBuilder } from 'kysely';
+import type { BookingRow } from '../bookings/select-bookings';
+
+export const TOTAL_PRICE_YEN = sql<number>`coalesce(sum(slots * price_per_slot_yen), 0)`;
+
+/** The one definition of a billable booking, shared by statements, invoices, CSV and charts. */
+export function isCompletedBooking(now: EpochMs): RawBuilder<boolean> {
+  return sql`(kind = 'booking' and status = 'confirmed' and end_at <= ${toInstant(now)})`;
+}
+
+/** The bounds on `start_at` are redundant; they let the btrees skip every other month. */
+export function isInBusinessMonths({ firstMonth, lastMonth }: MonthRange): RawBuilder<boolean> {
+  const firstDate = sql`${`${firstMonth}-01`}::date`;
+  const lastDate = sql`${getLastDateOfMonth(lastMonth)}::date`;
+  return sql`(business_date between ${firstDate} and ${lastDate}
+    and start_at between ${firstDate}::timestamptz and (${lastDate} + 3)::timestamptz)`;
+}
+
+export function toBillingLine(booking: BookingRow): BillingLine {
+  const { id, businessDate, startAt, endAt, seatLabel, slots, staffAddedSlots } = booking;
+  const amountYen = calculatePriceYen(slots, booking.pricePerSlotYen);
+  return {
+    bookingId: id,
+    businessDate,
+    startAt,
+    endAt,
+    seatLabel,
+    slots,
+    staffAddedSlots,
+    amountYen,
+  };
+}
+
+/** Groups `bookings` by `getKey`, keeping their order. */
+export function groupBookings(
+  bookings: BookingRow[],
+  getKey: (booking: BookingRow) => string,
+): Map<string, [BookingRow, ...BookingRow[]]> {
+  const groups = new Map<string, [BookingRow, ...BookingRow[]]>();
+  for (const booking of bookings) {
+    const group = groups.get(getKey(booking));
+    if (group) group.push(booking);
+    else groups.set(getKey(booking), [booking]);
+  }
+  return groups;
+}

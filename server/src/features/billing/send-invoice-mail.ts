@@ -1,0 +1,75 @@
+import type { InvoiceSummary } from '@stylist/domain/billing/invoice-schema';
+import { formatInvoiceNumber } from '@stylist/domain/billing/rules';
+import { requireFound } from '@stylist/domain/refusals';
+import { formatFullDate, formatMonth, formatYen } from '@stylist/domain/text/format';
+import type { Language } from '@stylist/domain/text/language';
+import type { NotNull } from 'kysely';
+import type { Job } from '../../core/jobs/job';
+import { MAIL_MAX_ATTEMPTS, sendMail, type MailContent } from '../../core/mail/send-mail';
+import { findUser } from '../auth/get-user';
+
+function buildInvoiceMail(
+  invoice: Omit<InvoiceSummary, 'status'>,
+  language: Language,
+): MailContent {
+  const { salonName } = invoice.issuer;
+  const month = formatMonth(invoice.month, language);
+  const total = formatYen(invoice.totalYen);
+  const dueDate = formatFullDate(invoice.dueDate, language);
+  const replaced =
+    invoice.replacesNumber === null ? null : formatInvoiceNumber(invoice.replacesNumber);
+  const path = `/invoices/${invoice.id}/pdf`;
+  return {
+    ja: {
+      subject: `【ご請求】${salonName} ${month}分`,
+      paragraphs: [
+        `${salonName} から${month}分の請求書が届きました。`,
+        `ご請求金額は ${total}（税込）、お支払期限は${dueDate}です。`,
+        ...(replaced ? [`この請求書は ${replaced} を訂正するものです。`] : []),
+      ],
+      link: { label: '請求書を開く', path },
+    },
+    en: {
+      subject: `Invoice from ${salonName} for ${month}`,
+      paragraphs: [
+        `${salonName} has sent you an invoice for ${month}.`,
+        `The total is ${total} including tax, due on ${dueDate}.`,
+        ...(replaced ? [`It replaces invoice ${replaced}.`] : []),
+      ],
+      link: { label: 'Open the invoice', path },
+    },
+  }[language];
+}
+
+export const sendInvoiceMailJob: Job<{ invoiceId: string }> = {
+  name: 'send_invoice_mail',
+  maxAttempts: MAIL_MAX_ATTEMPTS,
+  async run(deps, { invoiceId }) {
+    const invoice = await deps.db
+      .selectFrom('invoices')
+      .innerJoin('contracts', 'contracts.id', 'contractId')
+      .innerJoin('users', 'users.id', 'invoices.hairdresserId')
+      .selectAll('invoices')
+      .select(['signerEmail', 'language'])
+      .where('invoices.id', '=', invoiceId)
+      .$narrowType<{ signerEmail: NotNull; pdfFileId: NotNull }>()
+      .executeTakeFirstOrThrow();
+    if (invoice.cancelledAt) return;
+    const { language } = invoice;
+    const mail = buildInvoiceMail(invoice, language);
+
+    const user = await findUser(deps.db, invoice.hairdresserId);
+    if (user) {
+      await sendMail(deps, user, mail);
+    } else {
+      // A deleted renter cannot sign in to follow the link.
+      const content = requireFound(await deps.files.read(deps.db, invoice.pdfFileId));
+      const attachments = [{ filename: `invoice-${invoice.number}.pdf`, content }];
+      await sendMail(
+        deps,
+        { email: invoice.signerEmail, language },
+        { ...mail, link: undefined, attachments },
+      );
+    }
+  },
+};
