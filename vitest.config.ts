@@ -1,5 +1,16 @@
 import { defineConfig } from 'vitest/config';
 
+const PUSH_TEST = 'server/test/notifications/push.test.ts';
+
+const DATABASE_TEST_OPTIONS = {
+  globalSetup: 'server/test/support/create-template-database.ts',
+  // A zone that is neither JST nor UTC exposes any use of the process time zone.
+  env: { TZ: 'America/Los_Angeles' },
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -8,19 +19,17 @@ export default defineConfig({
       { test: { name: 'app', include: ['app/src/**/*.test.ts'] } },
       {
         test: {
+          ...DATABASE_TEST_OPTIONS,
           name: 'server',
-          include: ['server/test/**/*.test.ts', 'dev/**/*.test.ts'],
-          globalSetup: 'server/test/support/create-template-database.ts',
+          include: ['server/test/**/*.test.ts', 'app/test/**/*.test.ts', 'dev/**/*.test.ts'],
+          exclude: [PUSH_TEST, '**/node_modules/**'],
           // Files share imported modules, which take longer to load than most files take to run.
           // Each file still has its own server and database.
           isolate: false,
-          // A zone that is neither JST nor UTC exposes any use of the process time zone.
-          env: { TZ: 'America/Los_Angeles' },
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 20_000 } },
         },
       },
+      // Expo's SDK reads its base URL on import, so this file must not share imported modules.
+      { test: { ...DATABASE_TEST_OPTIONS, name: 'push', include: [PUSH_TEST] } },
     ],
   },
 });

@@ -4,15 +4,18 @@ import { PairId } from '../parties';
 import { defineText } from '../validation/text-fields';
 
 export const MESSAGE_MAX_LENGTH = 2000;
+export const MESSAGE_PAGE_SIZE = 50;
 
 const Sequence = type('0 <= number.integer <= 2000000000');
 const SequenceParameter = type('string.integer.parse').to(Sequence);
+
+export const MessageText = defineText({ maxLength: MESSAGE_MAX_LENGTH, multiline: true });
 
 /** The sender generates `id`. Sending it again returns the stored message. */
 export const MessageInput = type({
   id: Id,
   threadId: PairId,
-  text: defineText({ maxLength: MESSAGE_MAX_LENGTH, multiline: true }),
+  text: MessageText,
 });
 export type MessageInput = typeof MessageInput.infer;
 
@@ -48,6 +51,8 @@ export const Thread = type({
   salonPhotoUrl: 'string | null',
   /** Null for a hairdresser without a résumé, which includes a deleted account. */
   hairdresserName: 'string | null',
+  /** The `sequence` of the last message, or 0. */
+  lastSequence: 'number.integer',
   lastMessageAt: 'string | null',
   lastMessageText: 'string | null',
   unreadCount: 'number.integer',

@@ -7,6 +7,7 @@ import {
   formatDuration,
   formatFullDate,
   formatMonth,
+  formatRecentTime,
   formatTimeRange,
   formatYen,
 } from './format';
@@ -68,4 +69,16 @@ test.each([
   [150, ['2時間30分', '2 h 30 min']],
 ])('formats %i minutes as %j', (minutes, expected) => {
   expect(formatInBothLanguages(formatDuration, minutes)).toEqual(expected);
+});
+
+test.each([
+  ['2027-01-07T00:00', ['0:00', '0:00']],
+  ['2027-01-06T23:59', ['昨日', 'Yesterday']],
+  ['2027-01-05T12:00', ['1月5日(火)', 'Tue, Jan 5']],
+  ['2026-12-31T12:00', ['2026年12月31日', 'Dec 31, 2026']],
+])('on 2027-01-07, formatRecentTime(%s) is %j', (time, expected) => {
+  const now = Date.parse('2027-01-07T09:00+09:00');
+  const format = (value: number, language: Language) => formatRecentTime(value, now, language);
+
+  expect(formatInBothLanguages(format, Date.parse(`${time}+09:00`))).toEqual(expected);
 });

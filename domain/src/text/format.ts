@@ -2,6 +2,7 @@
 // differs between Node, browsers and Hermes.
 import type { DailyHours } from '../salons/opening-hours';
 import {
+  addDays,
   DAY_MS,
   getDateParts,
   getJstDate,
@@ -59,6 +60,14 @@ export function formatFullDate(date: IsoDate, language: Language): string {
     : `${getEnglishMonthName(month)} ${day}, ${year}`;
 }
 
+/** `今日`, `昨日`, `1月6日(水)`, or the full date if its year is not that of `today`. */
+export function formatRecentDate(date: IsoDate, today: IsoDate, language: Language): string {
+  if (date === today) return language === 'ja' ? '今日' : 'Today';
+  if (date === addDays(today, -1)) return language === 'ja' ? '昨日' : 'Yesterday';
+  const isThisYear = getDateParts(date).year === getDateParts(today).year;
+  return isThisYear ? formatDate(date, language) : formatFullDate(date, language);
+}
+
 /** `9:30` */
 export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
   return timeOfDay.replace(/^0/, '');
@@ -66,6 +75,13 @@ export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
 
 export function formatTime(time: EpochMs): string {
   return formatTimeOfDay(getJstTimeOfDay(time));
+}
+
+/** The time of day if `time` is today, and otherwise its date. */
+export function formatRecentTime(time: EpochMs, now: EpochMs, language: Language): string {
+  const date = getJstDate(time);
+  const today = getJstDate(now);
+  return date === today ? formatTime(time) : formatRecentDate(date, today, language);
 }
 
 function markAsNextDay(timeText: string, language: Language): string {

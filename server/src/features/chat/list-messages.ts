@@ -1,12 +1,10 @@
 import type { Page } from '@stylist/domain/api';
-import type { Message, MessageQuery } from '@stylist/domain/chat/schema';
+import { MESSAGE_PAGE_SIZE, type Message, type MessageQuery } from '@stylist/domain/chat/schema';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
 import { assertOwnPair } from './thread-access';
-
-const MESSAGE_PAGE_SIZE = 50;
 
 export const SENDER_NAME = sql<
   string | null

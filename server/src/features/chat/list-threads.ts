@@ -31,6 +31,7 @@ function describeThreads(
     .innerJoin('salons', 'salons.id', 'thread.salonId')
     .select(['thread.id', 'thread.salonId', 'thread.hairdresserId', 'thread.lastMessageAt'])
     .select([
+      'thread.lastSequence',
       'salons.name as salonName',
       SALON_PHOTO_URL.as('salonPhotoUrl'),
       sql<string | null>`(select name from profiles where user_id = thread.hairdresser_id)`.as(

@@ -37,6 +37,7 @@ export function markThreadRead(
       .updateTable('notifications')
       .set({ readAt: toInstant(now) })
       .where((eb) => eb.and({ ...parsePairId(threadId), userId }))
+      .where('readAt', 'is', null)
       .where('kind', '=', sql.lit('message_received' as const))
       .where(sql`(select sequence from messages where id = subject_id)`, '<=', sequence)
       .execute();

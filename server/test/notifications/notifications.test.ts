@@ -1,0 +1,77 @@
+import { describeNotification } from '@stylist/domain/notifications/describe-notification';
+import { expect } from 'vitest';
+import { applyToSalon, createBooking, createRenter, createSalon } from '../support/builders';
+import { createChatPair, sendMessages } from '../support/chat';
+import { test } from '../support/fixtures';
+import { matchRefusal } from '../support/responses';
+import { TOMORROW } from '../support/test-clock';
+
+async function listNotifications(user) {
+  return (await user.get('/notifications')).body.items;
+}
+
+/** Gives the staff three notifications: an application, a signature and a booking. */
+async function createBookedSalon(server) {
+  const salon = await createSalon(server);
+  const renter = await createRenter(server, salon);
+  const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
+  return { staff: salon.staff, renter, booking };
+}
+
+test('each notification leads to its item, newest first', async ({ server }) => {
+  const { staff, renter, booking } = await createBookedSalon(server);
+
+  const notifications = await listNotifications(staff);
+
+  expect(notifications.map((item) => describeNotification(item, 'en').path)).toEqual([
+    `/bookings/${booking.id}`,
+    `/contracts/${renter.contractId}`,
+    `/applications/${renter.applicationId}`,
+  ]);
+});
+
+test('a thread has one notification, for its latest message', async ({ server }) => {
+  const { staff, hairdresser, threadId } = await createChatPair(server);
+
+  await sendMessages(server, hairdresser, threadId, ['first', 'second']);
+
+  expect(await listNotifications(staff)).toMatchObject([{ messagePreview: 'second' }]);
+});
+
+test('badges count messages, notifications and pending applications', async ({ server }) => {
+  const { salon, staff, hairdresser, threadId } = await createChatPair(server);
+  await applyToSalon(hairdresser, salon);
+  await sendMessages(server, hairdresser, threadId, ['first', 'second', 'third']);
+
+  const response = await staff.get('/me/badges');
+
+  expect(response.body).toMatchObject({
+    unreadMessageCount: 3,
+    unreadNotificationCount: 2,
+    pendingApplicationCount: 1,
+  });
+});
+
+test.for([
+  [false, [false, true, false]],
+  [true, [false, true, true]],
+])(
+  'marking with includeOlder=%s leaves newer ones unread',
+  async ([includeOlder, expected], { server }) => {
+    const { staff } = await createBookedSalon(server);
+    const [, middle] = await listNotifications(staff);
+
+    await staff.post(`/notifications/${middle.id}/read`, { includeOlder });
+
+    expect((await listNotifications(staff)).map(({ readAt }) => readAt !== null)).toEqual(expected);
+  },
+);
+
+test("another user's notification cannot be marked", async ({ server }) => {
+  const { staff, renter } = await createBookedSalon(server);
+  const [notification] = await listNotifications(staff);
+
+  const response = await renter.post(`/notifications/${notification.id}/read`, {});
+
+  expect(response).toMatchObject(matchRefusal(404, 'not_found'));
+});
