@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-US',
     // A zone far from JST exposes any use of the device's time zone.
     timezoneId: 'America/Los_Angeles',
+    // Precaching would slow every test and hide requests from `page.route`. Offline tests opt in.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

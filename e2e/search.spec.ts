@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import {
   applyToSalon,
+  createBooking,
   createHairdresser,
   createOffer,
   createRenter,
@@ -27,6 +28,20 @@ async function submitTimeFilter(page: Page) {
 }
 
 test.describe('filters', () => {
+  test('a search by time drops a salon when its last seat is taken', async ({
+    server,
+    openAppAs,
+  }) => {
+    const salon = await createSalon(server, { seatLabels: ['A'] });
+    const page = await openAppAs(await createHairdresser(server));
+    await submitTimeFilter(page);
+    await expect(page.getByRole('button', { name: salon.name })).toContainText('10:00');
+
+    await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 10:00`);
+
+    await expect(page.getByText('No salons match')).toBeVisible();
+  });
+
   test('the area filter lists only the salons of a city', async ({ server, openAppAs }) => {
     await createSalon(server);
     await createSalon(server, { name: 'サンプルサロン 中目黒', city: '目黒区' });

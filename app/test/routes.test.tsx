@@ -31,6 +31,7 @@ beforeAll(async () => {
     contracts: renter.contractId,
     interviews: interview.id,
     salons: salon.id,
+    threads: `${salon.id}:${renter.id}`,
   };
 });
 

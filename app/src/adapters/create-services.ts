@@ -5,6 +5,7 @@ import { getApiOrigin } from './api-origin';
 import { exportFile } from './export-file';
 import { PdfView } from './pdf-view';
 import { pickPhoto } from './pick-photo';
+import { push, setBadgeCount } from './push';
 import { createStorage, refreshTokenStore } from './storage';
 import { deleteTemporaryFiles } from './temporary-files';
 import { VideoView } from './video-view';
@@ -18,6 +19,8 @@ export function createServices(apiOrigin = getApiOrigin()): Services {
     pickPhoto,
     exportFile,
     deleteTemporaryFiles,
+    push,
+    setBadgeCount,
     PdfView,
     video: {
       createRoom: (options) => createWebRtcRoom(webRtcPlatform, options),

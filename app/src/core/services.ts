@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushService } from './push';
 import type { VideoService } from './video/video-room';
 
 export interface KeyValueStorage {
@@ -39,6 +40,10 @@ export interface Services {
   exportFile: (file: ExportedFile) => Promise<void>;
   /** Deletes the unencrypted copies of viewed and shared files. Null in browsers, which make none. */
   deleteTemporaryFiles: (() => void) | null;
+  /** Null in browsers. */
+  push: PushService | null;
+  /** Shows the count on the app icon, or in the page title. */
+  setBadgeCount: (count: number) => void;
   PdfView: ComponentType<PdfViewProps>;
   video: VideoService;
 }

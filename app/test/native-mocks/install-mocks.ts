@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 import { inCallModule, webRtcModule } from './webrtc';
 
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => jest.requireActual('./fetch'));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 jest.mock('react-native-mmkv', () => jest.requireActual('./mmkv'));
 

@@ -7,6 +7,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { mmkvFiles } from '../native-mocks/mmkv';
+import { notificationSystem } from '../native-mocks/notifications';
 import { secureItems } from '../native-mocks/secure-store';
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -26,6 +27,7 @@ let loggedErrors: string[];
 beforeEach(() => {
   secureItems.clear();
   mmkvFiles.clear();
+  notificationSystem.resetState();
   Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
   // Responses from the real server arrive at times that no `act` call can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -28,6 +28,7 @@ export function useApiMutation<Input, Output>(
   const unconfirmedAttempt = useRef<{ inputJson: string; key: string }>(null);
 
   return useMutation({
+    mutationKey: topics,
     async mutationFn(input: Input) {
       const inputJson = JSON.stringify([input]);
       if (unconfirmedAttempt.current?.inputJson !== inputJson) {

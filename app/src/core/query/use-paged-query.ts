@@ -2,6 +2,7 @@ import type { Page } from '@stylist/domain/api';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { readData, type Api, type GetPath } from '../api/create-api';
@@ -12,6 +13,19 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+/** Searches every cached list of `path`, whatever its parameters. */
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- The cache is untyped, so the caller names the type.
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  path: GetPath,
+  itemId: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: ['get', path] })
+    .flatMap(([, list]) => (list ? flattenPages(list) : []))
+    .find(({ id }) => id === itemId);
 }
 
 /** `key` is the path that `fetchPage` requests, followed by its parameters other than `cursor`. */

@@ -26,7 +26,7 @@ export interface RealtimeSocket {
   ) => Promise<RequestResult<Type>>;
   /** Returns the function that unsubscribes. */
   subscribeToEvents: (listener: (frame: EventFrame) => void) => () => void;
-  /** Connects without waiting for the back-off, or pings an existing connection to verify it. */
+  /** Reconnects and resets the back-off, or pings an authenticated connection to verify it. */
   ensureConnected: () => void;
   disconnect: () => void;
 }
@@ -60,20 +60,18 @@ export function createRealtimeSocket(
     return result as RequestResult<Type>;
   }
 
-  function sendPing(): void {
+  function ensureConnected(): void {
     // A missing reply makes `pendingRequests` reconnect; there is nothing else to handle.
-    sendRequest('ping', {}).catch(() => undefined);
+    if (isConnected.getState()) sendRequest('ping', {}).catch(() => undefined);
+    else socket.reconnect();
   }
 
   socket.addEventListener('open', () => {
+    heartbeat = setInterval(ensureConnected, HEARTBEAT_INTERVAL_MS);
     session
       .runAuthorized((accessToken) => sendRequest('authenticate', { accessToken }))
-      .then(() => {
-        clearInterval(heartbeat);
-        heartbeat = setInterval(sendPing, HEARTBEAT_INTERVAL_MS);
-        isConnected.setState(true);
-      })
-      // The server closes a socket that fails to authenticate, which starts the next attempt.
+      .then(() => isConnected.setState(true))
+      // The next attempt starts when the server closes the socket, or else at the heartbeat.
       .catch(() => undefined);
   });
   socket.addEventListener('close', () => {
@@ -94,10 +92,7 @@ export function createRealtimeSocket(
       eventListeners.add(listener);
       return () => eventListeners.delete(listener);
     },
-    ensureConnected() {
-      if (isConnected.getState()) sendPing();
-      else socket.reconnect();
-    },
+    ensureConnected,
     disconnect: () => socket.close(),
   };
 }

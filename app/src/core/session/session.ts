@@ -11,6 +11,8 @@ const USER_STORAGE_KEY = 'signedInUser';
 export interface Session {
   /** The signed-in user. It is persisted, so that the app starts signed in without a network. */
   user: ReadonlyStore<User | null>;
+  /** Increases each time that the stored data is wiped, so that copies in memory are dropped too. */
+  wipeCount: ReadonlyStore<number>;
   /** The value to send when signing in or up on this platform. */
   refreshTokenDelivery: RefreshTokenDelivery;
   start: (grant: SessionGrant) => Promise<void>;
@@ -26,6 +28,7 @@ export function createSession(
   publicApi: Api,
 ): Session {
   const user = createStore(readStoredJson(storage, USER_STORAGE_KEY, User));
+  const wipeCount = createStore(0);
   // A promise, so that concurrent requests share one refresh. It is kept in memory only.
   let accessToken: Promise<string> | null = null;
 
@@ -34,13 +37,18 @@ export function createSession(
     user.setState(nextUser);
   }
 
+  function wipeUserData(): void {
+    clearUserStorage(storage);
+    wipeCount.setState(wipeCount.getState() + 1);
+    deleteTemporaryFiles?.();
+  }
+
   async function endSession(): Promise<void> {
     accessToken = null;
     storage.remove(USER_STORAGE_KEY);
     user.setState(null);
-    clearUserStorage(storage);
+    wipeUserData();
     await refreshTokenStore?.clear();
-    deleteTemporaryFiles?.();
   }
 
   async function refreshAccessToken(): Promise<string> {
@@ -62,15 +70,21 @@ export function createSession(
 
   return {
     user,
+    wipeCount,
     refreshTokenDelivery: refreshTokenStore ? 'body' : 'cookie',
     async start(grant) {
       if (grant.refreshToken) await refreshTokenStore?.write(grant.refreshToken);
       accessToken = Promise.resolve(grant.accessToken);
-      clearUserStorage(storage);
+      wipeUserData();
       saveUser(grant.user);
     },
     updateUser(nextUser) {
-      if (nextUser.id === user.getState()?.id) saveUser(nextUser);
+      const previousUser = user.getState();
+      if (previousUser?.id !== nextUser.id) return;
+      const hasLeftSalon =
+        previousUser.salonId !== null && previousUser.salonId !== nextUser.salonId;
+      if (hasLeftSalon) wipeUserData();
+      saveUser(nextUser);
     },
     end: endSession,
     async runAuthorized(send) {

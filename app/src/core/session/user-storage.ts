@@ -19,7 +19,7 @@ export function readStoredJson<Value>(
 export function createUserStorage(
   storage: KeyValueStorage,
   userId: string,
-  isSignedIn: () => boolean,
+  isWiped: () => boolean,
 ): UserStorage {
   const prefix = `${USER_KEY_PREFIX}${userId}:`;
   return {
@@ -27,7 +27,7 @@ export function createUserStorage(
     remove: (key) => storage.remove(prefix + key),
     set(key, value) {
       // A throttled or delayed write must not restore data after the wipe.
-      if (isSignedIn()) storage.set(prefix + key, value);
+      if (!isWiped()) storage.set(prefix + key, value);
     },
   };
 }

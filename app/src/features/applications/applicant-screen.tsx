@@ -8,6 +8,7 @@ import { CardList } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/flex';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
+import { ChatRow } from '../chat/chat-links';
 import { ContractPdfRow, ContractRow } from '../contracts/contract-rows';
 import { VoidContractRow } from '../contracts/void-contract-row';
 import { InterviewCard } from '../interviews/interview-card';
@@ -61,12 +62,11 @@ function ApplicantDetails({ application }: { application: Application }): ReactN
   return (
     <>
       {interview?.status === 'scheduled' && <InterviewCard interview={interview} />}
-      {contract && (
-        <CardList>
-          <ContractRow contract={contract} />
-          {contract.signedAt !== null && <ContractPdfRow contractId={contract.id} />}
-        </CardList>
-      )}
+      <CardList>
+        <ChatRow parties={application} />
+        {contract && <ContractRow contract={contract} />}
+        {contract && contract.signedAt !== null && <ContractPdfRow contractId={contract.id} />}
+      </CardList>
       <ResumeSnapshot application={application} />
       <Timeline application={application} />
       {application.stage !== 'closed' && (

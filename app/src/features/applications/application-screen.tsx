@@ -9,6 +9,7 @@ import { CardList } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
+import { ChatRow } from '../chat/chat-links';
 import { BookSeatButton } from '../contracts/book-seat-button';
 import { ContractRow } from '../contracts/contract-rows';
 import { JoinInterviewButton } from '../interviews/join-interview-button';
@@ -64,6 +65,7 @@ export function ApplicationScreen({ applicationId }: { applicationId: string }):
           />
           <Timeline application={application} />
           <CardList>
+            <ChatRow parties={application} />
             {application.contract && <ContractRow contract={application.contract} />}
             <ListRow
               icon={FileText}

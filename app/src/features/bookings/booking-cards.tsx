@@ -13,6 +13,8 @@ import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { ChatButton } from '../chat/chat-links';
 import { BookingBadge } from './booking-badge';
 import { useBookingsTranslation } from './translations';
 
@@ -50,6 +52,9 @@ export function InProgressCard({ booking, now, onPress }: BookingCardProps): Rea
           </Row>
         </Column>
       </Touchable>
+      <Row gap="sm" style={styles.actions}>
+        <ChatButton fill parties={booking} />
+      </Row>
     </Card>
   );
 }
@@ -95,4 +100,7 @@ export function BookingCard({
   );
 }
 
-const styles = StyleSheet.create({ date: { minWidth: 32 } });
+const styles = StyleSheet.create({
+  actions: { paddingBottom: SPACE.lg, paddingHorizontal: SPACE.lg },
+  date: { minWidth: 32 },
+});

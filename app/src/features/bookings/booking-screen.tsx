@@ -27,6 +27,7 @@ import { Column, Row } from '../../ui/layout/flex';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
+import { ChatRow } from '../chat/chat-links';
 import { BookingBadge } from './booking-badge';
 import { HairdresserCancelButton } from './hairdresser-cancel-button';
 import { useBooking } from './queries';
@@ -101,6 +102,7 @@ function BookingDetails({ booking }: { booking: Booking }): ReactNode {
             description={t(isStaff ? 'detail.hairdresserDeadline' : 'detail.deadline')}
           />
         )}
+        <ChatRow parties={booking} />
       </CardList>
       {isStaff && !isCancelledStatus(status) && <StaffCancelButton booking={booking} />}
       {!isStaff && status === 'confirmed' && (

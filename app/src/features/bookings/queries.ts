@@ -1,14 +1,9 @@
-import type { Page } from '@stylist/domain/api';
+import type { Schedule } from '@stylist/domain/bookings/grid-schema';
 import type { Booking, BookingQuery, CancelInput } from '@stylist/domain/bookings/schema';
-import {
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { ApiQuery } from '../../core/query/api-query';
 import { useApiMutation, type ApiMutation } from '../../core/query/use-api-mutation';
-import { usePagedQuery, type PagedQuery } from '../../core/query/use-paged-query';
+import { findListedItem, usePagedQuery, type PagedQuery } from '../../core/query/use-paged-query';
 import { useRuntime } from '../../core/runtime';
 
 export type BookingPeriod = NonNullable<BookingQuery['period']>;
@@ -19,21 +14,22 @@ export function useBookings(period: BookingPeriod): PagedQuery<Booking> {
   );
 }
 
-function findListedBooking(queryClient: QueryClient, bookingId: string): Booking | undefined {
+function findScheduledBooking(queryClient: QueryClient, bookingId: string): Booking | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<Page<Booking>>>({ queryKey: ['get', '/bookings'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(({ items }) => items)
+    .getQueriesData<Schedule>({ queryKey: ['get', '/salons/{id}/schedule'] })
+    .flatMap(([, schedule]) => schedule?.bookings ?? [])
     .find(({ id }) => id === bookingId);
 }
 
-/** Starts from the copy in a cached list, so that a listed booking opens at once, also offline. */
+/** Starts from the copy in a cached list or schedule, so that it opens at once, also offline. */
 export function useBooking(bookingId: string): ApiQuery<Booking> {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
   return useQuery({
     ...api.queryOptions('get', '/bookings/{id}', { params: { path: { id: bookingId } } }),
-    initialData: () => findListedBooking(queryClient, bookingId),
+    initialData: () =>
+      findListedItem<Booking>(queryClient, '/bookings', bookingId) ??
+      findScheduledBooking(queryClient, bookingId),
   });
 }
 

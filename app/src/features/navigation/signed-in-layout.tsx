@@ -3,10 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../core/runtime';
 import { UserScopeProvider } from '../../core/session/user-scope-provider';
 import { useStore } from '../../core/store';
+import { ChatProvider } from '../chat/chat-provider';
+import { usePushNotifications } from '../notifications/use-push-notifications';
+import { OfflinePrefetcher } from '../offline/offline-prefetcher';
 import { useLanguageSync } from '../settings/queries';
 
 export function SignedInLayout(): ReactNode {
-  const user = useStore(useRuntime().session.user);
+  const { session } = useRuntime();
+  const user = useStore(session.user);
+  const wipeCount = useStore(session.wipeCount);
   const href = useUnstableGlobalHref();
   // Set only for a link that was opened while signed out. After a sign-out, the next person to
   // sign in must not be sent to the previous user's screen.
@@ -14,7 +19,7 @@ export function SignedInLayout(): ReactNode {
 
   if (!user) return <Redirect href={{ pathname: '/sign-in', params: { next: requestedHref } }} />;
   return (
-    <UserScopeProvider key={user.id} initialUser={user}>
+    <UserScopeProvider key={wipeCount} initialUser={user}>
       <SignedInStack />
     </UserScopeProvider>
   );
@@ -22,5 +27,11 @@ export function SignedInLayout(): ReactNode {
 
 function SignedInStack(): ReactNode {
   useLanguageSync();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  usePushNotifications();
+  return (
+    <ChatProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+      <OfflinePrefetcher />
+    </ChatProvider>
+  );
 }

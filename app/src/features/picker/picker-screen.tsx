@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactNode } from 'react';
 import { isRefusal } from '../../core/api/errors';
+import { useWatchedSalons } from '../../core/realtime/use-watched-salons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { showToast } from '../../ui/feedback/toast';
 import { QueryScreen } from '../../ui/layout/query-screen';
@@ -23,6 +24,7 @@ export function PickerScreen({ salonId, searchedTime }: PickerScreenProps): Reac
   const t = usePickerTranslation();
   const query = useSalon(salonId);
   const mutation = useCreateBooking();
+  useWatchedSalons([salonId], '/salons/{id}');
 
   function showBooking({ id }: Booking): void {
     showToast(t('booked'));

@@ -1,9 +1,12 @@
 import type { Salon } from '@stylist/domain/salons/schema';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useCurrentUser } from '../../core/session/user-scope';
 import { Button } from '../../ui/controls/button';
+import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { ApplySheet } from '../apply/apply-sheet';
+import { ChatButton } from '../chat/chat-links';
 import { getPickerPath, type SearchedTimeParams } from './salon-paths';
 import { useSalonsTranslation } from './translations';
 
@@ -16,6 +19,7 @@ interface SalonActionsProps {
 export function SalonActions({ salon, searchedTime }: SalonActionsProps): ReactNode {
   const t = useSalonsTranslation();
   const [isApplying, setIsApplying] = useState(false);
+  const hairdresserId = useCurrentUser().id;
   const { application } = salon;
   return (
     <>
@@ -46,12 +50,16 @@ export function SalonActions({ salon, searchedTime }: SalonActionsProps): ReactN
           onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
         />
       )}
-      {application && (
-        <Button
-          label={t('actions.viewApplication')}
-          onPress={() => router.push(`/applications/${application.id}`)}
-        />
-      )}
+      <Row gap="sm" align="stretch">
+        <ChatButton fill parties={{ salonId: salon.id, hairdresserId }} />
+        {application && (
+          <Button
+            fill
+            label={t('actions.viewApplication')}
+            onPress={() => router.push(`/applications/${application.id}`)}
+          />
+        )}
+      </Row>
       {isApplying && <ApplySheet salons={[salon]} onClose={() => setIsApplying(false)} />}
     </>
   );

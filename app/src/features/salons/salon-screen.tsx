@@ -1,6 +1,7 @@
 import { formatArea } from '@stylist/domain/salons/address';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
+import { useWatchedSalons } from '../../core/realtime/use-watched-salons';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -23,6 +24,7 @@ export function SalonScreen({ salonId, searchedTime }: SalonScreenProps): ReactN
   const language = useLanguage();
   const isHairdresser = useCurrentUser().role === 'hairdresser';
   const query = useSalon(salonId);
+  useWatchedSalons([salonId], '/salons/{id}');
   return (
     <QueryScreen title={t('title')} query={query} skeleton={<SalonCardSkeleton cardCount={1} />}>
       {(salon) => (

@@ -13,7 +13,6 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Row } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
-import { SPACE } from '../../ui/theme';
 import { CalendarButton } from '../seat-grid/calendar-button';
 import type { GridEntry } from '../seat-grid/grid-day';
 import { GridNotice } from '../seat-grid/grid-notice';
@@ -123,7 +122,7 @@ export function DaySchedule({
       isRoot
       layout="full"
       actions={
-        <Row style={{ paddingRight: SPACE.md }}>
+        <Row>
           <CalendarButton value={date} onSelect={onDateChange} />
           {(query.isLoading || activeSeats.length > 0) && (
             <Button

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
+import { PushSettings } from '../notifications/push-settings';
 import { useSettingsTranslation } from './translations';
 
 // Each language is named in itself, so that it can be found from the other one.
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('title')}>
+      <PushSettings />
       <Section title={t('language')}>
         <SegmentedControl
           label={t('language')}

@@ -12,6 +12,9 @@ import { Column, Row } from './flex';
 /** Provided when a screen is shown as the detail pane beside a list; the function closes the pane. */
 export const ClosePaneContext = createContext<(() => void) | null>(null);
 
+/** Actions that every root screen below the provider shows after its own. */
+export const RootActionsContext = createContext<ReactNode>(null);
+
 /** Goes back, or to the home screen if the current screen was opened by a link. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -29,6 +32,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderProps): ReactNode {
   const t = useCommonTranslation();
   const closePane = use(ClosePaneContext);
+  const rootActions = use(RootActionsContext);
   const hasBackButton = !isRoot && !closePane;
   return (
     <Row style={[styles.header, hasBackButton && styles.withBackButton]}>
@@ -49,6 +53,7 @@ export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderP
         )}
       </Column>
       {actions}
+      {isRoot && rootActions}
       {closePane && <IconButton icon={X} label={t('close')} onPress={closePane} />}
     </Row>
   );

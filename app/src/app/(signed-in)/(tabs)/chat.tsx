@@ -1,0 +1,3 @@
+import { ThreadsScreen } from '../../../features/chat/threads-screen';
+
+export default ThreadsScreen;
