@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@stylist/domain/time/jst';
 import { requireSuccess } from '@stylist/server/test/support/api-client';
 import { applyToSalon, createHairdresser, signUpUser } from '@stylist/server/test/support/builders';
+import { sendMessages } from '@stylist/server/test/support/chat';
 import { test } from '@stylist/server/test/support/fixtures';
 import { SAMPLE_SALON } from '@stylist/server/test/support/sample-inputs';
 import type { TestServer } from '@stylist/server/test/support/test-server';
 import { expect, vi } from 'vitest';
-import { offerDueContracts, startReceptionist } from './receptionist';
+import { answerThreads, offerDueContracts, startReceptionist } from './receptionist';
 import { toSampleEmail } from './samples/accounts';
 
 const OFFER_DELAY_MS = 30 * SECOND_MS;
@@ -69,4 +70,32 @@ test('a withdrawn application gets no offer', async ({ isolatedServer: server })
   await offerDueContracts(server.deps, vi.fn());
 
   expect(await application.getStatus()).toBe('withdrawn');
+});
+
+async function listMessagesAfterTwoPolls(server: TestServer, ownerEmail: string) {
+  const owner = await signUpUser(server, 'salon_staff', { email: ownerEmail });
+  const salon = await requireSuccess(owner.post('/salons', SAMPLE_SALON));
+  const hairdresser = await signUpUser(server, 'hairdresser', { language: 'en' });
+  const threadId = `${salon.id}:${hairdresser.id}`;
+  await sendMessages(server, hairdresser, threadId, ['Hello']);
+  await answerThreads(server.deps);
+  await answerThreads(server.deps);
+  return (await hairdresser.get(`/threads/${threadId}/messages`)).body.items;
+}
+
+test("a message to a sample salon gets one reply in the sender's language", async ({
+  isolatedServer: server,
+}) => {
+  const messages = await listMessagesAfterTwoPolls(server, toSampleEmail('omotesando'));
+
+  expect(messages).toMatchObject([
+    { text: 'Hello' },
+    { text: expect.stringMatching(/^Thank you/) },
+  ]);
+});
+
+test("a message to a user's own salon gets no reply", async ({ isolatedServer: server }) => {
+  const messages = await listMessagesAfterTwoPolls(server, 'owner@example.com');
+
+  expect(messages).toHaveLength(1);
 });

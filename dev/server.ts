@@ -7,7 +7,7 @@ import { runCommand } from '@stylist/server/core/setup-error';
 import { createTokenCodec } from '@stylist/server/core/tokens';
 import { buildServer } from '@stylist/server/server';
 import { startServer } from '@stylist/server/start';
-import { createLocalDeps } from '@stylist/server/tools/local-deps';
+import { createLocalDeps, createLocalPushSender } from '@stylist/server/tools/local-deps';
 import { ensureDatabase } from '@stylist/server/tools/local-postgres';
 import { allowAppOrigin } from './cors';
 import { loadJwtSecret } from './jwt-secret';
@@ -33,6 +33,9 @@ async function startBackend(settings: DevSettings): Promise<() => Promise<void>>
     config: { publicUrl },
     clock,
     mailer,
+    push: createLocalPushSender(({ title, body, data }) =>
+      console.log(`Push (not sent): ${title} | ${body} | ${data.path}`),
+    ),
     log: createLogger('warn'),
     tokens: createTokenCodec(loadJwtSecret(CACHE_DIRECTORY)),
   });
