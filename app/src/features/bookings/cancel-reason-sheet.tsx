@@ -9,7 +9,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useBookingsTranslation } from './translations';
 
-const StaffCancelInput = CancelInput.required();
+const StaffCancelInput = CancelInput.pick('reason').required();
 
 interface CancelReasonSheetProps {
   title: string;
