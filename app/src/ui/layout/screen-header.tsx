@@ -34,28 +34,33 @@ export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderP
   const closePane = use(ClosePaneContext);
   const rootActions = use(RootActionsContext);
   const hasBackButton = !isRoot && !closePane;
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="support" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      {subtitle}
+    </Text>
+  );
   return (
-    <Row style={[styles.header, hasBackButton && styles.withBackButton]}>
-      {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
-      <Column fill>
-        <Text
-          variant={isRoot ? 'title' : 'heading'}
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="support" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {subtitle}
+    <Column justify="center" style={[styles.header, hasBackButton && styles.withBackButton]}>
+      <Row>
+        {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
+        <Column fill>
+          <Text
+            variant={isRoot ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
           </Text>
-        )}
-      </Column>
-      {actions}
-      {isRoot && rootActions}
-      {closePane && <IconButton icon={X} label={t('close')} onPress={closePane} />}
-    </Row>
+          {!isRoot && subtitleText}
+        </Column>
+        {actions}
+        {isRoot && rootActions}
+        {closePane && <IconButton icon={X} label={t('close')} onPress={closePane} />}
+      </Row>
+      {/* A root screen has several actions, which leave no room for a subtitle beside them. */}
+      {isRoot && subtitleText}
+    </Column>
   );
 }
 
