@@ -13,7 +13,7 @@ import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { ContractDetailsFields } from '../profiles/contract-details-fields';
-import { useCompleteProfile, type CachedProfile } from '../profiles/queries';
+import { useProfile, type CachedProfile } from '../profiles/queries';
 import { ContractTermsSection } from './contract-terms-section';
 import { useSignContract } from './queries';
 import { toSignatureValues } from './signature-form';
@@ -22,8 +22,8 @@ import { useContractsTranslation } from './translations';
 export function SignContractScreen({ contract }: { contract: Contract }): ReactNode {
   const t = useContractsTranslation();
   return (
-    <QueryScreen title={t('sign.title')} subtitle={contract.salonName} query={useCompleteProfile()}>
-      {(profile) => <SignatureForm contract={contract} profile={profile ?? null} />}
+    <QueryScreen title={t('sign.title')} subtitle={contract.salonName} query={useProfile()}>
+      {(profile) => <SignatureForm contract={contract} profile={profile} />}
     </QueryScreen>
   );
 }

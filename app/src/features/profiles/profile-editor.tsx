@@ -1,6 +1,6 @@
 import { findFutureDateErrors } from '@stylist/domain/profiles/rules';
 import { INTRO_MAX_LENGTH, ProfileInput } from '@stylist/domain/profiles/schema';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
@@ -36,14 +36,7 @@ export function ProfileEditor({ profile, onSaved, ...headerProps }: ProfileEdito
     findErrors: (input) => findFutureDateErrors(input, clock.now()),
     onSubmit: (input) => saveProfile.mutateAsync(input).then(onSaved),
   });
-  const { control, getValues, reset } = form;
-
-  // A form that opened with the device's copy gets the contract details when they arrive.
-  useEffect(() => {
-    if (getValues('contractDetailsState') === 'unknown' && profile?.contractDetails !== undefined) {
-      reset(toProfileValues(profile), { keepDirtyValues: true });
-    }
-  }, [getValues, profile, reset]);
+  const { control } = form;
 
   return (
     <FormProvider {...form}>
