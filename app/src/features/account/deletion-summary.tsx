@@ -1,6 +1,7 @@
 import type { DeletionPreview } from '@stylist/domain/account/schema';
 import type { Role } from '@stylist/domain/auth/schema';
 import type { Side } from '@stylist/domain/parties';
+import { formatYen } from '@stylist/domain/text/format';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -15,6 +16,7 @@ import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { useDeletionTranslation } from './deletion-translations';
 
+const BALANCE_FIELDS = ['unbilledYen', 'unpaidYen'] as const;
 const CANCELLATION_ROWS = [
   { field: 'futureBookingCount', icon: CalendarX },
   { field: 'pendingApplicationCount', icon: Undo2 },
@@ -36,6 +38,7 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
       <Notice tone="warn" message={t(`scopes.${scope}.warning`)} />
       {scope !== 'staff' && (
         <>
+          <BalanceSection preview={preview} side={scope} />
           <CancellationSection preview={preview} side={scope} />
         </>
       )}
@@ -50,6 +53,24 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
 interface PartySectionProps {
   preview: DeletionPreview;
   side: Side;
+}
+
+function BalanceSection({ preview, side }: PartySectionProps): ReactNode {
+  const t = useDeletionTranslation();
+  if (BALANCE_FIELDS.every((field) => preview[field] === 0)) return null;
+  return (
+    <Section title={t('balance.title')} description={t(`scopes.${side}.balance`)}>
+      <CardList>
+        {BALANCE_FIELDS.map((field) => (
+          <ListRow
+            key={field}
+            label={t(`balance.${field}`)}
+            accessory={<Text variant="heading">{formatYen(preview[field])}</Text>}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
 }
 
 function CancellationSection({ preview, side }: PartySectionProps): ReactNode {

@@ -9,6 +9,7 @@ import { QueryFallback } from '../../ui/feedback/query-view';
 import { Column } from '../../ui/layout/flex';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
+import { ContactMenuButton } from '../moderation/contact-menu-button';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { useMessageHistory, useThread, type MessageHistory } from './queries';
@@ -33,19 +34,23 @@ function Conversation({
   const t = useChatTranslation();
   const isHairdresser = useCurrentUser().role === 'hairdresser';
   const { contactStatus } = thread;
+  const name = useCounterpartName(thread);
   return (
     <Screen
       layout="fixed"
-      title={useCounterpartName(thread)}
+      title={name}
       offlineMessage={t('offline')}
       actions={
-        isHairdresser && (
-          <IconButton
-            icon={Store}
-            label={t('viewSalon')}
-            onPress={() => router.push(`/salons/${thread.salonId}`)}
-          />
-        )
+        <>
+          {isHairdresser && (
+            <IconButton
+              icon={Store}
+              label={t('viewSalon')}
+              onPress={() => router.push(`/salons/${thread.salonId}`)}
+            />
+          )}
+          <ContactMenuButton contact={{ pairId: thread.id, name }} />
+        </>
       }
       footer={
         contactStatus === 'open' ? (

@@ -1,3 +1,4 @@
+import { toPairId } from '@stylist/domain/parties';
 import type { Salon } from '@stylist/domain/salons/schema';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { ApplySheet } from '../apply/apply-sheet';
 import { ChatButton } from '../chat/chat-links';
+import { useIsBlocked } from '../moderation/queries';
 import { getPickerPath, type SearchedTimeParams } from './salon-paths';
 import { useSalonsTranslation } from './translations';
 
@@ -20,16 +22,19 @@ export function SalonActions({ salon, searchedTime }: SalonActionsProps): ReactN
   const t = useSalonsTranslation();
   const [isApplying, setIsApplying] = useState(false);
   const hairdresserId = useCurrentUser().id;
+  const isBlocked = useIsBlocked(toPairId({ salonId: salon.id, hairdresserId }));
   const { application } = salon;
+  const canApply = salon.active && !isBlocked;
+  const disabledReason = t(isBlocked ? 'hints.blocked' : 'hints.unavailable');
   return (
     <>
       {!application && (
         <>
-          {salon.active && <Hint text={t('hints.apply')} />}
+          {canApply && <Hint text={t('hints.apply')} />}
           <Button
             variant="filled"
             label={t('actions.apply')}
-            disabledReason={salon.active ? undefined : t('hints.unavailable')}
+            disabledReason={canApply ? undefined : disabledReason}
             requiresConnection
             onPress={() => setIsApplying(true)}
           />

@@ -1,3 +1,4 @@
+import { toPairId } from '@stylist/domain/parties';
 import { formatArea } from '@stylist/domain/salons/address';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
@@ -5,6 +6,8 @@ import { useWatchedSalons } from '../../core/realtime/use-watched-salons';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
+import { BlockedNotice } from '../moderation/blocked-notice';
+import { ContactMenuButton } from '../moderation/contact-menu-button';
 import { useSalon } from './queries';
 import { RelationshipBadge } from './relationship-badge';
 import { SalonActions } from './salon-actions';
@@ -22,7 +25,9 @@ interface SalonScreenProps {
 export function SalonScreen({ salonId, searchedTime }: SalonScreenProps): ReactNode {
   const t = useSalonsTranslation();
   const language = useLanguage();
-  const isHairdresser = useCurrentUser().role === 'hairdresser';
+  const user = useCurrentUser();
+  const isHairdresser = user.role === 'hairdresser';
+  const pairId = toPairId({ salonId, hairdresserId: user.id });
   const query = useSalon(salonId);
   useWatchedSalons([salonId], '/salons/{id}');
   return (
@@ -31,9 +36,11 @@ export function SalonScreen({ salonId, searchedTime }: SalonScreenProps): ReactN
         <Screen
           title={salon.name}
           subtitle={formatArea(salon, language)}
+          actions={isHairdresser && <ContactMenuButton contact={{ pairId, name: salon.name }} />}
           onRefresh={query.refetch}
           footer={isHairdresser && <SalonActions salon={salon} searchedTime={searchedTime} />}
         >
+          {isHairdresser && <BlockedNotice contact={{ pairId, name: salon.name }} />}
           <SalonDetails
             salon={salon}
             badge={isHairdresser && <RelationshipBadge salon={salon} />}

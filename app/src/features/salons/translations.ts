@@ -34,6 +34,7 @@ const ja = {
   hints: {
     apply: '応募して契約すると、席を予約できます',
     awaitReply: '応募済みです。契約の案内をお待ちください',
+    blocked: '応募するには、ブロックを解除してください',
     unavailable: 'このサロンは現在、応募を受け付けていません',
   },
 } as const;
@@ -78,6 +79,7 @@ const en: EnglishTranslation<typeof ja> = {
   hints: {
     apply: 'Seats can be booked once you have a contract',
     awaitReply: 'You’ve applied. The salon’s offer comes next',
+    blocked: 'Unblock this salon to apply',
     unavailable: 'This salon isn’t taking applications at the moment',
   },
 };
