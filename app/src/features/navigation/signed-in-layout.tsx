@@ -7,6 +7,7 @@ import { ChatProvider } from '../chat/chat-provider';
 import { usePushNotifications } from '../notifications/use-push-notifications';
 import { OfflinePrefetcher } from '../offline/offline-prefetcher';
 import { useLanguageSync } from '../settings/queries';
+import { useMembershipEndRedirect } from '../teams/use-membership-end-redirect';
 
 export function SignedInLayout(): ReactNode {
   const { session } = useRuntime();
@@ -16,6 +17,7 @@ export function SignedInLayout(): ReactNode {
   // Set only for a link that was opened while signed out. After a sign-out, the next person to
   // sign in must not be sent to the previous user's screen.
   const [requestedHref] = useState(user || href === '/' ? undefined : href);
+  useMembershipEndRedirect(user);
 
   if (!user) return <Redirect href={{ pathname: '/sign-in', params: { next: requestedHref } }} />;
   return (
