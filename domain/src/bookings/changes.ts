@@ -6,6 +6,7 @@ import { countSlots } from '../time/slots';
 import {
   findBookingTimeViolation,
   findHoursViolation,
+  getAllowedStartRange,
   hasCancelDeadlinePassed,
   type BookingTimeViolation,
 } from './rules';
@@ -46,7 +47,9 @@ export function findChangeViolation(
   }
   if (side === 'hairdresser' && hasCancelDeadlinePassed(booking, now))
     return 'cancel_deadline_passed';
-  return change === 'moved' ? findBookingTimeViolation(calendar, target.range, now, side) : null;
+  if (change === 'moved') return findBookingTimeViolation(calendar, target.range, now, side);
+  // Shortening can delay the start, so alternating it with extending could leave the window.
+  return target.range.start >= getAllowedStartRange(now).end ? 'start_too_far' : null;
 }
 
 /** What a salon offers at present. */
@@ -76,17 +79,18 @@ export function getNewBookingTerms(
   };
 }
 
-/** Only a move to another business date takes the salon's current price and cutoff. */
+/** Only a new start on another business date takes the salon's current price and cutoff. */
 export function getChangedBookingTerms(
   booking: Booking,
   target: SeatRange,
   conditions: SalonConditions,
   side: Side,
 ): BookingTerms {
-  const isMove = classifyChange(booking, target) === 'moved';
+  const hasNewStart = target.range.start !== Date.parse(booking.startAt);
+  const onlyEndsEarlier = !hasNewStart && classifyChange(booking, target) === 'shortened';
   const newTerms = getNewBookingTerms(conditions, target.range, side);
   const { pricePerSlotYen, cancelCutoffHours, businessDate } =
-    isMove && newTerms.businessDate !== booking.businessDate ? newTerms : booking;
+    hasNewStart && newTerms.businessDate !== booking.businessDate ? newTerms : booking;
 
   const slots = countSlots(target.range);
   const staffAddedSlots = booking.staffAddedSlots + (side === 'salon' ? slots - booking.slots : 0);
@@ -94,8 +98,8 @@ export function getChangedBookingTerms(
     pricePerSlotYen,
     cancelCutoffHours,
     businessDate,
-    // A time that the hairdresser chose is subject to the cutoff again.
-    isCutoffWaived: side === 'salon' || (booking.isCutoffWaived && !isMove),
+    // Otherwise the hairdresser could hold time of their own choice and cancel it at the start.
+    isCutoffWaived: side === 'salon' || (booking.isCutoffWaived && onlyEndsEarlier),
     staffAddedSlots: Math.min(Math.max(staffAddedSlots, 0), slots),
   };
 }

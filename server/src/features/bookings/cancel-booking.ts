@@ -8,7 +8,7 @@ import { isAnyOf } from '../../core/db/expressions';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
-import { lockSeats } from '../salons/seats';
+import { lockAllSeats, lockSeats } from '../salons/seats';
 import { recordBookingEvents, toChangeAuthor, type ChangeAuthor } from './booking-history';
 import { lockChangeableBooking } from './lock-booking';
 import { enqueueWatchCheck } from './notify-watchers';
@@ -59,10 +59,12 @@ export async function cancelBookings(
     await enqueueWatchCheck(tx, salonId);
 }
 
-function listLaterRepeats(
+async function lockLaterRepeats(
   tx: Transaction,
-  { seriesId, startAt }: Booking,
+  { salonId, seriesId, startAt }: Booking,
 ): Promise<BookingReference[]> {
+  // A repeat can be on any seat, and must not be moved or cancelled after it is listed.
+  await lockAllSeats(tx, salonId);
   return tx
     .selectFrom('seatTimes')
     .select(['id', 'seatId'])
@@ -82,7 +84,7 @@ export function cancelBooking(
     const first = await getBooking(tx, actor, bookingId, now);
     const bookings = [
       first,
-      ...(input.includeLaterRepeats ? await listLaterRepeats(tx, first) : []),
+      ...(input.includeLaterRepeats ? await lockLaterRepeats(tx, first) : []),
     ];
 
     await lockSeats(

@@ -35,12 +35,12 @@ async function applyPatch(
   const side = getSide(actor);
   const unlocked = await getBooking(tx, actor, bookingId, now);
   // `version` defaults to the one just read, which the omitted fields were taken from.
-  const { hairdresserId, seatId, startAt, slots, version } = { ...unlocked, ...patch };
+  const { seatId, startAt, slots, version } = { ...unlocked, ...patch };
   const target = { seatId, range: createSlotRange(Date.parse(startAt), slots) };
 
   const rental = await lockRental(tx, actor, {
     ...target,
-    hairdresserId,
+    hairdresserId: unlocked.hairdresserId,
     previousSeatId: unlocked.seatId,
   });
   if (rental.salonId !== unlocked.salonId) throw new Refusal('not_found');

@@ -12,6 +12,7 @@ const WATCH_END = sql<string>`seat_watches.end_at`;
 
 const IS_BOOKABLE_BY_WATCHER = sql<boolean>`
   (select active from seats where id = seat_watches.seat_id)
+  and salons.suspended_at is null
   and exists (
     select from contracts
     where salon_id = seat_watches.salon_id and hairdresser_id = seat_watches.hairdresser_id

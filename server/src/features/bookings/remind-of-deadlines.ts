@@ -27,7 +27,7 @@ export const remindOfDeadlinesJob: Job = {
         const { numUpdatedRows } = await tx
           .updateTable('seatTimes')
           .set({ remindAt: null })
-          .where('id', '=', row.id)
+          .where((eb) => eb.and({ id: row.id, version: row.version }))
           .where('remindAt', '<=', toInstant(now))
           .executeTakeFirstOrThrow();
         if (numUpdatedRows === 0n || hasCancelDeadlinePassed(toBooking(row, now), now)) return;

@@ -90,7 +90,13 @@ async function insertRepeats(
 
   const rental = await lockRentalForRepeats(tx, actor, booking, now);
   const seriesId = booking.seriesId ?? booking.id;
-  await tx.updateTable('seatTimes').set({ seriesId }).where('id', '=', booking.id).execute();
+  // `booking` was read before the lock, and may have moved to another seat or time since.
+  await tx
+    .updateTable('seatTimes')
+    .set({ seriesId })
+    .where((eb) => eb.and({ id: booking.id, version: booking.version }))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('booking_changed'));
 
   const ids: string[] = [];
   for (const range of ranges) {

@@ -3,7 +3,7 @@ import type { HairdresserActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
-import { lockSeats } from '../salons/seats';
+import { lockAllSeats } from '../salons/seats';
 import { getBooking } from './select-bookings';
 
 /** The version and the history are unchanged, so the salon cannot tell that a memo exists. */
@@ -16,7 +16,8 @@ export function saveMemo(
   const memo = text === '' ? null : text;
   return runTransaction(deps, actor, async (tx, now) => {
     const booking = await getBooking(tx, actor, bookingId, now);
-    await lockSeats(tx, [booking.seatId]);
+    // A concurrent move can change the booking's seat.
+    await lockAllSeats(tx, booking.salonId);
     await tx.updateTable('seatTimes').set({ memo }).where('id', '=', bookingId).execute();
     await publishEvents(tx, createChangeEvent([`user:${actor.userId}`], 'bookings'));
     return { ...booking, memo };

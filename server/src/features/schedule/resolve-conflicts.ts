@@ -16,6 +16,7 @@ export async function resolveConflicts(
   now: EpochMs,
 ): Promise<void> {
   if (conflicts.length === 0) return;
+  if (conflicts.some(({ invoiceId }) => invoiceId)) throw new Refusal('booking_invoiced');
   const confirmedIds = new Set(cancellation?.bookingIds);
   if (!cancellation || conflicts.some(({ id }) => !confirmedIds.has(id))) {
     const bookings = conflicts.map((row) => toBooking(row, now));

@@ -78,13 +78,11 @@ export function setExceptions(
       await resolveConflicts(tx, actor, conflicts, cancelBookings, now);
     }
 
-    for (const exception of exceptions) {
-      await tx
-        .insertInto('salonExceptions')
-        .values({ ...exception, salonId })
-        .onConflict((conflict) => conflict.columns(['salonId', 'date']).doUpdateSet({ hours }))
-        .execute();
-    }
+    await tx
+      .insertInto('salonExceptions')
+      .values(exceptions.map((exception) => ({ ...exception, salonId })))
+      .onConflict((conflict) => conflict.columns(['salonId', 'date']).doUpdateSet({ hours }))
+      .execute();
     await enqueueWatchCheck(tx, salonId);
     await publishSalonChange(tx, salonId);
   });
