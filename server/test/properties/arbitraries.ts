@@ -12,7 +12,7 @@ const slotCount = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: 1, max: SLOTS_PER_DAY }) },
 );
 
-const dailyHours = fc.oneof(
+export const dailyHours = fc.oneof(
   fc.constant({ open: 0, length: SLOTS_PER_DAY }),
   fc.constantFrom(null, { open: 36, length: 48 }, { open: 72, length: 32 }),
   fc.record({ open: slotOfDay, length: fc.integer({ min: 1, max: SLOTS_PER_DAY - 1 }) }),
@@ -39,7 +39,9 @@ const write = fc.record({
   slots: slotCount,
 });
 
-/** A salon, a time, writes around one inspected `day`, and searches on that day. */
+const exception = fc.record({ dayOffset: fc.integer({ min: -2, max: 2 }), hours: dailyHours });
+
+/** A salon, a time, exceptions and writes around one inspected `day`, and searches on that day. */
 export const scenarioArbitrary = fc
   .record({
     week: week.map(removeOverlaps),
@@ -48,6 +50,7 @@ export const scenarioArbitrary = fc
     nowSlot: slotOfDay,
     nowOffsetSeconds: fc.constantFrom(0, 1, SLOT_SECONDS - 1),
     daysAhead: fc.constantFrom(0, 0, 1, 1, 2, 59, 60, 60, 61, -1),
+    exceptions: fc.array(exception, { maxLength: 4 }),
     writes: fc.array(write, { maxLength: 14, size: 'max' }),
     searches: fc.array(fc.record({ slot: slotOfDay, slots: slotCount }), {
       minLength: 4,

@@ -5,7 +5,12 @@ import { test as serverTest } from '../support/fixtures';
 import { getOutcome } from '../support/responses';
 import { scenarioArbitrary, type Scenario } from './arbitraries';
 import { createSalonDriver } from './salon-driver';
-import { createSalonModel, SLOTS_PER_DAY } from './salon-model';
+import {
+  createCalendarModel,
+  createSalonModel,
+  SLOTS_PER_DAY,
+  type CalendarModel,
+} from './salon-model';
 
 type Driver = ReturnType<typeof createSalonDriver>;
 type Model = ReturnType<typeof createSalonModel>;
@@ -22,6 +27,14 @@ const test = serverTest.extend<{ driver: Driver }>({
     { scope: 'file' },
   ],
 });
+
+async function checkExceptions(driver: Driver, calendar: CalendarModel, scenario: Scenario) {
+  for (const { dayOffset, hours } of scenario.exceptions) {
+    const day = scenario.day + dayOffset;
+    const response = await driver.requestException(day, hours);
+    expect(getOutcome(response)).toBe(calendar.setException(day, hours));
+  }
+}
 
 async function checkWrites(driver: Driver, model: Model, { day, writes }: Scenario) {
   for (const { kind, seatIndex, dayOffset, slot, slots } of writes) {
@@ -68,8 +81,10 @@ test.for([
     expect(new Date('2027-01-07').getTimezoneOffset()).toBe(offsetMinutes);
 
     const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-      const model = createSalonModel(scenario.week, scenario.isSeatActive, scenario.nowSeconds);
+      const calendar = createCalendarModel(scenario.week);
       await driver.resetSalon(scenario);
+      await checkExceptions(driver, calendar, scenario);
+      const model = createSalonModel(calendar, scenario.isSeatActive, scenario.nowSeconds);
       await checkWrites(driver, model, scenario);
       await checkGridAndSearch(driver, model, scenario);
     });

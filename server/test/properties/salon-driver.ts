@@ -11,10 +11,12 @@ import type { TestServer } from '../support/test-server';
 import type { Scenario } from './arbitraries';
 import {
   formatDay,
+  formatHours,
   parseSlot,
   formatInstant,
   SLOT_SECONDS,
   formatSlot,
+  type Hours,
   type Span,
 } from './salon-model';
 
@@ -33,13 +35,20 @@ export function createSalonDriver(server: TestServer, salon: TestSalon, renter: 
   }
 
   return {
-    async resetSalon({ week, isSeatActive, nowSeconds }: Scenario) {
+    toBody,
+    toSpan,
+
+    async resetSalon({
+      week,
+      isSeatActive,
+      nowSeconds,
+    }: Pick<Scenario, 'week' | 'isSeatActive' | 'nowSeconds'>) {
       server.clock.setTime(formatInstant(nowSeconds));
-      await server.pool.query('delete from booking_events; delete from seat_times');
+      await server.pool.query(
+        'delete from booking_events; delete from seat_times; delete from salon_exceptions',
+      );
       const hours = week.flatMap((entry, weekday) =>
-        entry
-          ? { weekday, open: formatSlot(entry.open), close: formatSlot(entry.open + entry.length) }
-          : [],
+        entry ? { weekday, ...formatHours(entry) } : [],
       );
       await updateSalon(salon, { hours });
       for (const [index, active] of isSeatActive.entries()) {
@@ -47,6 +56,13 @@ export function createSalonDriver(server: TestServer, salon: TestSalon, renter: 
       }
     },
 
+    requestException: (day: number, hours: Hours, fields = {}) =>
+      salon.staff.put(`/salons/${salon.id}/exceptions`, {
+        firstDate: formatDay(day),
+        lastDate: formatDay(day),
+        hours: formatHours(hours),
+        ...fields,
+      }),
     requestBooking: (span: Span) => renter.post('/bookings', toBody(span)),
     requestBlock: (span: Span) => salon.staff.post('/blocks', toBody(span)),
     cancelBooking: (id: string) =>

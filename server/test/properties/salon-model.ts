@@ -8,8 +8,11 @@ export const SLOT_SECONDS = 15 * 60;
 const ORIGIN_DATE = '2027-03-07';
 const ORIGIN_MS = Date.parse(`${ORIGIN_DATE}T00:00:00+09:00`);
 
-/** Indexed by weekday. `open` is a slot of that day, `length` a slot count, and null is closed. */
-export type Week = ({ open: number; length: number } | null)[];
+/** `open` is a slot of the day, `length` a slot count, and null is closed. */
+export type Hours = { open: number; length: number } | null;
+
+/** Indexed by weekday. */
+export type Week = Hours[];
 
 type Occupant = 'booking' | 'block';
 
@@ -43,14 +46,55 @@ export function formatSlot(slot: number) {
     .join(':');
 }
 
-export function createSalonModel(week: Week, isSeatActive: boolean[], nowSeconds: number) {
-  const today = Math.floor(nowSeconds / SLOT_SECONDS / SLOTS_PER_DAY);
-  const takenSlots = isSeatActive.map(() => new Map<number, Occupant>());
+export function formatHours(hours: Hours) {
+  return hours && { open: formatSlot(hours.open), close: formatSlot(hours.open + hours.length) };
+}
 
-  function listSlotsOpenedOn(day: number) {
-    const hours = week[day % 7];
+export function createCalendarModel(initialWeek: Week) {
+  let week = initialWeek;
+  const exceptions = new Map<number, Hours>();
+
+  function listSlots(day: number, hours: Hours | undefined) {
     return hours ? listIndexes(day * SLOTS_PER_DAY + hours.open, hours.length) : [];
   }
+
+  function listSlotsOpenedOn(day: number) {
+    return listSlots(day, exceptions.has(day) ? exceptions.get(day) : week[day % 7]);
+  }
+
+  /** Returns the day whose hours contain `slot`, or undefined if the salon is closed then. */
+  function findOpeningDay(slot: number) {
+    const day = Math.floor(slot / SLOTS_PER_DAY);
+    return [day - 1, day].find((candidate) => listSlotsOpenedOn(candidate).includes(slot));
+  }
+
+  return {
+    listSlotsOpenedOn,
+    findOpeningDay,
+    setWeek(newWeek: Week) {
+      week = newWeek;
+    },
+    /** Returns the expected outcome. Hours that overlap those of an adjacent day are refused. */
+    setException(day: number, hours: Hours) {
+      const adjacentSlots = [day - 1, day + 1].flatMap(listSlotsOpenedOn);
+      if (listSlots(day, hours).some((slot) => adjacentSlots.includes(slot))) {
+        return 'validation_failed';
+      }
+      exceptions.set(day, hours);
+      return 'success';
+    },
+  };
+}
+
+export type CalendarModel = ReturnType<typeof createCalendarModel>;
+
+export function createSalonModel(
+  { listSlotsOpenedOn }: CalendarModel,
+  isSeatActive: boolean[],
+  nowSeconds: number,
+) {
+  const today = Math.floor(nowSeconds / SLOT_SECONDS / SLOTS_PER_DAY);
+  const takenSlots = isSeatActive.map(() => new Map<number, Occupant>());
   const openSlots = new Set(listIndexes(0, today + 65).flatMap(listSlotsOpenedOn));
 
   function listOccupants({ seatIndex, start, slots }: Span) {
