@@ -19,6 +19,12 @@ function findChromium() {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+      // Each context would otherwise render the address bar's pop-ups: a second of CPU time.
+      // This replaces Playwright's list, of which `PaintHolding` can swallow the first click.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,Translate,MediaRouter,OptimizationHints',
+    ],
   };
 }
