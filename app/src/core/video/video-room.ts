@@ -4,7 +4,7 @@ import type { RealtimeSocket } from '../realtime/realtime-socket';
 import type { ReadonlyStore } from '../store';
 
 /** An opaque handle that only the `VideoView` of the same `VideoService` can render. */
-export interface VideoStream {
+interface VideoStream {
   id: string;
 }
 
