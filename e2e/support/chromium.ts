@@ -8,6 +8,25 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Rendering the address bar's pop-ups costs a second of CPU time per browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the features that disturb input or navigation,
+  // and those that contact outside servers.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
+
 function findChromium() {
   const path =
     process.env.CHROMIUM_PATH ??
@@ -22,9 +41,7 @@ export function getLaunchOptions() {
     args: [
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      // Each context would otherwise render the address bar's pop-ups: a second of CPU time.
-      // This replaces Playwright's list, of which `PaintHolding` can swallow the first click.
-      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,Translate,MediaRouter,OptimizationHints',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }
