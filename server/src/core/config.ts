@@ -38,7 +38,8 @@ const Environment = type({
   'EXPO_ACCESS_TOKEN?': 'string',
   'TERMS_URL?': WebUrl,
   'PRIVACY_URL?': WebUrl,
-  TRUSTED_PROXIES: CommaSeparatedList.default('loopback,uniquelocal'),
+  // Not the private ranges: behind NAT, any client has such an address and could forge the header.
+  TRUSTED_PROXIES: CommaSeparatedList.default('loopback'),
   STUN_URLS: CommaSeparatedList.default(''),
   TURN_URLS: CommaSeparatedList.default(''),
   TURN_SECRET: "string = ''",

@@ -24,13 +24,20 @@ test('gives a browser the refresh token only in a cookie that scripts cannot rea
   ]);
 });
 
-test('marks the cookie Secure when the public URL is HTTPS', async ({ server, onTestFinished }) => {
+test('uses a Secure, host-only cookie when the public URL is HTTPS', async ({
+  server,
+  onTestFinished,
+}) => {
   server.deps.config.publicUrl = 'https://booking.example.com';
   onTestFinished(() => {
     server.deps.config.publicUrl = server.origin;
   });
 
-  expect(parseSetCookie(await requestSignUp(server)).attributes).toContain('Secure');
+  const { cookie, attributes } = parseSetCookie(await requestSignUp(server));
+
+  expect(cookie).toMatch(/^__Host-/);
+  expect(attributes).toEqual(expect.arrayContaining(['Secure', 'Path=/']));
+  expect((await server.anonymous.post('/auth/refresh', {}, { cookie })).status).toBe(200);
 });
 
 test('gives a phone the refresh token in the body and sets no cookie', async ({ server }) => {

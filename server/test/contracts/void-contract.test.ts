@@ -7,6 +7,7 @@ import {
   requestBooking,
   type TestSalon,
 } from '../support/builders';
+import { listNotificationKinds } from '../support/database-state';
 import { test } from '../support/rental-fixtures';
 import { matchRefusal } from '../support/responses';
 
@@ -82,4 +83,17 @@ describe('voiding a signed contract', () => {
 
     expect((await requestBooking(renter, salon.seatId, '2027-01-15 10:00')).status).toBe(201);
   });
+});
+
+test('a hairdresser ends a signed contract, and the salon is notified', async ({
+  server,
+  salon,
+  renter,
+}) => {
+  const { body } = await renter.post(`/contracts/${renter.contractId}/void`);
+
+  expect(body.status).toBe('void');
+  expect(await listNotificationKinds(server, salon.staff, renter.contractId)).toContain(
+    'contract_voided',
+  );
 });

@@ -18,6 +18,10 @@ test('five settings are sufficient', () => {
   expect(parseEnvironment(REQUIRED_SETTINGS)).toMatchObject({ ...REQUIRED_SETTINGS, PORT: 3000 });
 });
 
+test('trusts X-Forwarded-For from loopback only by default', () => {
+  expect(parseEnvironment(REQUIRED_SETTINGS).TRUSTED_PROXIES).toEqual(['loopback']);
+});
+
 test.for(Object.keys(REQUIRED_SETTINGS))('refuses a missing %s in one line', (name) => {
   const settings = Object.fromEntries(
     Object.entries(REQUIRED_SETTINGS).filter(([key]) => key !== name),

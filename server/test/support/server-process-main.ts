@@ -7,11 +7,15 @@ import { createLocalDeps } from '../../tools/local-deps';
 // The IPC channel closes when the test runner dies, which must not leave an orphan process.
 process.on('disconnect', () => process.exit(1));
 
-const { databaseUrl, jwtSecret, now } = JSON.parse(process.env.TEST_SERVER_SETTINGS ?? '');
+const { databaseUrl, jwtSecret, runsJobs, now } = JSON.parse(
+  process.env.TEST_SERVER_SETTINGS ?? '',
+);
 const deps = createLocalDeps(databaseUrl, {
   clock: { now: () => now },
   tokens: createTokenCodec(jwtSecret),
 });
 const app = await buildServer(deps);
-await startServer(app, deps, { databaseUrl, host: '127.0.0.1', port: 0 });
+const address = { host: '127.0.0.1', port: 0 };
+if (runsJobs) await startServer(app, deps, { databaseUrl, ...address });
+else await app.listen(address);
 process.send?.(app.listeningOrigin);

@@ -3,6 +3,7 @@ import fastifyCookie from '@fastify/cookie';
 import fastifySwagger from '@fastify/swagger';
 import { API_PREFIX } from '@stylist/domain/api';
 import { Problem } from '@stylist/domain/refusals';
+import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Deps } from '../deps';
@@ -12,6 +13,8 @@ import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 256 * 1024;
+/** The time to receive one whole request. It allows for a photo upload on a slow mobile network. */
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Creates a Fastify instance with everything except the feature routes. */
 export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
@@ -21,6 +24,7 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
     genReqId: () => randomUUID(),
     trustProxy: deps.config.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendProblem,
   });
   app.decorateRequest('actor', null);

@@ -79,7 +79,7 @@ export function registerRoute(
       const { actor, body } = request;
 
       const result = await route.handle({
-        deps,
+        deps: { ...deps, log: deps.log.child({ reqId: request.id }) },
         actor,
         params,
         query,

@@ -19,6 +19,12 @@ export interface MailContent extends Pick<Mail, 'icalEvent' | 'attachments'> {
   link?: { label: string; path: string };
 }
 
+/** An SMTP reply can quote the recipient, and a job's error is logged and stored in the queue. */
+function rethrowWithoutAddresses(error: unknown): never {
+  const message = error instanceof Error ? error.message : String(error);
+  throw new Error(message.replace(/\S+@\S+/g, '[address]'));
+}
+
 export function sendMail(deps: Deps, recipient: Recipient, content: MailContent): Promise<void> {
   const { paragraphs, link, ...mail } = content;
   const htmlParts = paragraphs.map((paragraph) => htmlEscape`<p>${paragraph}</p>`);
@@ -28,11 +34,13 @@ export function sendMail(deps: Deps, recipient: Recipient, content: MailContent)
     htmlParts.push(htmlEscape`<p><a href="${url}">${link.label}</a></p>`);
     textParts.push(`${link.label}\n${url}`);
   }
-  return deps.mailer.send({
-    ...mail,
-    from: deps.config.mailFrom,
-    to: recipient.email,
-    html: `<!doctype html><html lang="${recipient.language}"><body style="font-family:sans-serif;line-height:1.7">${htmlParts.join('')}</body></html>`,
-    text: textParts.join('\n\n'),
-  });
+  return deps.mailer
+    .send({
+      ...mail,
+      from: deps.config.mailFrom,
+      to: recipient.email,
+      html: `<!doctype html><html lang="${recipient.language}"><body style="font-family:sans-serif;line-height:1.7">${htmlParts.join('')}</body></html>`,
+      text: textParts.join('\n\n'),
+    })
+    .catch(rethrowWithoutAddresses);
 }

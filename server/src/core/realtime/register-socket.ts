@@ -45,7 +45,7 @@ function serveSocket(
       const result = (await handleRequest(options, hub, connection, request)) ?? null;
       connection.sendJson(JSON.stringify({ type: 'result', requestId, result }));
     } catch (error) {
-      const problem = reportProblem(error, options.deps.log);
+      const problem = reportProblem(error, options.deps.log, connection.actor);
       connection.sendJson(JSON.stringify({ type: 'refusal', requestId, problem }));
       if (!connection.actor) {
         connection.close(

@@ -24,6 +24,11 @@ export async function closeSalon(
   await tx.deleteFrom('seatWatches').where('salonId', '=', salonId).execute();
   await tx.deleteFrom('billingDetails').where('salonId', '=', salonId).execute();
   await tx.deleteFrom('rosterRecords').where('salonId', '=', salonId).execute();
+  // The note of a block can name a staff member or a client.
+  await tx
+    .deleteFrom('seatTimes')
+    .where((eb) => eb.and({ salonId, kind: 'block' }))
+    .execute();
   // Nobody is left to read the résumés that the salon received.
   await tx
     .updateTable('applications')

@@ -3,6 +3,8 @@ import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Actor, PartyFilter } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import type { Deps } from '../../core/deps';
+import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
+import { logSecurityEvent } from '../../core/security-log';
 import { closeContractedApplication } from '../applications/application-status';
 import { closeApplication } from '../applications/close-application';
 import { confirmPassword } from '../auth/confirm-password';
@@ -68,5 +70,9 @@ export async function deleteAccount(deps: Deps, actor: Actor, password: string):
     await eraseUser(deps, tx, actor.userId, now);
     // A sign-in may have committed before the user's row was updated.
     await endUserSessions(tx, actor.userId);
+    if (actor.salonId) {
+      await publishEvents(tx, createChangeEvent([`staff:${actor.salonId}`], 'account'));
+    }
   });
+  logSecurityEvent(deps.log, 'account_deleted', { userId: actor.userId });
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, toInstant } from '@stylist/domain/time/jst';
 import { sql } from 'kysely';
 import type { Job } from '../../core/jobs/job';
-import { SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions';
+import { endIdleSessions } from '../auth/end-sessions';
 import { deleteUnusedPhotos } from '../files/delete-unused-photos';
 
 const IDEMPOTENCY_KEY_LIFETIME_MS = 2 * DAY_MS;
@@ -16,10 +16,7 @@ export const deleteExpiredDataJob: Job = {
     const now = deps.clock.now();
     await db.deleteFrom('emailChallenges').where('expiresAt', '<', toInstant(now)).execute();
     await db.deleteFrom('invitations').where('expiresAt', '<', toInstant(now)).execute();
-    await db
-      .deleteFrom('sessions')
-      .where('refreshedAt', '<', toInstant(now - SESSION_IDLE_TIMEOUT_MS))
-      .execute();
+    await db.transaction().execute((tx) => endIdleSessions(tx, now));
     await db
       .deleteFrom('idempotencyKeys')
       .where('createdAt', '<', toInstant(now - IDEMPOTENCY_KEY_LIFETIME_MS))

@@ -2,6 +2,7 @@ import { toInstant } from '@stylist/domain/time/jst';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { Deps } from '../../core/deps';
+import { logSecurityEvent } from '../../core/security-log';
 import { listSessions } from '../auth/list-sessions';
 import { selectMessages } from '../chat/list-messages';
 import { findProfile } from '../profiles/get-profile';
@@ -79,5 +80,6 @@ export async function exportAccount(deps: Deps, actor: Actor): Promise<Buffer> {
     reports: await db.selectFrom('reports').selectAll().where('reporterId', '=', userId).execute(),
     photos: await exportPhotos(deps, userId),
   };
+  logSecurityEvent(deps.log, 'account_exported', { userId });
   return Buffer.from(JSON.stringify(data, null, 2));
 }

@@ -3,6 +3,7 @@ import type { Actor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
+import { logSecurityEvent } from '../../core/security-log';
 import { confirmPassword } from './confirm-password';
 import { revokeChallenges } from './email-challenges';
 import { endUserSessions } from './end-sessions';
@@ -33,4 +34,5 @@ export async function changePassword(
   await runTransaction(deps, actor, (tx) =>
     replacePassword(tx, actor.userId, passwordHash, actor.sessionId),
   );
+  logSecurityEvent(deps.log, 'password_changed', { userId: actor.userId });
 }

@@ -12,6 +12,7 @@ import { isConstraintViolation } from '../../core/db/errors';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
+import { logSecurityEvent } from '../../core/security-log';
 import { confirmPassword } from './confirm-password';
 import { consumeChallenge, startChallenge, verifyChallenge } from './email-challenges';
 import { getUser } from './get-user';
@@ -45,7 +46,7 @@ export async function requestEmailChange(
 export async function confirmEmail(deps: Deps, actor: Actor, input: EmailCodeInput): Promise<User> {
   const { userId } = actor;
   const challenge = await verifyChallenge(deps, input, { purpose: 'email_confirmation', userId });
-  return runTransaction(deps, actor, async (tx, now) => {
+  await runTransaction(deps, actor, async (tx, now) => {
     await consumeChallenge(tx, challenge);
     const user = await getUser(tx, userId);
     if (user.email !== challenge.email) await enqueueSecurityAlert(tx, userId, 'email_changed');
@@ -58,6 +59,7 @@ export async function confirmEmail(deps: Deps, actor: Actor, input: EmailCodeInp
         throw isConstraintViolation(error, 'users_email') ? new Refusal('email_taken') : error;
       });
     await publishEvents(tx, createChangeEvent([`user:${userId}`], 'account'));
-    return getUser(tx, userId);
   });
+  logSecurityEvent(deps.log, 'email_confirmed', { userId });
+  return getUser(deps.db, userId);
 }

@@ -1,11 +1,12 @@
 import { assertNoFieldErrors } from '@stylist/domain/refusals';
 import type { Actor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
+import { logSecurityEvent } from '../../core/security-log';
 import { verifyPassword } from './passwords';
 
 /** Re-authenticates `actor` before a sensitive change. Call it outside a transaction: it is slow. */
 export async function confirmPassword(
-  { db, rateLimiter }: Deps,
+  { db, log, rateLimiter }: Deps,
   actor: Actor,
   password: string,
 ): Promise<void> {
@@ -17,6 +18,7 @@ export async function confirmPassword(
     .where('id', '=', actor.userId)
     .executeTakeFirstOrThrow();
   if (!(await verifyPassword(passwordHash, password))) {
+    logSecurityEvent(log, 'password_check_failed', { userId: actor.userId });
     assertNoFieldErrors([{ field: 'password', code: 'password_incorrect' }]);
   }
 }

@@ -9,6 +9,7 @@ import type { Transaction } from '../../core/db/database';
 import type { EmailChallenges } from '../../core/db/db-types.gen';
 import type { Deps } from '../../core/deps';
 import { enqueueJob } from '../../core/jobs/job';
+import { logSecurityEvent } from '../../core/security-log';
 import { verifyPassword } from './passwords';
 import { sendEmailCodeJob } from './send-email-code';
 
@@ -31,7 +32,7 @@ export async function startChallenge(
 
 /** Checks a code without using it up. The attempt is counted first, and stays counted on failure. */
 export async function verifyChallenge(
-  { db, clock }: Deps,
+  { db, clock, log }: Deps,
   { challengeId, code }: EmailCodeInput,
   expected: Pick<Challenge, 'purpose'> & { userId?: string },
 ): Promise<Challenge> {
@@ -44,7 +45,10 @@ export async function verifyChallenge(
     .returningAll()
     .executeTakeFirst();
   const isCodeCorrect = await verifyPassword(challenge?.codeHash ?? null, code);
-  if (!challenge || !isCodeCorrect) throw new Refusal('invalid_code');
+  if (!challenge || !isCodeCorrect) {
+    logSecurityEvent(log, 'code_check_failed', { userId: challenge?.userId ?? expected.userId });
+    throw new Refusal('invalid_code');
+  }
   return challenge;
 }
 

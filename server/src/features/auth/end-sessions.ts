@@ -1,12 +1,15 @@
 import type { EndSessionsInput } from '@stylist/domain/auth/recovery-schema';
 import { Refusal } from '@stylist/domain/refusals';
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Actor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
 import type { Deps } from '../../core/deps';
 import { publishEvents } from '../../core/realtime/publish';
+import { logSecurityEvent } from '../../core/security-log';
 import { confirmPassword } from './confirm-password';
+import { SESSION_IDLE_TIMEOUT_MS } from './sessions';
 
 /** Revokes the sessions that match `filter`, closes their sockets, and returns their number. */
 async function endSessions(
@@ -15,7 +18,7 @@ async function endSessions(
 ): Promise<number> {
   const sessions = await tx.deleteFrom('sessions').where(filter).returning('id').execute();
   const channels = sessions.map(({ id }) => `session:${id}` as const);
-  await publishEvents(tx, { channels, frame: 'disconnect' });
+  if (channels.length > 0) await publishEvents(tx, { channels, frame: 'disconnect' });
   return sessions.length;
 }
 
@@ -35,6 +38,25 @@ export function endUserSessions(
   );
 }
 
+/** Ends all but the `keptCount` most recently refreshed sessions of `userId`. */
+export function endLeastRecentSessions(
+  tx: Transaction,
+  userId: string,
+  keptCount: number,
+): Promise<number> {
+  const excessIds = tx
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('refreshedAt', 'desc')
+    .offset(keptCount);
+  return endSessions(tx, (eb) => eb('id', 'in', excessIds));
+}
+
+export function endIdleSessions(tx: Transaction, now: EpochMs): Promise<number> {
+  return endSessions(tx, (eb) => eb('refreshedAt', '<=', toInstant(now - SESSION_IDLE_TIMEOUT_MS)));
+}
+
 export async function endOtherSessions(
   deps: Deps,
   actor: Actor,
@@ -50,4 +72,5 @@ export async function endOtherSessions(
         : endUserSessions(tx, userId, actor.sessionId),
     );
   if (sessionId && endedCount === 0) throw new Refusal('not_found');
+  logSecurityEvent(deps.log, 'sessions_ended', { userId });
 }

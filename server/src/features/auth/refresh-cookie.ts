@@ -5,7 +5,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Deps } from '../../core/deps';
 import { SESSION_IDLE_TIMEOUT_MS, type SessionTokens } from './sessions';
 
-const COOKIE_NAME = 'refresh_token';
+/** The `__Host-` prefix keeps a sibling subdomain from setting the cookie. It requires HTTPS and `/`. */
+function getCookieScope({ config }: Deps): { name: string; path: string; secure: boolean } {
+  return config.publicUrl.startsWith('https:')
+    ? { name: '__Host-refresh_token', path: '/', secure: true }
+    : { name: 'refresh_token', path: `${API_PREFIX}/auth`, secure: false };
+}
 
 function setRefreshCookie(
   deps: Deps,
@@ -13,18 +18,18 @@ function setRefreshCookie(
   value: string,
   lifetimeMs: number,
 ): void {
-  const cookie = reply.server.serializeCookie(COOKIE_NAME, value, {
+  const { name, ...scope } = getCookieScope(deps);
+  const cookie = reply.server.serializeCookie(name, value, {
+    ...scope,
     httpOnly: true,
     sameSite: 'strict',
-    secure: deps.config.publicUrl.startsWith('https:'),
-    path: `${API_PREFIX}/auth`,
     maxAge: lifetimeMs / SECOND_MS,
   });
   reply.header('set-cookie', cookie);
 }
 
-export function readRefreshCookie(request: FastifyRequest): string {
-  return request.server.parseCookie(request.headers.cookie ?? '')[COOKIE_NAME] ?? '';
+export function readRefreshCookie(deps: Deps, request: FastifyRequest): string {
+  return request.server.parseCookie(request.headers.cookie ?? '')[getCookieScope(deps).name] ?? '';
 }
 
 export function clearRefreshCookie(deps: Deps, reply: FastifyReply): void {

@@ -6,6 +6,7 @@ import { toInstant } from '@stylist/domain/time/jst';
 import type { Database } from '../../core/db/database';
 import type { Deps } from '../../core/deps';
 import { enqueueJob } from '../../core/jobs/job';
+import { logSecurityEvent } from '../../core/security-log';
 import { replacePassword } from './change-password';
 import { consumeChallenge, startChallenge, verifyChallenge } from './email-challenges';
 import { hashNewPassword } from './passwords';
@@ -72,4 +73,5 @@ export async function resetPassword(deps: Deps, input: PasswordResetInput): Prom
       .where('id', '=', challenge.userId)
       .execute();
   });
+  logSecurityEvent(deps.log, 'password_reset', { userId: challenge.userId });
 }

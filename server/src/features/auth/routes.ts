@@ -57,7 +57,11 @@ export const authRoutes: Route[] = [
     response: SessionGrant,
     async handle({ deps, body, request, reply }) {
       if (body.refreshToken !== undefined) return refreshSession(deps, body.refreshToken);
-      return deliverTokens(deps, reply, await refreshSession(deps, readRefreshCookie(request)));
+      return deliverTokens(
+        deps,
+        reply,
+        await refreshSession(deps, readRefreshCookie(deps, request)),
+      );
     },
   }),
   defineRoute({

@@ -1,8 +1,12 @@
 import type { SignInInput } from '@stylist/domain/auth/schema';
 import { Refusal } from '@stylist/domain/refusals';
 import type { Deps } from '../../core/deps';
+import { logSecurityEvent } from '../../core/security-log';
+import { endLeastRecentSessions } from './end-sessions';
 import { verifyPassword } from './passwords';
 import { startSession, type SessionTokens } from './sessions';
+
+const MAX_SESSIONS_PER_USER = 20;
 
 export async function signIn(
   deps: Deps,
@@ -15,9 +19,12 @@ export async function signIn(
     .where('email', '=', input.email)
     .executeTakeFirst();
   const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, input.password);
-  if (!user || !isPasswordCorrect) throw new Refusal('invalid_credentials');
+  if (!user || !isPasswordCorrect) {
+    logSecurityEvent(deps.log, 'sign_in_failed', { userId: user?.id });
+    throw new Refusal('invalid_credentials');
+  }
 
-  return deps.db.transaction().execute(async (tx) => {
+  const tokens = await deps.db.transaction().execute(async (tx) => {
     // The password may have been changed, or the account deleted, during the verification.
     const current = await tx
       .selectFrom('users')
@@ -32,6 +39,9 @@ export async function signIn(
       .where('id', '=', current.salonId)
       .executeTakeFirst();
     if (current.suspendedAt || salon?.suspendedAt) throw new Refusal('account_suspended');
+    await endLeastRecentSessions(tx, user.id, MAX_SESSIONS_PER_USER - 1);
     return startSession(deps, tx, user.id, userAgent);
   });
+  logSecurityEvent(deps.log, 'signed_in', { userId: user.id });
+  return tokens;
 }

@@ -10,6 +10,7 @@ import type { SalonActor } from '../../core/actor';
 import { hashSha256 } from '../../core/crypto';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
+import { logSecurityEvent } from '../../core/security-log';
 import { lockOwnedSalon } from './lock-owned-salon';
 
 const INVITATION_LIFETIME_MS = 3 * DAY_MS;
@@ -20,21 +21,23 @@ function generateCode(): string {
   ).join('');
 }
 
-export function createInvitation(deps: Deps, actor: SalonActor): Promise<NewInvitation> {
-  return runTransaction(deps, actor, async (tx, now) => {
+export async function createInvitation(deps: Deps, actor: SalonActor): Promise<NewInvitation> {
+  const { userId, salonId } = actor;
+  const code = generateCode();
+  const invitation = await runTransaction(deps, actor, async (tx, now) => {
     await lockOwnedSalon(tx, actor);
-    const code = generateCode();
-    const invitation = await tx
+    return tx
       .insertInto('invitations')
       .values({
-        salonId: actor.salonId,
+        salonId,
         codeHash: hashSha256(code),
         expiresAt: toInstant(now + INVITATION_LIFETIME_MS),
       })
       .returning(['id', 'expiresAt'])
       .executeTakeFirstOrThrow();
-    return { ...invitation, code: code.replace(/(.{4})(?=.)/g, '$1-') };
   });
+  logSecurityEvent(deps.log, 'invitation_created', { userId, salonId });
+  return { ...invitation, code: code.replace(/(.{4})(?=.)/g, '$1-') };
 }
 
 export function revokeInvitation(

@@ -7,16 +7,17 @@ import { hashSha256 } from '../../core/crypto';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
+import { logSecurityEvent } from '../../core/security-log';
 import { getUser } from '../auth/get-user';
 import { addStaffToSalon } from '../salons/create-salon';
 import { lockSalon } from '../salons/lock-salon';
 
-export function joinSalon(
+export async function joinSalon(
   deps: Deps,
   actor: Actor,
   { code, displayName }: JoinSalonInput,
 ): Promise<User> {
-  return runTransaction(deps, actor, async (tx, now) => {
+  const user = await runTransaction(deps, actor, async (tx, now) => {
     const invitation = await tx
       .selectFrom('invitations')
       .select(['id', 'salonId'])
@@ -38,4 +39,6 @@ export function joinSalon(
     await publishEvents(tx, createChangeEvent([`staff:${invitation.salonId}`], 'account'));
     return getUser(tx, actor.userId);
   });
+  logSecurityEvent(deps.log, 'member_joined', { userId: user.id, salonId: user.salonId });
+  return user;
 }

@@ -4,6 +4,7 @@ import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
+import { logSecurityEvent } from '../../core/security-log';
 import { confirmPassword } from '../auth/confirm-password';
 import { lockOwnedSalon } from './lock-owned-salon';
 
@@ -26,5 +27,10 @@ export async function transferOwnership(
     // The previous owner knows the open codes, and could rejoin with one after being removed.
     await tx.deleteFrom('invitations').where('salonId', '=', salonId).execute();
     await publishEvents(tx, createChangeEvent([`staff:${salonId}`], 'account'));
+  });
+  logSecurityEvent(deps.log, 'ownership_transferred', {
+    userId: actor.userId,
+    targetUserId: userId,
+    salonId,
   });
 }
