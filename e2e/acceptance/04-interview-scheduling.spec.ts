@@ -21,6 +21,8 @@ test('staff schedule an interview, and the hairdresser is notified of it', async
   await expect(staffPage.getByText('Interview scheduled', { exact: true })).toBeVisible();
   const card = hairdresserPage.getByRole('button', { name: /Interview scheduled/ });
   await expect(card).toContainText('Fri, Jan 8 14:07 · 45 min');
-  const { body } = await hairdresser.get('/notifications');
-  expect(body.items).toMatchObject([{ kind: 'interview_scheduled', subjectId: applicationId }]);
+
+  await hairdresserPage.goto('/notifications');
+  await hairdresserPage.getByRole('button', { name: 'Video interview scheduled' }).click();
+  await expect(hairdresserPage).toHaveURL(`/applications/${applicationId}`);
 });
