@@ -47,7 +47,10 @@ class NativeRequest extends SharedObject {
 
   async start(url: string, { method, headers }, body: Uint8Array | null) {
     const options = { method, headers: Object.fromEntries(headers), agent: false };
-    this.clientRequest = request(url, options).end(body);
+    this.clientRequest = request(url, options);
+    // The native clients always send this header, whereas Node omits it for DELETE.
+    if (body) this.clientRequest.setHeader('content-length', body.byteLength);
+    this.clientRequest.end(body);
     pendingRequests.add(this.clientRequest);
     this.clientRequest.on('close', () => pendingRequests.delete(this.clientRequest));
     [this.response.message] = await once(this.clientRequest, 'response');
