@@ -58,7 +58,8 @@ describe('a password change', () => {
   test.for([
     ['too_short', 'kq7!vx2'],
     ['password_too_common', 'password'],
-  ])('refuses a new password with %s', async ([code, newPassword], { user }) => {
+    ['password_too_common', 'Stylist-Booking2027!'],
+  ])('gives %s for the new password %s', async ([code, newPassword], { user }) => {
     expect(await requestChange(user, newPassword)).toMatchObject(
       matchFieldError('newPassword', code),
     );

@@ -57,6 +57,10 @@ export function endIdleSessions(tx: Transaction, now: EpochMs): Promise<number> 
   return endSessions(tx, (eb) => eb('refreshedAt', '<=', toInstant(now - SESSION_IDLE_TIMEOUT_MS)));
 }
 
+export function endAllSessions(tx: Transaction): Promise<number> {
+  return endSessions(tx, (eb) => eb.lit(true));
+}
+
 export async function endOtherSessions(
   deps: Deps,
   actor: Actor,

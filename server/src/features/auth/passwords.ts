@@ -7,11 +7,21 @@ const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 // The dictionary omits repeats such as `aaaaaaaa` and `12341234`, which zxcvbn matches by pattern.
 const SHORT_REPEAT = /^(.{1,4})\1+$/u;
 
+// Matches the letters of a password that is built from this service's words, such as `Salon2027!`.
+const SERVICE_WORDS = /^(freelance|stylist|booking|salon|hairdresser|biyoshi|biyoushi|mengashi)+$/;
+
+function isEasyToGuess(password: string): boolean {
+  const lowerCased = password.toLowerCase();
+  return (
+    COMMON_PASSWORDS.has(lowerCased) ||
+    SHORT_REPEAT.test(password) ||
+    SERVICE_WORDS.test(lowerCased.replace(/\P{Letter}/gu, ''))
+  );
+}
+
 /** Hashes with the library's defaults: argon2id, 19 MiB, 2 passes. `field` names the input. */
 export function hashNewPassword(password: string, field: string): Promise<string> {
-  if (COMMON_PASSWORDS.has(password.toLowerCase()) || SHORT_REPEAT.test(password)) {
-    assertNoFieldErrors([{ field, code: 'password_too_common' }]);
-  }
+  if (isEasyToGuess(password)) assertNoFieldErrors([{ field, code: 'password_too_common' }]);
   return hash(password);
 }
 
