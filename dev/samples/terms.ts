@@ -21,7 +21,7 @@ export function buildContractTerms({ listing }: SampleSalon): string {
 乙は独立した事業者であり、甲との間に雇用関係は生じない。施術の内容と料金は乙が定める。
 
 第3条（利用料）
-利用料は15分あたり${listing.pricePerSlotYen}円（税込）とする。乙は毎月末日締めの利用料を翌月末日までに支払う。
+利用料は15分あたり${listing.pricePerSlotYen}円（税込）とする。乙は毎月末日締めの利用料を請求書に記載の期日までに支払う。
 
 第4条（キャンセル）
 乙は、利用開始の${listing.cancelCutoffHours}時間前まで無料で予約を取り消すことができる。

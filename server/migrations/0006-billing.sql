@@ -3,6 +3,7 @@ create table billing_details (
   legal_name text not null,
   registration_no text,
   bank_account jsonb not null,
+  account_holder text not null default '',
   due_day integer not null check (due_day between 1 and 31)
 );
 
@@ -25,10 +26,14 @@ create table invoices (
   tax_yen bigint not null,
   -- The number of the cancelled invoice that this one corrects.
   replaces_number integer,
+  -- Received under the invoices that this one corrects.
+  prepaid_yen bigint not null default 0 check (prepaid_yen >= 0),
   paid_at timestamptz,
   cancelled_at timestamptz,
   pdf_file_id uuid references files,
-  unique (salon_id, number)
+  unique (salon_id, number),
+  unique (salon_id, replaces_number),
+  foreign key (salon_id, replaces_number) references invoices (salon_id, number)
 );
 create unique index invoices_live on invoices (salon_id, month, hairdresser_id)
   where cancelled_at is null;

@@ -14,6 +14,7 @@ export const BillingDetailsInput = type({
   /** With a registration number, invoices are qualified invoices (適格請求書). */
   'registrationNo?': OptionalInvoiceNo,
   bankAccount: BankAccountInput,
+  'accountHolder?': defineText({ maxLength: 60, allowEmpty: true }),
   dueDay: defineInteger({ min: 1, max: 31, unit: /日$/ }),
 });
 export type BillingDetailsInput = typeof BillingDetailsInput.infer;
@@ -22,6 +23,8 @@ export const BillingDetails = type({
   legalName: 'string',
   registrationNo: 'string | null',
   bankAccount: BankAccount,
+  /** Empty if not given. */
+  accountHolder: 'string',
   dueDay: 'number.integer',
 });
 export type BillingDetails = typeof BillingDetails.infer;
@@ -49,10 +52,12 @@ export const BillingLine = type({
 });
 export type BillingLine = typeof BillingLine.infer;
 
+export const MAX_ADJUSTMENT_YEN = 10_000_000;
+
 /** A charge such as materials, or with a negative amount, a deduction. Amounts include tax. */
 export const AdjustmentInput = type({
   description: defineText({ maxLength: 100 }),
-  amountYen: defineInteger({ min: -10_000_000, max: 10_000_000, unit: YEN_UNIT }),
+  amountYen: defineInteger({ min: -MAX_ADJUSTMENT_YEN, max: MAX_ADJUSTMENT_YEN, unit: YEN_UNIT }),
 });
 
 export const Adjustment = type({ description: 'string', amountYen: 'number.integer' });
@@ -66,11 +71,15 @@ export const InvoiceDraft = type({
   replacesNumber: 'number.integer | null',
   /** The adjustments of the cancelled invoice, for the form to start with. */
   previousAdjustments: Adjustment.array(),
+  prepaidYen: 'number.integer',
 });
 export type InvoiceDraft = typeof InvoiceDraft.infer;
 
-export const IssueInput = type({
-  month: YearMonthField,
+/** `hairdresserId` limits the drafts to one renter, as a correction does. */
+export const DraftScope = type({ month: YearMonthField, 'hairdresserId?': Id });
+export type DraftScope = typeof DraftScope.infer;
+
+export const IssueInput = DraftScope.merge({
   'adjustments?': AdjustmentInput.merge({ hairdresserId: Id }).array().atMostLength(1000),
   /** The previewed sum of all lines and adjustments; a different current sum is refused. */
   'expectedTotalYen?': 'number.integer',
@@ -79,10 +88,11 @@ export type IssueInput = typeof IssueInput.infer;
 
 export const PaymentInput = type({ isPaid: 'boolean' });
 
-export const InvoiceStatus = type("'unpaid' | 'overdue' | 'paid' | 'cancelled'");
+/** A cancelled invoice is `correcting` until its replacement is issued. */
+export const InvoiceStatus = type("'unpaid' | 'overdue' | 'paid' | 'correcting' | 'cancelled'");
 export type InvoiceStatus = typeof InvoiceStatus.infer;
 
-/** `outstanding=true` lists only unpaid and overdue invoices. */
+/** `outstanding=true` lists only unpaid, overdue and correcting invoices, oldest first. */
 export const InvoiceQuery = PageQuery.merge({
   'month?': YearMonthField,
   'outstanding?': "'true' | 'false'",
@@ -105,6 +115,9 @@ export const InvoiceSummary = type({
   paidAt: 'string | null',
   cancelledAt: 'string | null',
   replacesNumber: 'number.integer | null',
+  /** Received under the invoices that this one corrects. */
+  prepaidYen: 'number.integer',
+  replacementId: 'string | null',
 });
 export type InvoiceSummary = typeof InvoiceSummary.infer;
 
@@ -113,3 +126,6 @@ export const Invoice = InvoiceSummary.merge({
   adjustments: Adjustment.array(),
 });
 export type Invoice = typeof Invoice.infer;
+
+/** An invoice without its derived properties. */
+export type StoredInvoice = Omit<Invoice, 'status' | 'replacementId'>;

@@ -7,7 +7,7 @@ import {
   type IsoDate,
   type YearMonth,
 } from '../time/jst';
-import type { InvoiceStatus, InvoiceSummary } from './invoice-schema';
+import type { Adjustment, InvoiceDraft, InvoiceStatus, InvoiceSummary } from './invoice-schema';
 
 export const TAX_RATE_PERCENT = 10;
 /** As a due day, it means the last day of any month. */
@@ -18,12 +18,36 @@ export function sumAmounts(lines: readonly { amountYen: number }[]): number {
 }
 
 /** Pass an invoice's total: a qualified invoice may round only once per tax rate, never per line. */
-export function calculateIncludedTaxYen(totalYen: number): number {
+function calculateIncludedTaxYen(totalYen: number): number {
   return Math.floor((totalYen * TAX_RATE_PERCENT) / (100 + TAX_RATE_PERCENT));
 }
 
-export function isMonthFinished(month: YearMonth, now: EpochMs): boolean {
-  return month < getMonth(getJstDate(now));
+export type InvoiceAmounts = Pick<InvoiceSummary, 'totalYen' | 'taxYen' | 'prepaidYen'>;
+
+/** What is left to transfer. A negative balance is an overpayment, which the salon refunds. */
+export function getBalanceYen({ totalYen, prepaidYen }: InvoiceAmounts): number {
+  return totalYen - prepaidYen;
+}
+
+/** What the renter has transferred under an invoice and the ones that it corrects. */
+export function getReceivedYen({
+  paidAt,
+  totalYen,
+  prepaidYen,
+}: InvoiceAmounts & Pick<InvoiceSummary, 'paidAt'>): number {
+  return paidAt ? Math.max(totalYen, prepaidYen) : prepaidYen;
+}
+
+export type AdjustedDraft = InvoiceDraft & InvoiceAmounts & { adjustments: Adjustment[] };
+
+/** Calculates the amounts of both the preview and the issued invoice. */
+export function adjustDraft(draft: InvoiceDraft, adjustments: Adjustment[]): AdjustedDraft {
+  const totalYen = sumAmounts([...draft.lines, ...adjustments]);
+  return { ...draft, adjustments, totalYen, taxYen: calculateIncludedTaxYen(totalYen) };
+}
+
+export function getLastFinishedMonth(now: EpochMs): YearMonth {
+  return addMonths(getMonth(getJstDate(now)), -1);
 }
 
 function getDayOfMonth(month: YearMonth, day: number): IsoDate {
@@ -40,15 +64,10 @@ export function getDueDate(issueDate: IsoDate, dueDay: number): IsoDate {
 }
 
 export function getInvoiceStatus(
-  { cancelledAt, paidAt, dueDate }: Pick<InvoiceSummary, 'cancelledAt' | 'paidAt' | 'dueDate'>,
+  invoice: Pick<InvoiceSummary, 'cancelledAt' | 'replacementId' | 'paidAt' | 'dueDate'>,
   now: EpochMs,
 ): InvoiceStatus {
-  if (cancelledAt) return 'cancelled';
-  if (paidAt) return 'paid';
-  return getJstDate(now) > dueDate ? 'overdue' : 'unpaid';
-}
-
-/** `No.000012` */
-export function formatInvoiceNumber(number: number): string {
-  return `No.${String(number).padStart(6, '0')}`;
+  if (invoice.cancelledAt) return invoice.replacementId ? 'cancelled' : 'correcting';
+  if (invoice.paidAt) return 'paid';
+  return getJstDate(now) > invoice.dueDate ? 'overdue' : 'unpaid';
 }

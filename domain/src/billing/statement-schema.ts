@@ -28,6 +28,7 @@ const StatementSummary = type({
   slots: 'number.integer',
   totalYen: 'number.integer',
 });
+export type StatementSummary = typeof StatementSummary.infer;
 
 export const Statement = StatementSummary.merge({
   lines: BillingLine.merge({ invoiceId: 'string | null' }).array(),

@@ -2,59 +2,24 @@ import { buffer } from 'node:stream/consumers';
 import PDFKitDocument from 'pdfkit';
 import type { PdfBlock, PdfColumn, PdfDocument, PdfTable } from '../core/pdf/document';
 import { PDF_FONT_PATHS } from '../core/pdf/font';
+import { drawAmount, drawLetterhead, drawTotals } from './pdfkit-invoice-blocks';
+import {
+  applyStyle,
+  CELL_PADDING,
+  COLORS,
+  drawRule,
+  fitsOnPage,
+  getContentWidth,
+  MARGIN,
+  ROW_RULE_WIDTH,
+  toDrawableText,
+  type Pdf,
+} from './pdfkit-page';
 
-type Pdf = PDFKit.PDFDocument;
-
-const MARGIN = 56;
-const CELL_PADDING = 5;
-const ROW_RULE_WIDTH = 0.5;
 const LINE_GAP = 3;
 const SPACE_ABOVE = { heading: 14, subheading: 8 };
 const HEADING_HEIGHT = 21;
 const MIN_HEIGHT_BELOW_HEADING = 48;
-const COLORS = {
-  ink: '#1C1B1F',
-  muted: '#5F5B55',
-  primary: '#22407A',
-  line: '#CFCAC0',
-  shade: '#F5F3EE',
-};
-
-const TEXT_STYLES = {
-  title: { weight: 'bold', size: 20, color: COLORS.ink },
-  subtitle: { weight: 'regular', size: 10, color: COLORS.muted },
-  heading: { weight: 'bold', size: 12, color: COLORS.primary },
-  subheading: { weight: 'bold', size: 10, color: COLORS.ink },
-  paragraph: { weight: 'regular', size: 10, color: COLORS.ink },
-  cell: { weight: 'regular', size: 9, color: COLORS.ink },
-  footer: { weight: 'regular', size: 8, color: COLORS.muted },
-} as const;
-
-function applyStyle(pdf: Pdf, styleName: keyof typeof TEXT_STYLES): Pdf {
-  const { weight, size, color } = TEXT_STYLES[styleName];
-  return pdf.font(PDF_FONT_PATHS[weight]).fontSize(size).fillColor(color);
-}
-
-/** Replaces whitespace and removes invisible characters for which the font may have no glyph. */
-function toDrawableText(text: string): string {
-  return text
-    .replaceAll('\t', '    ')
-    .replace(/(?!\p{Variation_Selector})\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[^\S\n\u3000]/g, ' ');
-}
-
-function getContentWidth(pdf: Pdf): number {
-  return pdf.page.width - 2 * MARGIN;
-}
-
-function fitsOnPage(pdf: Pdf, height: number): boolean {
-  return pdf.y + height <= pdf.page.maxY();
-}
-
-function drawRule(pdf: Pdf, y: number, lineWidth: number, color: string): void {
-  pdf.moveTo(MARGIN, y).lineTo(pdf.page.width - MARGIN, y);
-  pdf.lineWidth(lineWidth).stroke(color);
-}
 
 function layOutRow(
   pdf: Pdf,
@@ -125,6 +90,15 @@ function drawBlock(pdf: Pdf, block: PdfBlock, nextBlock: PdfBlock | undefined): 
       break;
     case 'table':
       drawTable(pdf, block);
+      break;
+    case 'letterhead':
+      drawLetterhead(pdf, block);
+      break;
+    case 'amount':
+      drawAmount(pdf, block);
+      break;
+    case 'totals':
+      drawTotals(pdf, block);
   }
 }
 

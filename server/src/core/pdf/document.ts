@@ -13,7 +13,38 @@ export interface PdfTable {
   rows: string[][];
 }
 
-export type PdfBlock = { type: 'heading' | 'subheading' | 'paragraph'; text: string } | PdfTable;
+export interface PdfParty {
+  name: string;
+  details: string[];
+}
+
+/** The reference lines at the top right, above the recipient on the left and the sender on the right. */
+export interface PdfLetterhead {
+  type: 'letterhead';
+  references: string[];
+  recipient: PdfParty;
+  sender: PdfParty;
+}
+
+/** The most prominent figure of a document. */
+export interface PdfAmount {
+  type: 'amount';
+  label: string;
+  amount: string;
+}
+
+/** Sums under a table, kept on one page. */
+export interface PdfTotals {
+  type: 'totals';
+  rows: { label: string; amount: string; isBold?: boolean }[];
+}
+
+export type PdfBlock =
+  | { type: 'heading' | 'subheading' | 'paragraph'; text: string }
+  | PdfTable
+  | PdfLetterhead
+  | PdfAmount
+  | PdfTotals;
 
 /** A document as plain data, so that it can be passed to a worker thread. */
 export interface PdfDocument {

@@ -13,7 +13,7 @@ export function findBillingDetails(
 ): Promise<BillingDetails | undefined> {
   return db
     .selectFrom('billingDetails')
-    .select(['legalName', 'registrationNo', 'bankAccount', 'dueDay'])
+    .select(['legalName', 'registrationNo', 'bankAccount', 'accountHolder', 'dueDay'])
     .where('salonId', '=', salonId)
     .executeTakeFirst();
 }
@@ -24,10 +24,10 @@ export function saveBillingDetails(
   actor: SalonActor,
   input: BillingDetailsInput,
 ): Promise<BillingDetails> {
-  const details = { registrationNo: null, ...input };
+  const details = { registrationNo: null, accountHolder: '', ...input };
   return runTransaction(deps, actor, async (tx) => {
     await lockOwnedSalon(tx, actor);
-    assertPrintable({ legalName: input.legalName });
+    assertPrintable({ legalName: details.legalName, accountHolder: details.accountHolder });
     assertPrintable(input.bankAccount, 'bankAccount.');
     await tx
       .insertInto('billingDetails')

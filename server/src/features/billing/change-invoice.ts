@@ -1,4 +1,5 @@
 import type { Invoice } from '@stylist/domain/billing/invoice-schema';
+import { getBalanceYen } from '@stylist/domain/billing/rules';
 import { Refusal } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { SalonActor } from '../../core/actor';
@@ -19,7 +20,7 @@ async function lockLiveInvoice(
 ): Promise<Invoice> {
   await lockSalon(tx, actor.salonId);
   const invoice = await getInvoice(tx, actor, invoiceId, now);
-  if (invoice.status === 'cancelled') throw new Refusal('invoice_cancelled');
+  if (invoice.cancelledAt) throw new Refusal('invoice_cancelled');
   return invoice;
 }
 
@@ -31,7 +32,9 @@ export function setInvoicePaid(
 ): Promise<Invoice> {
   return runTransaction(deps, actor, async (tx, now) => {
     const invoice = await lockLiveInvoice(tx, actor, invoiceId, now);
-    const paidAt = isPaid ? (invoice.paidAt ?? toInstant(now)) : null;
+    // An invoice with nothing to transfer must never become overdue.
+    const isSettled = isPaid || getBalanceYen(invoice) <= 0;
+    const paidAt = isSettled ? (invoice.paidAt ?? toInstant(now)) : null;
     await tx.updateTable('invoices').set({ paidAt }).where('id', '=', invoiceId).execute();
     await publishEvents(tx, createChangeEvent(getPartyChannels(invoice), 'billing'));
     return getInvoice(tx, actor, invoiceId, now);

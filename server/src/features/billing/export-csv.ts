@@ -1,5 +1,5 @@
-import type { InvoiceStatus } from '@stylist/domain/billing/invoice-schema';
-import { formatInvoiceNumber, getInvoiceStatus } from '@stylist/domain/billing/rules';
+import { formatInvoiceNumber, INVOICE_STATUS_NAMES } from '@stylist/domain/billing/format';
+import { getInvoiceStatus } from '@stylist/domain/billing/rules';
 import type { MonthRange } from '@stylist/domain/billing/statement-schema';
 import { calculatePriceYen } from '@stylist/domain/bookings/rules';
 import type { Language } from '@stylist/domain/text/language';
@@ -15,11 +15,6 @@ import { listCompletedBookings } from './statements';
 interface CsvColumn<Row> extends Record<Language, string> {
   getValue: (row: Row) => string | number | null;
 }
-
-const STATUS_NAMES: Record<Language, Record<InvoiceStatus, string>> = {
-  ja: { unpaid: '未入金', overdue: '期限超過', paid: '入金済み', cancelled: '取消' },
-  en: { unpaid: 'Unpaid', overdue: 'Overdue', paid: 'Paid', cancelled: 'Cancelled' },
-};
 
 function formatCsvDateTime(instant: Instant): string {
   const time = Date.parse(instant);
@@ -92,7 +87,7 @@ export async function exportInvoicesCsv(
     {
       ja: '状態',
       en: 'Status',
-      getValue: (row) => STATUS_NAMES[language][getInvoiceStatus(row, clock.now())],
+      getValue: (row) => INVOICE_STATUS_NAMES[language][getInvoiceStatus(row, clock.now())],
     },
     { ja: '金額（税込）', en: 'Amount', getValue: (row) => (row.cancelledAt ? 0 : row.totalYen) },
     { ja: 'うち消費税', en: 'Tax included', getValue: (row) => (row.cancelledAt ? 0 : row.taxYen) },

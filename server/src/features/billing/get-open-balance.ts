@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { PartyFilter } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import { TOTAL_PRICE_YEN } from './completed-bookings';
-import { IS_OUTSTANDING } from './list-invoices';
 
 /** `unbilledYen` includes a booking in progress, which deleting an account does not cancel. */
 export async function getOpenBalance(
@@ -21,9 +20,10 @@ export async function getOpenBalance(
     .executeTakeFirstOrThrow();
   const { unpaidYen } = await db
     .selectFrom('invoices')
-    .select(sql<number>`coalesce(sum(total_yen), 0)::bigint`.as('unpaidYen'))
+    .select(sql<number>`coalesce(sum(total_yen - prepaid_yen), 0)::bigint`.as('unpaidYen'))
     .where(party.column, '=', party.id)
-    .where(IS_OUTSTANDING)
+    .where('paidAt', 'is', null)
+    .where('cancelledAt', 'is', null)
     .executeTakeFirstOrThrow();
   return { unbilledYen, unpaidYen };
 }

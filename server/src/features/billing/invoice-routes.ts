@@ -2,6 +2,7 @@ import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
 import {
   BillingDetails,
   BillingDetailsInput,
+  DraftScope,
   Invoice,
   InvoiceDraft,
   InvoiceQuery,
@@ -9,7 +10,6 @@ import {
   IssueInput,
   PaymentInput,
 } from '@stylist/domain/billing/invoice-schema';
-import { MonthQuery } from '@stylist/domain/billing/statement-schema';
 import { requireFound } from '@stylist/domain/refusals';
 import { defineRoute, type Route } from '../../core/http/route';
 import { findBillingDetails, saveBillingDetails } from './billing-details';
@@ -41,10 +41,10 @@ export const invoiceRoutes: Route[] = [
     path: '/invoice-drafts',
     summary: 'Preview the invoices that issuing a finished month would create',
     access: 'salon',
-    query: MonthQuery,
+    query: DraftScope,
     response: definePage(InvoiceDraft),
     handle: ({ deps, actor, query }) =>
-      buildDrafts(deps.db, actor.salonId, query.month, deps.clock.now()).then(toSinglePage),
+      buildDrafts(deps.db, actor.salonId, query, deps.clock.now()).then(toSinglePage),
   }),
   defineRoute({
     method: 'POST',
@@ -61,7 +61,7 @@ export const invoiceRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     path: '/invoices',
-    summary: 'List invoices, newest first',
+    summary: 'List all invoices newest first, or outstanding ones oldest first',
     access: 'party',
     query: InvoiceQuery,
     response: definePage(InvoiceSummary),

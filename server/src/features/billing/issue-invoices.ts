@@ -1,10 +1,15 @@
 import type {
-  Adjustment,
   InvoiceIssuer,
   InvoiceSummary,
   IssueInput,
 } from '@stylist/domain/billing/invoice-schema';
-import { calculateIncludedTaxYen, getDueDate, sumAmounts } from '@stylist/domain/billing/rules';
+import {
+  adjustDraft,
+  getBalanceYen,
+  getDueDate,
+  sumAmounts,
+  type AdjustedDraft,
+} from '@stylist/domain/billing/rules';
 import { Refusal } from '@stylist/domain/refusals';
 import { formatAddress } from '@stylist/domain/salons/address';
 import { getJstDate, toInstant, type EpochMs } from '@stylist/domain/time/jst';
@@ -24,8 +29,6 @@ import { buildDrafts, type Draft } from './build-drafts';
 import { invoicePdf } from './invoice-pdf';
 import { selectInvoiceSummaries, withInvoiceStatus } from './list-invoices';
 
-type AdjustedDraft = Draft & { adjustments: Adjustment[]; totalYen: number };
-
 /** What all invoices of one run have in common. */
 interface InvoiceHeader {
   salonId: string;
@@ -38,7 +41,7 @@ interface InvoiceHeader {
 function applyAdjustments(
   drafts: Draft[],
   { adjustments = [], expectedTotalYen }: IssueInput,
-): AdjustedDraft[] {
+): (Draft & AdjustedDraft)[] {
   if (drafts.length === 0) throw new Refusal('nothing_to_invoice');
   for (const [index, { description, hairdresserId }] of adjustments.entries()) {
     assertPrintable({ description }, `adjustments.${index}.`);
@@ -53,19 +56,20 @@ function applyAdjustments(
     const ownAdjustments = adjustments
       .filter(({ hairdresserId }) => hairdresserId === draft.hairdresserId)
       .map(({ description, amountYen }) => ({ description, amountYen }));
-    const totalYen = sumAmounts([...draft.lines, ...ownAdjustments]);
-    if (totalYen < 0) throw new Refusal('invoice_total_negative');
-    return { ...draft, adjustments: ownAdjustments, totalYen };
+    const adjusted = adjustDraft(draft, ownAdjustments);
+    if (adjusted.totalYen < 0) throw new Refusal('invoice_total_negative');
+    return { ...adjusted, contractId: draft.contractId };
   });
 }
 
 async function insertInvoice(
   tx: Transaction,
   header: InvoiceHeader,
-  draft: AdjustedDraft,
+  draft: Draft & AdjustedDraft,
   now: EpochMs,
 ): Promise<string> {
-  const { hairdresserId, contractId, recipient, replacesNumber, totalYen } = draft;
+  const { hairdresserId, contractId, recipient, replacesNumber, totalYen, taxYen, prepaidYen } =
+    draft;
   const invoice = await tx
     .insertInto('invoices')
     .values({
@@ -79,8 +83,9 @@ async function insertInvoice(
       lines: JSON.stringify(draft.lines),
       adjustments: JSON.stringify(draft.adjustments),
       totalYen,
-      taxYen: calculateIncludedTaxYen(totalYen),
-      paidAt: totalYen === 0 ? header.issuedAt : null,
+      taxYen,
+      prepaidYen,
+      paidAt: getBalanceYen(draft) <= 0 ? header.issuedAt : null,
     })
     .returning(['id', 'salonId', 'hairdresserId'])
     .executeTakeFirstOrThrow();
@@ -120,11 +125,9 @@ export function issueInvoices(
         dueDate: getDueDate(getJstDate(now), dueDay),
         issuer: { ...payee, salonName: salon.name, address: formatAddress(salon) },
       };
+      const drafts = await buildDrafts(tx, salonId, input, now);
       const ids: string[] = [];
-      for (const draft of applyAdjustments(
-        await buildDrafts(tx, salonId, input.month, now),
-        input,
-      )) {
+      for (const draft of applyAdjustments(drafts, input)) {
         ids.push(await insertInvoice(tx, header, draft, now));
       }
       return ids;

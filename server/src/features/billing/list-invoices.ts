@@ -17,7 +17,12 @@ import type { Deps } from '../../core/deps';
 
 type InvoiceRow = Omit<InvoiceSummary, 'status'>;
 
-export const IS_OUTSTANDING = sql<boolean>`(paid_at is null and cancelled_at is null)`;
+export const REPLACEMENT_ID = sql<string | null>`(
+  select id from invoices as replacement
+  where replacement.salon_id = invoices.salon_id and replacement.replaces_number = invoices.number)`;
+
+const IS_OUTSTANDING = sql<boolean>`
+  case when cancelled_at is null then paid_at is null else ${REPLACEMENT_ID} is null end`;
 
 export function selectInvoiceSummaries(
   db: Database,
@@ -27,7 +32,13 @@ export function selectInvoiceSummaries(
   return db
     .selectFrom('invoices')
     .select(['id', 'salonId', 'hairdresserId', 'number', 'month', 'issuer', 'recipient'])
-    .select(['totalYen', 'taxYen', 'replacesNumber'])
+    .select([
+      'totalYen',
+      'taxYen',
+      'prepaidYen',
+      'replacesNumber',
+      REPLACEMENT_ID.as('replacementId'),
+    ])
     .select(['issuedAt', 'dueDate', 'paidAt', 'cancelledAt'])
     .where(party.column, '=', party.id);
 }
@@ -57,15 +68,17 @@ export async function listInvoices(
   actor: PartyActor,
   { month, outstanding, cursor }: InvoiceQuery,
 ): Promise<Page<InvoiceSummary>> {
+  const isOutstandingOnly = outstanding === 'true';
   let query = selectInvoiceSummaries(db, actor)
-    .orderBy('sortOrder', 'desc')
+    // Ascending order puts overdue invoices on the first page.
+    .orderBy('sortOrder', isOutstandingOnly ? 'asc' : 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (month) query = query.where('month', '=', month);
-  if (outstanding === 'true') query = query.where(IS_OUTSTANDING);
+  if (isOutstandingOnly) query = query.where(IS_OUTSTANDING);
   if (cursor) {
     query = query.where(
       'sortOrder',
-      '<',
+      isOutstandingOnly ? '>' : '<',
       db.selectFrom('invoices').select('sortOrder').where('id', '=', cursor),
     );
   }

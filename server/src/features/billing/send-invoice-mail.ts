@@ -1,5 +1,6 @@
-import type { InvoiceSummary } from '@stylist/domain/billing/invoice-schema';
-import { formatInvoiceNumber } from '@stylist/domain/billing/rules';
+import { formatInvoiceNumber } from '@stylist/domain/billing/format';
+import type { StoredInvoice } from '@stylist/domain/billing/invoice-schema';
+import { getBalanceYen } from '@stylist/domain/billing/rules';
 import { requireFound } from '@stylist/domain/refusals';
 import { formatFullDate, formatMonth, formatYen } from '@stylist/domain/text/format';
 import type { Language } from '@stylist/domain/text/language';
@@ -8,16 +9,15 @@ import type { Job } from '../../core/jobs/job';
 import { MAIL_MAX_ATTEMPTS, sendMail, type MailContent } from '../../core/mail/send-mail';
 import { findUser } from '../auth/get-user';
 
-function buildInvoiceMail(
-  invoice: Omit<InvoiceSummary, 'status'>,
-  language: Language,
-): MailContent {
+function buildInvoiceMail(invoice: StoredInvoice, language: Language): MailContent {
   const { salonName } = invoice.issuer;
   const month = formatMonth(invoice.month, language);
   const total = formatYen(invoice.totalYen);
   const dueDate = formatFullDate(invoice.dueDate, language);
   const replaced =
     invoice.replacesNumber === null ? null : formatInvoiceNumber(invoice.replacesNumber);
+  const prepaid = invoice.prepaidYen > 0 ? formatYen(invoice.prepaidYen) : null;
+  const remainder = formatYen(Math.max(getBalanceYen(invoice), 0));
   const path = `/invoices/${invoice.id}/pdf`;
   return {
     ja: {
@@ -26,6 +26,7 @@ function buildInvoiceMail(
         `${salonName} から${month}分の請求書が届きました。`,
         `ご請求金額は ${total}（税込）、お支払期限は${dueDate}です。`,
         ...(replaced ? [`この請求書は ${replaced} を訂正するものです。`] : []),
+        ...(prepaid ? [`ご入金済みの ${prepaid} を差し引いたお振込額は ${remainder} です。`] : []),
       ],
       link: { label: '請求書を開く', path },
     },
@@ -35,6 +36,9 @@ function buildInvoiceMail(
         `${salonName} has sent you an invoice for ${month}.`,
         `The total is ${total} including tax, due on ${dueDate}.`,
         ...(replaced ? [`It replaces invoice ${replaced}.`] : []),
+        ...(prepaid
+          ? [`After the ${prepaid} already paid, ${remainder} is left to transfer.`]
+          : []),
       ],
       link: { label: 'Open the invoice', path },
     },

@@ -26,7 +26,7 @@ export const statementRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     path: '/statements/:id',
-    summary: 'Get the statement of one salon and renter; 404 if it would have no line',
+    summary: 'Get the statement of one salon and renter; 404 if they never had a booking',
     access: 'party',
     params: PairParams,
     query: MonthQuery,

@@ -4,7 +4,7 @@ import type {
   MonthRange,
   Statement,
 } from '@stylist/domain/billing/statement-schema';
-import { toPairId } from '@stylist/domain/parties';
+import { parsePairId, toPairId } from '@stylist/domain/parties';
 import { requireFound } from '@stylist/domain/refusals';
 import { getDateParts, type YearMonth } from '@stylist/domain/time/jst';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
@@ -32,42 +32,40 @@ export function listCompletedBookings(
     .execute();
 }
 
-async function buildStatements(
-  deps: Deps,
-  actor: PartyActor,
-  month: YearMonth,
-): Promise<Statement[]> {
-  const bookings = await listCompletedBookings(deps, actor, {
-    firstMonth: month,
-    lastMonth: month,
-  });
-  return [...groupBookings(bookings, toPairId)].map(([id, pairBookings]) => {
-    const [{ salonName, hairdresserName }] = pairBookings;
-    const lines = pairBookings.map((booking) => ({
-      ...toBillingLine(booking),
-      invoiceId: booking.invoiceId,
-    }));
-    const slots = lines.reduce((total, line) => total + line.slots, 0);
-    return {
-      id,
-      salonName,
-      hairdresserName,
-      lines,
-      slots,
-      bookingCount: lines.length,
-      totalYen: sumAmounts(lines),
-    };
-  });
+/** `pair` is any booking of the salon and renter; it provides their ids and names. */
+function buildStatement(pair: BookingRow, bookings: BookingRow[]): Statement {
+  const lines = bookings.map((booking) => ({
+    ...toBillingLine(booking),
+    invoiceId: booking.invoiceId,
+  }));
+  return {
+    id: toPairId(pair),
+    salonName: pair.salonName,
+    hairdresserName: pair.hairdresserName,
+    lines,
+    slots: lines.reduce((total, line) => total + line.slots, 0),
+    bookingCount: lines.length,
+    totalYen: sumAmounts(lines),
+  };
 }
 
 export async function getStatement(
-  deps: Deps,
+  { db, clock }: Deps,
   actor: PartyActor,
   pairId: string,
   month: YearMonth,
 ): Promise<Statement> {
-  const statements = await buildStatements(deps, actor, month);
-  return requireFound(statements.find(({ id }) => id === pairId));
+  const party = getPartyFilter(actor);
+  const pairBookings = selectBookings(db)
+    .where(party.column, '=', party.id)
+    .where((eb) => eb.and(parsePairId(pairId)));
+  const pair = await pairBookings.limit(1).executeTakeFirst().then(requireFound);
+  const bookings = await pairBookings
+    .where(isCompletedBooking(clock.now()))
+    .where(isInBusinessMonths({ firstMonth: month, lastMonth: month }))
+    .orderBy('startAt')
+    .execute();
+  return buildStatement(pair, bookings);
 }
 
 export async function getMonthlyStatements(
@@ -77,7 +75,13 @@ export async function getMonthlyStatements(
 ): Promise<MonthlyStatements> {
   const party = getPartyFilter(actor);
   const { year } = getDateParts(month);
-  const statements = await buildStatements(deps, actor, month);
+  const bookings = await listCompletedBookings(deps, actor, {
+    firstMonth: month,
+    lastMonth: month,
+  });
+  const statements = [...groupBookings(bookings, toPairId).values()]
+    .map((pairBookings) => buildStatement(pairBookings[0], pairBookings))
+    .sort((left, right) => right.totalYen - left.totalYen);
   const { yearTotalYen } = await deps.db
     .selectFrom('seatTimes')
     .select(TOTAL_PRICE_YEN.as('yearTotalYen'))
