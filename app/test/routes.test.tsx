@@ -1,5 +1,6 @@
 // Opens every file of src/app. A new route needs no change here, unless it has a new kind of id.
 import { beforeAll, expect, test } from '@jest/globals';
+import { cancelInvoice, createInvoice } from '@stylist/server/test/support/billing-builders';
 import {
   createBooking,
   createHairdresser,
@@ -23,6 +24,9 @@ beforeAll(async () => {
   const renter = await createRenter(server, salon);
   const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
   const interview = await createInterview(await createHairdresser(server), salon);
+  const invoice = await createInvoice(salon, renter);
+  // Only an invoice that awaits its replacement has a correction screen.
+  await cancelInvoice(salon, invoice.id);
   users = [renter, salon.staff];
   idsByCollection = {
     applicants: renter.applicationId,
@@ -30,7 +34,9 @@ beforeAll(async () => {
     bookings: booking.id,
     contracts: renter.contractId,
     interviews: interview.id,
+    invoices: invoice.id,
     salons: salon.id,
+    statements: `${salon.id}:${renter.id}`,
     threads: `${salon.id}:${renter.id}`,
   };
 });

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
+import { downloadFile } from './download';
 import { selectOption } from './select-option';
 
 /** Fills in the required contract details other than the legal name. */
@@ -21,9 +21,6 @@ export async function submitSignature(page: Page, signedName = SAMPLE_CONTRACT_D
 /** Asserts that the viewer is open, and that the file it holds is a PDF. */
 export async function expectContractPdf(page: Page) {
   await expect(page.getByTitle('Contract PDF')).toBeVisible();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Save the PDF' }).click(),
-  ]);
-  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+  const { content } = await downloadFile(page, 'Save the PDF');
+  expect(content.toString('latin1')).toMatch(/^%PDF-/);
 }

@@ -17,7 +17,7 @@ const PREPARATION_POLL_INTERVAL_MS = 1500;
 
 interface PdfScreenProps {
   title: string;
-  path: '/contracts/{id}/pdf';
+  path: '/contracts/{id}/pdf' | '/invoices/{id}/pdf';
   id: string;
   fileName: string;
 }

@@ -1,0 +1,3 @@
+import { InvoicesScreen } from '../../../features/invoices/invoices-screen';
+
+export default InvoicesScreen;

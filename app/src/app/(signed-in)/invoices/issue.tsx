@@ -1,0 +1,3 @@
+import { IssueScreen } from '../../../features/invoices/issue-screen';
+
+export default IssueScreen;

@@ -1,0 +1,3 @@
+import { BillingDetailsScreen } from '../../../features/invoices/billing-details-screen';
+
+export default BillingDetailsScreen;

@@ -1,0 +1,3 @@
+import { RosterScreen } from '../../../features/roster/roster-screen';
+
+export default RosterScreen;

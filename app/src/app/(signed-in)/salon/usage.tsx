@@ -1,0 +1,3 @@
+import { UsageScreen } from '../../../features/usage/usage-screen';
+
+export default UsageScreen;

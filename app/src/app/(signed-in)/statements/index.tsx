@@ -1,0 +1,3 @@
+import { StatementsScreen } from '../../../features/statements/statements-screen';
+
+export default StatementsScreen;

@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+import { enterBooking, saveBillingDetails } from '@stylist/server/test/support/billing-builders';
+import { createBooking, createRenter } from '@stylist/server/test/support/builders';
+import { TOMORROW } from '@stylist/server/test/support/test-clock';
+import { addAdjustment } from './support/billing-screens';
+import { downloadFile } from './support/download';
+import { test } from './support/party-fixtures';
+
+test("a stylist exports a year's bookings as CSV", async ({ server, salon, openAppAs }) => {
+  const renter = await createRenter(server, salon);
+  await enterBooking(salon, renter, '2026-11-20 10:00');
+  const page = await openAppAs(renter, '/statements?month=2026-12');
+
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await page.getByRole('radio', { name: 'All of 2026' }).click();
+  const { name, content } = await downloadFile(page, 'Export');
+
+  expect(name).toBe('bookings-2026-01_2026-12.csv');
+  expect(content.toString()).toMatch(/^\uFEFF.*\r\n2026-11-20,.*見本 花子.*,2000,/);
+});
+
+test('a deduction larger than the invoice disables issuing', async ({
+  server,
+  salon,
+  openAppAs,
+}) => {
+  await saveBillingDetails(salon);
+  await enterBooking(salon, await createRenter(server, salon), '2026-12-10 10:00');
+  const page = await openAppAs(salon.staff, '/invoices/issue');
+
+  await addAdjustment(page, { kind: 'Deduction', description: '免除', amount: '2001' });
+
+  await expect(page.getByRole('button', { name: 'Issue 1 invoice' })).toBeDisabled();
+  await expect(page.getByText('Deductions for 見本 花子 are larger')).toBeVisible();
+});
+
+test("recording the notice clears the roster's warning", async ({ server, salon, openAppAs }) => {
+  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 10:00`);
+  const page = await openAppAs(salon.staff, '/salon/roster');
+  const warning = page.getByText('1 renter has a booking ahead and no notice filed');
+  const card = page.getByRole('button', { name: '見本 花子' });
+  await expect(warning).toBeVisible();
+
+  await card.click();
+  await page.getByRole('button', { name: 'Notice filed: Not recorded' }).click();
+  await page.getByLabel('Jan 6, 2027').click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(warning).toBeHidden();
+  await expect(card).toContainText('Jan 6, 2027');
+});
+
+test('the charts can be read as text', async ({ server, salon, openAppAs }) => {
+  await enterBooking(salon, await createRenter(server, salon), '2026-12-10 10:00');
+  const page = await openAppAs(salon.staff, '/salon/usage?month=2026-12');
+
+  await page.getByRole('button', { name: 'Show as figures' }).click();
+
+  await expect(page.getByRole('listitem').first()).toHaveText('Dec 2026¥2,000');
+  // One of 2 seats, on one of December's 5 Thursdays.
+  await expect(page.getByRole('img', { name: 'Thu 10:00, 10%' })).toBeVisible();
+});
