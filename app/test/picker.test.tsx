@@ -35,6 +35,7 @@ test('time that another hairdresser has booked cannot be selected', async () => 
   await openPicker();
 
   await pressButton('A, 10:00–11:00, Taken');
+  await pressButton('Close');
 
   expect(screen.getByRole('button', { name: /^Confirm/ })).toBeDisabled();
 });

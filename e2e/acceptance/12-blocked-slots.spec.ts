@@ -25,6 +25,7 @@ test('time that staff block is grey in the hairdresser’s grid and cannot be se
   const page = await openAppAs(renter, getPickerPath(salon));
   const blockedTime = page.getByRole('button', { name: 'A, 12:00–13:00, Taken' });
   await blockedTime.click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await expect(blockedTime.locator('> *')).toHaveCSS('background-color', GREY);
   await expect(blockedTime).toHaveText('Taken');

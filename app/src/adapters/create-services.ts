@@ -2,10 +2,12 @@ import './configure-platform';
 import type { Services } from '../core/services';
 import { createWebRtcRoom } from '../core/video/webrtc-room';
 import { getApiOrigin } from './api-origin';
+import { copyText } from './copy-text';
 import { exportFile } from './export-file';
 import { PdfView } from './pdf-view';
 import { pickPhoto } from './pick-photo';
 import { push, setBadgeCount } from './push';
+import { shareText } from './share-text';
 import { createStorage, refreshTokenStore } from './storage';
 import { deleteTemporaryFiles } from './temporary-files';
 import { VideoView } from './video-view';
@@ -18,6 +20,8 @@ export function createServices(apiOrigin = getApiOrigin()): Services {
     refreshTokenStore,
     pickPhoto,
     exportFile,
+    shareText,
+    copyText,
     deleteTemporaryFiles,
     push,
     setBadgeCount,

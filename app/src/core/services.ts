@@ -26,6 +26,8 @@ export interface ExportedFile {
   content: ArrayBuffer;
 }
 
+export type ShareDestination = 'share_sheet' | 'clipboard';
+
 /** What the app needs from its platform. An entry point passes these to `startApp`. */
 export interface Services {
   /** The server's origin, without a trailing slash. */
@@ -38,6 +40,9 @@ export interface Services {
   pickPhoto: (maxEdge: number) => Promise<ArrayBuffer | null>;
   /** Opens the share sheet on phones, and downloads the file in browsers. */
   exportFile: (file: ExportedFile) => Promise<void>;
+  /** Resolves to where `message` went, which is the clipboard in a browser that cannot share. */
+  shareText: (message: string) => Promise<ShareDestination>;
+  copyText: (text: string) => Promise<void>;
   /** Deletes the unencrypted copies of viewed and shared files. Null in browsers, which make none. */
   deleteTemporaryFiles: (() => void) | null;
   /** Null in browsers. */

@@ -27,7 +27,7 @@ export function classifyChange(booking: Booking, { seatId, range }: SeatRange): 
   return range.start === current.start ? 'extended' : 'moved';
 }
 
-interface ChangeContext {
+export interface ChangeContext {
   side: Side;
   calendar: OpeningCalendar;
   now: EpochMs;

@@ -27,6 +27,7 @@ const ja = {
     title: 'インターネット接続が必要です',
     body: '接続が戻ると、自動で表示されます。',
   },
+  noAppForLink: 'この端末には、対応するアプリがありません。',
   loadFailed: '読み込めませんでした',
   unsaved: {
     title: '変更を破棄しますか？',
@@ -63,6 +64,7 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'This needs a connection',
     body: 'It will load as soon as you’re back online.',
   },
+  noAppForLink: 'No app on this device can open that.',
   loadFailed: 'Couldn’t load this',
   unsaved: {
     title: 'Discard your changes?',

@@ -4,6 +4,7 @@ import { Booking } from '@stylist/domain/bookings/schema';
 import { Message, MESSAGE_PAGE_SIZE, Thread } from '@stylist/domain/chat/schema';
 import { Badges } from '@stylist/domain/notifications/schema';
 import { Profile } from '@stylist/domain/profiles/schema';
+import { Salon } from '@stylist/domain/salons/schema';
 import type { InfiniteData } from '@tanstack/react-query';
 import { type, type Type } from 'arktype';
 import type { GetPath } from '../api/create-api';
@@ -29,7 +30,7 @@ function defineListPolicy<Item>(item: Type<Item>): StoragePolicy {
 
 /**
  * The only queries that reach the device's storage. Never add contracts or applicants' résumés.
- * A booking or thread is read from its list, which unlike its own query is kept current.
+ * A booking, salon or thread is read from its list, which unlike its own query is kept current.
  */
 export const STORAGE_POLICIES: Partial<Record<GetPath, StoragePolicy>> = {
   '/bookings': defineListPolicy(Booking),
@@ -38,6 +39,7 @@ export const STORAGE_POLICIES: Partial<Record<GetPath, StoragePolicy>> = {
     schema: Profile.omit('contractDetails').or('null'),
     selectData: (profile: Profile | null) => profile && { ...profile, contractDetails: undefined },
   },
+  '/me/salons': { schema: definePage(Salon) },
   '/salons/{id}/schedule': { schema: Schedule },
   '/threads': defineListPolicy(Thread),
   '/threads/{id}/messages': {

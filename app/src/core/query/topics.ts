@@ -4,7 +4,7 @@ import type { GetPath } from '../api/create-api';
 
 /** The queries that become outdated when something under each topic changes. */
 const PATHS_BY_TOPIC: Record<Topic, GetPath[]> = {
-  account: ['/me', '/me/sessions', '/me/deletion-preview', '/team'],
+  account: ['/me', '/me/sessions', '/me/calendar-feed', '/me/deletion-preview', '/team'],
   profile: ['/me', '/me/profile'],
   salon: [
     '/me/salons',

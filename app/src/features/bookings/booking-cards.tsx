@@ -14,8 +14,10 @@ import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { ExtendButton } from '../booking-changes/extend-button';
 import { ChatButton } from '../chat/chat-links';
 import { BookingBadge } from './booking-badge';
+import { BookingMarks } from './booking-marks';
 import { useBookingsTranslation } from './translations';
 
 interface BookingCardProps {
@@ -24,12 +26,20 @@ interface BookingCardProps {
   onPress: () => void;
 }
 
-function LocationText({ booking }: { booking: Booking }): ReactNode {
+function DetailLines({ booking }: { booking: Booking }): ReactNode {
   const t = useBookingsTranslation();
   return (
-    <Text variant="support" color="muted" numberOfLines={2}>
-      {t('nameAndSeat', { name: booking.salonName, seat: booking.seatLabel })}
-    </Text>
+    <>
+      <Text variant="support" color="muted" numberOfLines={2}>
+        {t('nameAndSeat', { name: booking.salonName, seat: booking.seatLabel })}
+      </Text>
+      {Boolean(booking.memo) && (
+        <Text variant="support" numberOfLines={1}>
+          {booking.memo}
+        </Text>
+      )}
+      <BookingMarks booking={booking} />
+    </>
   );
 }
 
@@ -46,13 +56,15 @@ export function InProgressCard({ booking, now, onPress }: BookingCardProps): Rea
           <Row gap="sm">
             <Column fill>
               <Text variant="title">{formatTimeRange(parseRange(booking), language)}</Text>
-              <LocationText booking={booking} />
+              <DetailLines booking={booking} />
             </Column>
             <Icon icon={ChevronRight} color="muted" size={18} />
           </Row>
         </Column>
       </Touchable>
       <Row gap="sm" style={styles.actions}>
+        {/* The list recycles cards, and an open sheet must not pass to another booking. */}
+        <ExtendButton key={booking.id} fill booking={booking} />
         <ChatButton fill parties={booking} />
       </Row>
     </Card>
@@ -92,7 +104,7 @@ export function BookingCard({
               <Text>{formatYen(booking.priceYen)}</Text>
             )}
           </Row>
-          <LocationText booking={booking} />
+          <DetailLines booking={booking} />
         </Column>
         <Icon icon={ChevronRight} color="muted" size={18} />
       </Row>

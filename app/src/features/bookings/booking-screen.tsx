@@ -1,4 +1,4 @@
-import { getBookingStatus, isCancelledStatus } from '@stylist/domain/bookings/rules';
+import { getBookingStatus } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
 import {
   formatDate,
@@ -27,11 +27,11 @@ import { Column, Row } from '../../ui/layout/flex';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
-import { ChatRow } from '../chat/chat-links';
+import { HairdresserActions, StaffActions } from './booking-actions';
 import { BookingBadge } from './booking-badge';
-import { HairdresserCancelButton } from './hairdresser-cancel-button';
+import { BookingMarks } from './booking-marks';
+import { MemoRow } from './memo-row';
 import { useBooking } from './queries';
-import { StaffCancelButton } from './staff-cancel-button';
 import { useBookingsTranslation } from './translations';
 
 /** One booking, for its hairdresser or for the salon's staff. */
@@ -52,6 +52,7 @@ function BookingDetails({ booking }: { booking: Booking }): ReactNode {
   const isStaff = useCurrentUser().role === 'salon_staff';
   const range = parseRange(booking);
   const status = getBookingStatus(booking, now);
+  const Actions = isStaff ? StaffActions : HairdresserActions;
 
   return (
     <>
@@ -67,6 +68,7 @@ function BookingDetails({ booking }: { booking: Booking }): ReactNode {
             duration: formatDuration(booking.slots * SLOT_MINUTES, language),
           })}
         </Text>
+        <BookingMarks booking={booking} />
       </Column>
       {booking.cancelReason !== null && (
         <Notice
@@ -74,40 +76,38 @@ function BookingDetails({ booking }: { booking: Booking }): ReactNode {
           message={t('detail.cancelReason', { reason: booking.cancelReason })}
         />
       )}
-      <CardList>
-        {isStaff ? (
+      <Actions booking={booking} now={now}>
+        <CardList>
+          {isStaff ? (
+            <ListRow
+              icon={User}
+              label={booking.hairdresserName}
+              description={t('detail.hairdresser')}
+            />
+          ) : (
+            <ListRow
+              icon={Store}
+              label={booking.salonName}
+              description={t('detail.salon')}
+              onPress={() => router.push(`/salons/${booking.salonId}`)}
+            />
+          )}
+          <ListRow icon={Armchair} label={booking.seatLabel} description={t('detail.seat')} />
           <ListRow
-            icon={User}
-            label={booking.hairdresserName}
-            description={t('detail.hairdresser')}
+            icon={JapaneseYen}
+            label={formatYen(booking.priceYen)}
+            description={t('detail.price', { price: formatYen(booking.pricePerSlotYen) })}
           />
-        ) : (
-          <ListRow
-            icon={Store}
-            label={booking.salonName}
-            description={t('detail.salon')}
-            onPress={() => router.push(`/salons/${booking.salonId}`)}
-          />
-        )}
-        <ListRow icon={Armchair} label={booking.seatLabel} description={t('detail.seat')} />
-        <ListRow
-          icon={JapaneseYen}
-          label={formatYen(booking.priceYen)}
-          description={t('detail.price', { price: formatYen(booking.pricePerSlotYen) })}
-        />
-        {status === 'confirmed' && (
-          <ListRow
-            icon={CalendarClock}
-            label={formatDateTime(Date.parse(booking.cancelDeadlineAt), language)}
-            description={t(isStaff ? 'detail.hairdresserDeadline' : 'detail.deadline')}
-          />
-        )}
-        <ChatRow parties={booking} />
-      </CardList>
-      {isStaff && !isCancelledStatus(status) && <StaffCancelButton booking={booking} />}
-      {!isStaff && status === 'confirmed' && (
-        <HairdresserCancelButton booking={booking} now={now} />
-      )}
+          {status === 'confirmed' && (
+            <ListRow
+              icon={CalendarClock}
+              label={formatDateTime(Date.parse(booking.cancelDeadlineAt), language)}
+              description={t(isStaff ? 'detail.hairdresserDeadline' : 'detail.deadline')}
+            />
+          )}
+          {!isStaff && <MemoRow booking={booking} />}
+        </CardList>
+      </Actions>
     </>
   );
 }

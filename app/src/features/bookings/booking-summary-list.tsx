@@ -8,8 +8,16 @@ import { CardList } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { useBookingsTranslation } from './translations';
 
-/** Names the time, the other party and the seat of each booking that a sheet is about. */
-export function BookingSummaryList({ bookings }: { bookings: Booking[] }): ReactNode {
+interface BookingSummaryListProps {
+  bookings: Booking[];
+  onBookingPress?: (booking: Booking) => void;
+}
+
+/** Names the time, the other party and the seat of each booking. */
+export function BookingSummaryList({
+  bookings,
+  onBookingPress,
+}: BookingSummaryListProps): ReactNode {
   const t = useBookingsTranslation();
   const language = useLanguage();
   const isStaff = useCurrentUser().role === 'salon_staff';
@@ -23,6 +31,7 @@ export function BookingSummaryList({ bookings }: { bookings: Booking[] }): React
             name: isStaff ? booking.hairdresserName : booking.salonName,
             seat: booking.seatLabel,
           })}
+          onPress={onBookingPress && (() => onBookingPress(booking))}
         />
       ))}
     </CardList>

@@ -13,6 +13,8 @@ import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { useSeatWatches } from '../seat-watches/queries';
+import { WatchesLink } from '../seat-watches/watches-link';
 import { BookingCard, InProgressCard } from './booking-cards';
 import { BookingScreen } from './booking-screen';
 import { findWeekHeading, isInProgress, type Week } from './booking-timing';
@@ -59,6 +61,7 @@ function BookingList({
   const t = useBookingsTranslation();
   const now = useNow();
   const query = useBookings(period);
+  const watchCount = useSeatWatches().data?.items.length ?? 0;
 
   function renderBooking(booking: Booking, previousBooking: Booking | undefined): ReactNode {
     const cardProps = { booking, now, onPress: () => openItem(booking.id) };
@@ -75,6 +78,7 @@ function BookingList({
   return (
     <PagedList
       query={query}
+      header={period === 'upcoming' && watchCount > 0 && <WatchesLink count={watchCount} />}
       renderItem={renderBooking}
       emptyState={
         <EmptyState

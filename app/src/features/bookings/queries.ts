@@ -38,3 +38,9 @@ export function useCancelBooking(bookingId: string): ApiMutation<CancelInput, Bo
     api.POST('/bookings/{id}/cancel', { params: { path: { id: bookingId } }, body }),
   );
 }
+
+export function useSaveMemo(bookingId: string): ApiMutation<string, Booking> {
+  return useApiMutation(['bookings'], (api, memo) =>
+    api.PUT('/bookings/{id}/memo', { params: { path: { id: bookingId } }, body: { memo } }),
+  );
+}

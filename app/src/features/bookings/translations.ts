@@ -34,6 +34,21 @@ const ja = {
     hairdresserDeadline: '美容師のキャンセル期限',
     cancelReason: 'キャンセルの理由：{{reason}}',
   },
+  marks: { enteredBySalon: 'サロンが登録', changedBySalon: 'サロンが変更', weekly: '毎週' },
+  memo: {
+    add: 'メモを追加',
+    title: '自分用のメモ',
+    label: 'メモ',
+    privacy: 'サロンには表示されません',
+    placeholder: '例：見本様 カット＋カラー',
+  },
+  share: { action: '日時と場所を共有', copied: '日時と場所をコピーしました' },
+  invoiced: {
+    hairdresser: '請求済みのため、この予約は変更できません。誤りがあれば、サロンにご連絡ください。',
+    salon_staff:
+      '請求済みのため、この予約は変更できません。変更するには、先に請求書を取り消してください。',
+    open: '請求書を見る',
+  },
   cancel: {
     action: 'キャンセル',
     staffAction: '理由を添えてキャンセル',
@@ -41,7 +56,9 @@ const ja = {
     title: 'この予約を取り消しますか？',
     reason: 'キャンセルの理由',
     reasonHint: '美容師に通知されます。',
+    includeLaterRepeats: '翌週以降のくり返しも取り消す',
     confirm: '予約を取り消す',
+    confirmSeries: 'この回以降をすべて取り消す',
     done: '予約を取り消しました',
   },
 } as const;
@@ -81,6 +98,25 @@ const en: EnglishTranslation<typeof ja> = {
     hairdresserDeadline: 'Hairdresser’s cancellation deadline',
     cancelReason: 'Reason: {{reason}}',
   },
+  marks: {
+    enteredBySalon: 'Entered by salon',
+    changedBySalon: 'Changed by salon',
+    weekly: 'Weekly',
+  },
+  memo: {
+    add: 'Add a memo',
+    title: 'Private memo',
+    label: 'Memo',
+    privacy: 'The salon never sees this',
+    placeholder: 'For example: Ms Mihon, cut and colour',
+  },
+  share: { action: 'Share time and place', copied: 'Time and place copied' },
+  invoiced: {
+    hairdresser:
+      'This booking has been invoiced and can’t be changed. Tell the salon if it’s wrong.',
+    salon_staff: 'This booking has been invoiced. To change it, cancel the invoice first.',
+    open: 'View the invoice',
+  },
   cancel: {
     action: 'Cancel',
     staffAction: 'Cancel with a reason',
@@ -88,7 +124,9 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Cancel this booking?',
     reason: 'Reason for cancelling',
     reasonHint: 'The hairdresser will see this.',
+    includeLaterRepeats: 'Also cancel the later weeks',
     confirm: 'Cancel booking',
+    confirmSeries: 'Cancel this and the later weeks',
     done: 'Booking cancelled',
   },
 };

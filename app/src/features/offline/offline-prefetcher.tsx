@@ -5,6 +5,7 @@ import { useCurrentUser } from '../../core/session/user-scope';
 import { useBookings } from '../bookings/queries';
 import { usePrefetchedMessages } from '../chat/queries';
 import { useProfile } from '../profiles/queries';
+import { useRentedSalons } from '../salons/queries';
 import { useSchedule } from '../schedule/queries';
 
 /** Observes the queries that must be readable offline, so they stay current without being opened. */
@@ -18,6 +19,7 @@ function HairdresserQueries(): null {
   useProfile();
   useBookings('upcoming');
   useBookings('past');
+  useRentedSalons();
   usePrefetchedMessages();
   return null;
 }

@@ -8,36 +8,47 @@ import { useIsOnline } from '../../core/query/use-is-online';
 import { Button } from '../../ui/controls/button';
 import { Column } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
+import type { Quote } from './quote';
 import { usePickerTranslation } from './translations';
-import type { Quote } from './use-booking-draft';
 
 interface ConfirmButtonProps {
   quote: Quote | null;
+  /** Whether `quote` changes a booking instead of making one. */
+  isChange?: boolean;
+  /** Why `quote` cannot be confirmed. */
+  disabledReason?: string;
   isLoading: boolean;
   onConfirm: (input: BookingInput) => void;
 }
 
 /** One line is always below the button: why it is disabled, or else the cancellation deadline. */
-export function ConfirmButton({ quote, isLoading, onConfirm }: ConfirmButtonProps): ReactNode {
+export function ConfirmButton({
+  quote,
+  isChange,
+  disabledReason,
+  isLoading,
+  onConfirm,
+}: ConfirmButtonProps): ReactNode {
   const t = usePickerTranslation();
   const isOnline = useIsOnline();
+  const action = isChange ? 'change' : 'confirm';
   return (
     <Column gap="xs">
       <Button
         variant="filled"
         label={
           quote
-            ? t('confirmTotal', { total: formatYen(quote.input.expectedPriceYen) })
-            : t('confirm')
+            ? t(`${action}Total`, { total: formatYen(quote.input.expectedPriceYen) })
+            : t(action)
         }
-        disabledReason={quote ? undefined : t('noSelection')}
+        disabledReason={quote ? disabledReason : t('noSelection')}
         isLoading={isLoading}
         requiresConnection
         onPress={() => {
           if (quote) onConfirm(quote.input);
         }}
       />
-      {quote && isOnline && <DeadlineText quote={quote} />}
+      {quote && isOnline && disabledReason === undefined && <DeadlineText quote={quote} />}
     </Column>
   );
 }

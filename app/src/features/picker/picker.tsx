@@ -1,8 +1,9 @@
 import { getLastBookableDate } from '@stylist/domain/bookings/rules';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
 import type { Salon } from '@stylist/domain/salons/schema';
-import { formatMonth, formatYen } from '@stylist/domain/text/format';
+import { formatDateTimeRange, formatMonth, formatYen } from '@stylist/domain/text/format';
 import { addDays, getJstDate, type IsoDate } from '@stylist/domain/time/jst';
+import { parseRange } from '@stylist/domain/time/ranges';
 import { router } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -14,11 +15,16 @@ import { DateStrip } from '../../ui/dates/date-strip';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Screen } from '../../ui/layout/screen';
+import { useBookingChangesTranslation } from '../booking-changes/translations';
+import { useChangeDisabledReason } from '../booking-changes/use-change-disabled-reason';
 import { CalendarButton } from '../seat-grid/calendar-button';
 import type { GridEntry } from '../seat-grid/grid-day';
 import { SeatGrid, SeatGridSkeleton } from '../seat-grid/seat-grid';
+import type { Selection } from '../seat-grid/selection';
 import { SelectionSummary } from '../seat-grid/selection-summary';
 import { useSelection } from '../seat-grid/use-selection';
+import { WatchSheet } from '../seat-watches/watch-sheet';
+import { findWatchableRange } from '../seat-watches/watchable-range';
 import { ConfirmButton } from './confirm-button';
 import { buildPickerDay } from './picker-day';
 import { PickerNotice } from './picker-notice';
@@ -35,30 +41,53 @@ import { useBookingDraft } from './use-booking-draft';
 interface PickerProps {
   salon: Salon;
   searchedTime: SearchedTime;
+  /** The booking that the selection replaces. Omitted for a new booking. */
+  movedBooking?: Booking;
   /** The write that the confirm button sends the selection to. */
   mutation: ApiMutation<BookingInput, Booking>;
   onSuccess: (booking: Booking) => void;
 }
 
 /** The date strip, grid and summary bar with which a hairdresser chooses time on a seat. */
-export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps): ReactNode {
+export function Picker({
+  salon,
+  searchedTime,
+  movedBooking,
+  mutation,
+  onSuccess,
+}: PickerProps): ReactNode {
   const t = usePickerTranslation();
+  const tChanges = useBookingChangesTranslation();
   const language = useLanguage();
   const now = useNow();
   const today = getJstDate(now);
   const lastDate = getLastBookableDate(now);
   const [chosenDate, setChosenDate] = useState(searchedTime.date);
+  const [timeToWatch, setTimeToWatch] = useState<Selection | null>(null);
   const date = clampToBookableDate(chosenDate, now);
 
   const query = useAvailability(salon.id, date);
   const availability = query.data;
+  const movedBookingId = movedBooking?.id;
   const day = useMemo(
-    () => availability && buildPickerDay(availability, now, t('entries', { returnObjects: true })),
-    [availability, now, t],
+    () =>
+      availability &&
+      buildPickerDay(availability, now, t('entries', { returnObjects: true }), movedBookingId),
+    [availability, movedBookingId, now, t],
   );
-  const controls = useSelection(day, (loadedDay) => findSearchedSelection(loadedDay, searchedTime));
-  const draft = useBookingDraft({ day, conditions: availability, controls, mutation });
+  // A moved booking keeps its time of day on whichever date is chosen.
+  const preselectedTime = movedBooking ? { ...searchedTime, date } : searchedTime;
+  const controls = useSelection(day, (loadedDay) =>
+    findSearchedSelection(loadedDay, preselectedTime),
+  );
+  const conditions = { ...(availability ?? salon), calendar: salon };
+  const draft = useBookingDraft({ day, conditions, movedBooking, controls, mutation });
   const { selection, dispatch } = draft;
+  const disabledReason = useChangeDisabledReason(movedBooking, selection, {
+    side: 'hairdresser',
+    calendar: salon,
+    now,
+  });
   const { isPending } = mutation;
 
   const changeDate = useCallback(
@@ -72,11 +101,23 @@ export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps
 
   const pressEntry = useCallback(
     ({ id, kind, seatId, range }: GridEntry) => {
+      const watchableRange = day && findWatchableRange(day, range);
       if (kind === 'booking') router.push(`/bookings/${id}`);
+      else if (watchableRange) setTimeToWatch({ seatId, range: watchableRange });
       else dispatch({ type: 'tap', seatId, time: range.start });
     },
-    [dispatch],
+    [day, dispatch, setTimeToWatch],
   );
+
+  function getHeading(): { title: string; subtitle: string } {
+    if (movedBooking) {
+      const range = formatDateTimeRange(parseRange(movedBooking), language);
+      return { title: tChanges('change.action'), subtitle: tChanges('change.original', { range }) };
+    }
+    const month = formatMonth(date, language);
+    const price = formatYen(conditions.pricePerSlotYen);
+    return { title: salon.name, subtitle: t('subtitle', { month, price }) };
+  }
 
   function renderGrid(): ReactNode {
     if (!day) return <QueryFallback query={query} skeleton={<SeatGridSkeleton />} />;
@@ -110,12 +151,8 @@ export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps
 
   return (
     <Screen
+      {...getHeading()}
       layout="full"
-      title={salon.name}
-      subtitle={t('subtitle', {
-        month: formatMonth(date, language),
-        price: formatYen((availability ?? salon).pricePerSlotYen),
-      })}
       offlineMessage={t('offline')}
       actions={
         <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />
@@ -130,6 +167,8 @@ export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps
           />
           <ConfirmButton
             quote={draft.quote}
+            isChange={movedBooking !== undefined}
+            disabledReason={disabledReason}
             isLoading={isPending || mutation.isSuccess}
             onConfirm={(input) => mutation.mutate(input, { onSuccess })}
           />
@@ -138,6 +177,9 @@ export function Picker({ salon, searchedTime, mutation, onSuccess }: PickerProps
     >
       <DateStrip firstDate={today} lastDate={lastDate} value={date} onChange={changeDate} />
       {renderGrid()}
+      {day && timeToWatch && (
+        <WatchSheet day={day} takenTime={timeToWatch} onClose={() => setTimeToWatch(null)} />
+      )}
     </Screen>
   );
 }

@@ -47,3 +47,15 @@ test.each([
 test('without a searched time, the grid opens at the first bookable slot', () => {
   expect(getInitialTime(day, {})).toBe(toTime('09:45'));
 });
+
+test('the preferred seat is selected although an earlier seat is free too', () => {
+  const searchedTime = { date: GRID_DATE, start: '14:00', slots: 4, seatId: 'B' };
+
+  expect(findSearchedSelection(day, searchedTime)?.seatId).toBe('B');
+});
+
+test('another seat is selected if the preferred seat is taken', () => {
+  const searchedTime = { date: GRID_DATE, start: '11:00', slots: 4, seatId: 'A' };
+
+  expect(findSearchedSelection(day, searchedTime)?.seatId).toBe('B');
+});

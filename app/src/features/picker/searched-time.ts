@@ -1,8 +1,10 @@
 import type { TimeFilter } from '@stylist/domain/bookings/availability';
 import { getLastBookableDate } from '@stylist/domain/bookings/rules';
+import type { SeatTimeInput } from '@stylist/domain/bookings/schema';
 import {
   combineDateAndTime,
   getJstDate,
+  getJstTimeOfDay,
   type EpochMs,
   type IsoDate,
 } from '@stylist/domain/time/jst';
@@ -12,8 +14,13 @@ import { type } from 'arktype';
 import type { GridDay } from '../seat-grid/grid-day';
 import { findSelectionObstacle, type Selection } from '../seat-grid/selection';
 
-/** The time for which the picker was opened. */
-export type SearchedTime = Partial<TimeFilter>;
+/** The time, and the preferred seat, for which the picker was opened. */
+export type SearchedTime = Partial<TimeFilter & { seatId: string }>;
+
+export function toSearchedTime({ seatId, startAt, slots }: SeatTimeInput): SearchedTime {
+  const start = Date.parse(startAt);
+  return { date: getJstDate(start), start: getJstTimeOfDay(start), slots, seatId };
+}
 
 function discardErrors<Value>(result: Value | type.errors): Value | undefined {
   return result instanceof type.errors ? undefined : result;
@@ -21,12 +28,13 @@ function discardErrors<Value>(result: Value | type.errors): Value | undefined {
 
 /** Reads the route's parameters. An invalid one is ignored, since a link can hold anything. */
 export function parseSearchedTime(
-  params: Partial<Record<keyof TimeFilter, unknown>>,
+  params: Partial<Record<keyof SearchedTime, unknown>>,
 ): SearchedTime {
   return {
     date: discardErrors(IsoDateField(params.date)),
     start: discardErrors(StartTimeField(params.start)),
     slots: discardErrors(SlotCount(Number(params.slots))),
+    seatId: discardErrors(type.string(params.seatId)),
   };
 }
 
@@ -46,17 +54,20 @@ function listFreeStarts(day: GridDay): EpochMs[] {
     .sort((left, right) => left - right);
 }
 
-/** Selects the searched time on the first seat where it is free. A length alone starts earliest. */
+/** Selects the searched time on `seatId`, or else on any seat. A length alone starts earliest. */
 export function findSearchedSelection(
   day: GridDay,
-  { date, start, slots }: SearchedTime,
+  { date, start, slots, seatId }: SearchedTime,
 ): Selection | null {
   if (date !== day.date || (start === undefined && slots === undefined)) return null;
   const starts = start ? [combineDateAndTime(date, start)] : listFreeStarts(day);
   const candidates = starts.flatMap((time) =>
     day.seats.map(({ id }) => ({ seatId: id, range: createSlotRange(time, slots ?? 1) })),
   );
-  return candidates.find((candidate) => !findSelectionObstacle(day, candidate)) ?? null;
+  const freeCandidates = candidates.filter((candidate) => !findSelectionObstacle(day, candidate));
+  return (
+    freeCandidates.find((candidate) => candidate.seatId === seatId) ?? freeCandidates[0] ?? null
+  );
 }
 
 /** Returns the time at which the grid opens: the searched time, or else the first free slot. */

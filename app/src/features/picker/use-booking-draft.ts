@@ -1,8 +1,5 @@
-import type { Availability } from '@stylist/domain/bookings/grid-schema';
-import { calculatePriceYen, getCancelDeadline } from '@stylist/domain/bookings/rules';
+import type { SalonConditions } from '@stylist/domain/bookings/changes';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
-import { toInstant, type Instant } from '@stylist/domain/time/jst';
-import { countSlots } from '@stylist/domain/time/slots';
 import { useCallback } from 'react';
 import { getProblem, isTransientError } from '../../core/api/errors';
 import type { ApiMutation } from '../../core/query/use-api-mutation';
@@ -10,14 +7,7 @@ import type { GridDay } from '../seat-grid/grid-day';
 import type { Selection, SelectionAction } from '../seat-grid/selection';
 import type { SelectionControls } from '../seat-grid/use-selection';
 import { listOwnBookings } from './picker-day';
-
-type Conditions = Pick<Availability, 'pricePerSlotYen' | 'cancelCutoffHours'>;
-
-/** What confirming the selection sends, and until when the booking could be cancelled. */
-export interface Quote {
-  input: BookingInput & { expectedPriceYen: number };
-  cancelDeadlineAt: Instant;
-}
+import { createQuote, type Quote } from './quote';
 
 export interface BookingDraft extends SelectionControls {
   /** Null without a selection. */
@@ -27,9 +17,11 @@ export interface BookingDraft extends SelectionControls {
 }
 
 interface BookingDraftOptions {
-  /** `day` and `conditions` are undefined while they load. */
+  /** Undefined while it loads. */
   day: GridDay | undefined;
-  conditions: Conditions | undefined;
+  conditions: SalonConditions;
+  /** Undefined for a new booking. */
+  movedBooking: Booking | undefined;
   controls: SelectionControls;
   mutation: ApiMutation<BookingInput, Booking>;
 }
@@ -40,23 +32,11 @@ function findOwnOverlap(day: GridDay, selection: Selection): BookingDraft['ownOv
   return bookings.some(({ seatId }) => seatId === selection.seatId) ? 'same_seat' : 'other_seat';
 }
 
-function createQuote(
-  { seatId, range }: Selection,
-  conditions: Conditions,
-  fixedPriceYen: number | undefined,
-): Quote {
-  const slots = countSlots(range);
-  const expectedPriceYen = fixedPriceYen ?? calculatePriceYen(slots, conditions.pricePerSlotYen);
-  return {
-    input: { seatId, startAt: toInstant(range.start), slots, expectedPriceYen },
-    cancelDeadlineAt: toInstant(getCancelDeadline(range.start, conditions.cancelCutoffHours)),
-  };
-}
-
 /** Reconciles the selection with the request that books it. An unavailable selection is dropped. */
 export function useBookingDraft({
   day,
   conditions,
+  movedBooking,
   controls,
   mutation,
 }: BookingDraftOptions): BookingDraft {
@@ -74,15 +54,24 @@ export function useBookingDraft({
     ? variables?.expectedPriceYen
     : getProblem(error)?.currentPriceYen;
 
+  const movedSlots = movedBooking?.slots;
   const dispatch = useCallback(
     (action: SelectionAction) => {
       if (isPending) return;
       if (error) reset();
-      dispatchToSelection(action);
+      // If a tap extended a moved booking, it could never start later on the same seat.
+      const isMove = action.type === 'tap' && movedSlots !== undefined;
+      dispatchToSelection(isMove ? { ...action, type: 'move', defaultSlots: movedSlots } : action);
     },
-    [dispatchToSelection, error, isPending, reset],
+    [dispatchToSelection, error, isPending, movedSlots, reset],
   );
 
-  const quote = selection && conditions ? createQuote(selection, conditions, fixedPriceYen) : null;
-  return { selection, obstacle, limit: controls.limit, dispatch, quote, ownOverlap };
+  function getQuote(): Quote | null {
+    if (!selection) return null;
+    const quote = createQuote(selection, conditions, 'hairdresser', movedBooking);
+    const expectedPriceYen = fixedPriceYen ?? quote.input.expectedPriceYen;
+    return { ...quote, input: { ...quote.input, expectedPriceYen } };
+  }
+
+  return { selection, obstacle, limit: controls.limit, dispatch, quote: getQuote(), ownOverlap };
 }

@@ -37,6 +37,13 @@ const ja = {
     cutoffUnit: '時間前まで',
     cutoffHint: '0にすると、開始時刻までキャンセルできます。',
   },
+  renters: {
+    title: '契約者へのご案内',
+    description: '契約中か、これからの予約がある美容師にだけ表示されます。',
+    phone: '電話番号',
+    entryInstructions: '入店方法',
+    entryPlaceholder: '例：ビル右手のエレベーターで3階へ。鍵はドア横のキーボックスにあります。',
+  },
   terms: {
     title: 'ルールと契約',
     rules: '利用ルール',
@@ -84,6 +91,13 @@ const en: EnglishTranslation<typeof ja> = {
     cutoff: 'Cancellation cutoff',
     cutoffUnit: 'hours before',
     cutoffHint: 'With 0, a booking can be cancelled until it starts.',
+  },
+  renters: {
+    title: 'For your renters',
+    description: 'Only hairdressers with a contract or an upcoming booking see this.',
+    phone: 'Phone number',
+    entryInstructions: 'Entry instructions',
+    entryPlaceholder: 'For example: Take the lift to the third floor. The key box is by the door.',
   },
   terms: {
     title: 'Rules and contract',

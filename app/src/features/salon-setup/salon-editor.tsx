@@ -13,6 +13,7 @@ import { AddressFields } from './address-fields';
 import { useSalonFormTranslation } from './form-translations';
 import { HoursField } from './hours-field';
 import { PhotosField } from './photos-field';
+import { RenterInformationFields } from './renter-information-fields';
 import type { SalonValues } from './salon-form';
 import { TermsFields } from './terms-fields';
 
@@ -70,6 +71,7 @@ export function SalonEditor({
               inputMode="numeric"
             />
           </Section>
+          <RenterInformationFields form={form} />
           <TermsFields form={form} />
         </Column>
       </Screen>

@@ -21,6 +21,8 @@ export interface SalonValues {
   hours: WeekdayHours[];
   pricePerSlotYen: string;
   cancelCutoffHours: string;
+  phone: string;
+  entryInstructions: string;
   rules: string;
   contractTerms: string;
 }
@@ -37,6 +39,8 @@ export function getNewSalonValues(language: Language): SalonValues {
     hours: replaceDailyHours([], DISPLAYED_WEEKDAYS, DEFAULT_DAILY_HOURS),
     pricePerSlotYen: '',
     cancelCutoffHours: String(DEFAULT_CANCEL_CUTOFF_HOURS),
+    phone: '',
+    entryInstructions: '',
     rules: '',
     contractTerms: SAMPLE_TERMS[language],
   };
@@ -52,6 +56,8 @@ export function toSalonValues(salon: Salon): SalonValues {
     hours: salon.hours,
     pricePerSlotYen: String(salon.pricePerSlotYen),
     cancelCutoffHours: String(salon.cancelCutoffHours),
+    phone: salon.phone ?? '',
+    entryInstructions: salon.entryInstructions ?? '',
     rules: salon.rules,
     contractTerms: salon.contractTerms ?? '',
   };

@@ -14,6 +14,7 @@ import { CardList } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { ConfirmEmailPrompt } from '../account/confirm-email-prompt';
+import { ExceptionsRow } from '../hours-exceptions/exceptions-row';
 import { SalonCard } from '../salons/salon-card';
 import { getSalonPath } from '../salons/salon-paths';
 import { SettingsButton } from '../settings/settings-button';
@@ -92,6 +93,7 @@ function SalonMenu({ salon }: { salon: Salon }): ReactNode {
         description={t('hub.seatCount', { count: activeSeatCount })}
         onPress={() => router.push('/salon/seats')}
       />
+      <ExceptionsRow />
       <TeamRow />
     </CardList>
   );

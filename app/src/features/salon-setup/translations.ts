@@ -36,7 +36,6 @@ const ja = {
   },
   outsideHours: {
     message: '営業時間外の予約が{{count}}件あります。キャンセルしない限り、予約は有効です。',
-    booking: '{{name}}・{{seat}}',
     showAll: '{{count}}件すべて表示',
   },
   seats: {
@@ -96,7 +95,6 @@ const en: EnglishTranslation<typeof ja> = {
       '{{count}} bookings are outside the opening hours. They stay valid unless you cancel them.',
     message_one:
       '{{count}} booking is outside the opening hours. It stays valid unless you cancel it.',
-    booking: '{{name}} · {{seat}}',
     showAll: 'Show all {{count}}',
   },
   seats: {

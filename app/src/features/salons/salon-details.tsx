@@ -1,18 +1,21 @@
 import { calculatePriceYen } from '@stylist/domain/bookings/rules';
-import { formatAddress } from '@stylist/domain/salons/address';
 import type { Salon } from '@stylist/domain/salons/schema';
 import { formatYen } from '@stylist/domain/text/format';
-import { HOUR_MS } from '@stylist/domain/time/jst';
+import { getJstDate, HOUR_MS } from '@stylist/domain/time/jst';
 import { SLOT_MS } from '@stylist/domain/time/slots';
 import Armchair from 'lucide-react-native/icons/armchair';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNow } from '../../core/clock/use-now';
 import { Icon } from '../../ui/icon';
 import { Card, CardList } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { LabeledValue, Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { AccessSection } from './access-section';
+import { ExceptionList } from './exception-list';
+import { groupExceptions } from './exception-periods';
 import { HoursTable } from './hours-table';
 import { PhotoCarousel } from './photo-carousel';
 import { SlotPrice } from './slot-price';
@@ -23,6 +26,7 @@ const SLOTS_PER_HOUR = HOUR_MS / SLOT_MS;
 /** A salon's listing as hairdressers see it. */
 export function SalonDetails({ salon, badge }: { salon: Salon; badge: ReactNode }): ReactNode {
   const t = useSalonsTranslation();
+  const exceptionPeriods = groupExceptions(salon.exceptions, getJstDate(useNow()));
   const hourlyPrice = formatYen(calculatePriceYen(SLOTS_PER_HOUR, salon.pricePerSlotYen));
   const cutoffText =
     salon.cancelCutoffHours === 0
@@ -42,14 +46,19 @@ export function SalonDetails({ salon, badge }: { salon: Salon; badge: ReactNode 
             {t('hourlyPrice', { price: hourlyPrice })}
           </Text>
         </Column>
-        <Column gap="md" padding="lg">
-          <LabeledValue label={t('address')} value={formatAddress(salon)} />
+        <Column padding="lg">
           <LabeledValue label={t('cutoff.title')} value={cutoffText} />
         </Column>
       </CardList>
+      <AccessSection salon={salon} />
       <Section title={t('hours.title')}>
         <HoursTable weeklyHours={salon.hours} />
       </Section>
+      {exceptionPeriods.length > 0 && (
+        <Section title={t('exceptions.title')}>
+          <ExceptionList periods={exceptionPeriods} />
+        </Section>
+      )}
       <SeatsSection salon={salon} />
       {salon.rules !== '' && (
         <Section title={t('rules')}>

@@ -10,7 +10,13 @@ const ja = {
     previous: '前の写真',
     next: '次の写真',
   },
-  address: '住所',
+  access: {
+    title: 'アクセス',
+    openMap: '地図で見る',
+    call: '電話をかける',
+    entryInstructions: '入店方法',
+  },
+  exceptions: { title: '臨時休業・特別営業', closed: '休業' },
   cutoff: {
     title: 'キャンセル期限',
     hours: '開始の{{count}}時間前まで',
@@ -49,7 +55,13 @@ const en: EnglishTranslation<typeof ja> = {
     previous: 'Previous photo',
     next: 'Next photo',
   },
-  address: 'Address',
+  access: {
+    title: 'Getting there',
+    openMap: 'Open the map',
+    call: 'Call the salon',
+    entryInstructions: 'Entry instructions',
+  },
+  exceptions: { title: 'Closures and special hours', closed: 'Closed' },
   cutoff: {
     title: 'Cancellation',
     hours: 'Until {{count}} hours before the start',

@@ -12,7 +12,7 @@ export interface HoursGroup {
   hours: DailyHours | null;
 }
 
-function areHoursEqual(left: DailyHours | null, right: DailyHours | null): boolean {
+export function areHoursEqual(left: DailyHours | null, right: DailyHours | null): boolean {
   return left?.open === right?.open && left?.close === right?.close;
 }
 

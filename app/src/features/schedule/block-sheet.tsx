@@ -4,19 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { getProblem, isRefusal } from '../../core/api/errors';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
-import { DateSelect } from '../../ui/dates/date-select';
-import { EndTimeSelect, StartTimeSelect } from '../../ui/dates/time-select';
 import { showToast } from '../../ui/feedback/toast';
-import { FieldRow } from '../../ui/forms/field-row';
-import { Select, usePickerBinding } from '../../ui/forms/select';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { TextField } from '../../ui/forms/text-field';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text';
-import type { Selection } from '../seat-grid/selection';
-import { countSlotsUntil, getEndTime, toBlockFormValues, toBlockInput } from './block-form';
+import { toSeatTimeInput, type Selection } from '../seat-grid/selection';
 import { ConflictSheet } from './conflict-sheet';
 import { useCreateBlock } from './queries';
+import { SeatTimeFields } from './seat-time-fields';
 import { useScheduleTranslation } from './translations';
 
 interface BlockSheetProps {
@@ -37,15 +33,12 @@ export function BlockSheet({
   const [conflict, setConflict] = useState<{ input: BlockInput; bookings: Booking[] } | null>(null);
   const form = useSchemaForm({
     schema: BlockInput,
-    defaultValues: toBlockFormValues(initialSelection),
-    toInput: toBlockInput,
+    defaultValues: { time: initialSelection, note: '' },
+    toInput: ({ time, note }) => ({ ...toSeatTimeInput(time), note }),
     onSubmit: submitBlock,
   });
   const { control } = form;
-  const seat = usePickerBinding({ control, name: 'seatId' });
-  const date = usePickerBinding({ control, name: 'date' });
-  const start = usePickerBinding({ control, name: 'start' });
-  const { field: slots } = useController({ control, name: 'slots' });
+  const { field, fieldState } = useController({ control, name: 'time' });
 
   async function createBlock(input: BlockInput): Promise<void> {
     await creation.mutateAsync(input);
@@ -60,7 +53,7 @@ export function BlockSheet({
       const bookings = getProblem(error)?.bookings;
       if (bookings) setConflict({ input, bookings });
       else if (isRefusal(error, 'slot_taken'))
-        form.setError('start', { message: t('block.overlapsBlock') });
+        form.setError('time', { message: t('block.overlapsBlock') });
       else throw error;
     }
   }
@@ -75,23 +68,12 @@ export function BlockSheet({
       <Text variant="support" color="muted">
         {t('block.description')}
       </Text>
-      <FieldRow>
-        <Select
-          {...seat}
-          label={t('block.seat')}
-          options={seats.map(({ id, label }) => ({ value: id, label }))}
-        />
-        <DateSelect {...date} label={t('block.date')} />
-      </FieldRow>
-      <FieldRow>
-        <StartTimeSelect {...start} label={t('block.start')} />
-        <EndTimeSelect
-          label={t('block.end')}
-          start={start.value}
-          value={getEndTime(date.value, start.value, slots.value)}
-          onChange={(end) => slots.onChange(countSlotsUntil(date.value, start.value, end))}
-        />
-      </FieldRow>
+      <SeatTimeFields
+        seats={seats}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
       <TextField
         control={control}
         name="note"

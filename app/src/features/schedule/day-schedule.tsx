@@ -13,6 +13,9 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Row } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
+import { EnterBookingSheet } from '../booking-changes/enter-booking-sheet';
+import { useBookingChangesTranslation } from '../booking-changes/translations';
+import { useSalon } from '../salons/queries';
 import { CalendarButton } from '../seat-grid/calendar-button';
 import type { GridEntry } from '../seat-grid/grid-day';
 import { GridNotice } from '../seat-grid/grid-notice';
@@ -21,11 +24,11 @@ import type { Selection } from '../seat-grid/selection';
 import { SelectionSummary } from '../seat-grid/selection-summary';
 import { useSeatGridTranslation } from '../seat-grid/translations';
 import { useSelection } from '../seat-grid/use-selection';
-import { suggestBlockRange } from './block-form';
 import { BlockSheet } from './block-sheet';
 import { useSchedule } from './queries';
 import { RemoveBlockSheet } from './remove-block-sheet';
 import { buildScheduleDay, getInitialTime, getStripBounds } from './schedule-day';
+import { suggestBlockRange } from './seat-time-form';
 import { useScheduleTranslation } from './translations';
 import { useScheduleHeading } from './use-schedule-heading';
 
@@ -47,6 +50,8 @@ export function DaySchedule({
 }: DayScheduleProps): ReactNode {
   const t = useScheduleTranslation();
   const tGrid = useSeatGridTranslation();
+  const tChanges = useBookingChangesTranslation();
+  const salon = useSalon(salonId).data;
   const now = useNow();
   const query = useSchedule(salonId, date);
   const schedule = query.data;
@@ -65,6 +70,7 @@ export function DaySchedule({
   const { limit, dispatch, ...controls } = useSelection(day);
   const selection = controls.obstacle ? null : controls.selection;
   const [timeToBlock, setTimeToBlock] = useState<Selection | null>(null);
+  const [timeToBook, setTimeToBook] = useState<Selection | null>(null);
   const [blockToRemove, setBlockToRemove] = useState<GridEntry | null>(null);
 
   const pressEntry = useCallback(
@@ -78,6 +84,7 @@ export function DaySchedule({
   function clearSelection(): void {
     dispatch({ type: 'replace', selection: null });
     setTimeToBlock(null);
+    setTimeToBook(null);
   }
 
   function openBlockSheet(): void {
@@ -150,6 +157,9 @@ export function DaySchedule({
                 label={t('block.clearSelection')}
                 onPress={clearSelection}
               />
+              {salon && (
+                <Button label={tChanges('enter.action')} onPress={() => setTimeToBook(selection)} />
+              )}
               <Button variant="filled" fill label={t('block.selection')} onPress={openBlockSheet} />
             </Row>
           </>
@@ -164,6 +174,14 @@ export function DaySchedule({
           initialSelection={timeToBlock}
           onCreated={clearSelection}
           onClose={() => setTimeToBlock(null)}
+        />
+      )}
+      {salon && timeToBook && (
+        <EnterBookingSheet
+          salon={salon}
+          initialSelection={timeToBook}
+          onCreated={clearSelection}
+          onClose={() => setTimeToBook(null)}
         />
       )}
       {day && blockToRemove && (

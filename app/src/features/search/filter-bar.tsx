@@ -38,6 +38,11 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
           isSelected={filters.time !== null}
           onPress={() => setOpenSheet('time')}
         />
+        <Chip
+          label={t('contracted')}
+          isSelected={filters.isContractedOnly}
+          onPress={() => onChange({ ...filters, isContractedOnly: !filters.isContractedOnly })}
+        />
       </Row>
       {openSheet === 'area' && (
         <AreaFilterSheet

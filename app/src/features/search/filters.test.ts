@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import {
   formatSearchArea,
+  dropPastTime,
   formatSearchTime,
+  NO_FILTERS,
   getDefaultStart,
   getFirstSearchDate,
   isSearchableTime,
@@ -61,4 +63,22 @@ describe('formatSearchTime', () => {
   ])('formats %o as %s', (fields, expected) => {
     expect(formatSearchTime({ date: DATE, ...fields }, 'ja')).toBe(expected);
   });
+});
+
+test.each([{ date: '2027-01-07' }, { date: '2027-01-08', start: '10:00' }])(
+  'the past time %o is dropped and the other filters stay',
+  (time) => {
+    const filters = { area: { prefecture: '東京都' }, time, isContractedOnly: true };
+
+    expect(dropPastTime(filters, Date.parse('2027-01-08T10:00+09:00'))).toEqual({
+      ...filters,
+      time: null,
+    });
+  },
+);
+
+test('a search for any time today is kept', () => {
+  const filters = { ...NO_FILTERS, time: { date: '2027-01-08' } };
+
+  expect(dropPastTime(filters, Date.parse('2027-01-08T10:00+09:00'))).toBe(filters);
 });

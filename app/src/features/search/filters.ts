@@ -1,6 +1,7 @@
 import { isInsideBookingWindow } from '@stylist/domain/bookings/availability';
 import { getAllowedStartRange } from '@stylist/domain/bookings/rules';
-import { PREFECTURE_ENGLISH_NAMES, type Prefecture } from '@stylist/domain/directory/prefectures';
+import { PREFECTURE_ENGLISH_NAMES, Prefecture } from '@stylist/domain/directory/prefectures';
+import type { SalonSummary } from '@stylist/domain/salons/schema';
 import { formatDuration, formatTimeOfDay, formatWeekday } from '@stylist/domain/text/format';
 import type { Language } from '@stylist/domain/text/language';
 import {
@@ -14,27 +15,26 @@ import {
   type TimeOfDay,
 } from '@stylist/domain/time/jst';
 import { SLOT_MINUTES } from '@stylist/domain/time/slots';
+import { IsoDateField, SlotCount, StartTimeField } from '@stylist/domain/validation/time-fields';
+import { type } from 'arktype';
 import type { SearchedTimeParams } from '../salons/salon-paths';
 
 const TYPICAL_START: TimeOfDay = '10:00';
 
-export interface SearchArea {
-  prefecture: Prefecture;
-  city?: string;
-}
+const SearchArea = type({ prefecture: Prefecture, 'city?': 'string' });
+export type SearchArea = typeof SearchArea.infer;
 
-export interface SearchTime {
-  date: IsoDate;
-  start?: TimeOfDay;
-  slots?: number;
-}
+const SearchTime = type({ date: IsoDateField, 'start?': StartTimeField, 'slots?': SlotCount });
+export type SearchTime = typeof SearchTime.infer;
 
-export interface SearchFilters {
-  area: SearchArea | null;
-  time: SearchTime | null;
-}
+export const SearchFilters = type({
+  area: SearchArea.or('null'),
+  time: SearchTime.or('null'),
+  isContractedOnly: 'boolean',
+});
+export type SearchFilters = typeof SearchFilters.infer;
 
-export const NO_FILTERS: SearchFilters = { area: null, time: null };
+export const NO_FILTERS: SearchFilters = { area: null, time: null, isContractedOnly: false };
 
 export function hasFilters(filters: SearchFilters): boolean {
   return Object.values(filters).some(Boolean);
@@ -57,6 +57,16 @@ export function getDefaultStart(date: IsoDate, now: EpochMs): TimeOfDay {
 
 export function isSearchableTime({ date, start, slots = 1 }: SearchTime, now: EpochMs): boolean {
   return isInsideBookingWindow({ date, start, slots }, now);
+}
+
+export function dropPastTime(filters: SearchFilters, now: EpochMs): SearchFilters {
+  const { time } = filters;
+  const hasPassed = time && (time.date < getFirstSearchDate(now) || !isSearchableTime(time, now));
+  return hasPassed ? { ...filters, time: null } : filters;
+}
+
+export function isInArea({ prefecture, city }: SalonSummary, area: SearchArea | null): boolean {
+  return !area || (area.prefecture === prefecture && city.startsWith(area.city ?? ''));
 }
 
 export function formatSearchArea({ prefecture, city }: SearchArea, language: Language): string {

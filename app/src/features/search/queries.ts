@@ -3,8 +3,13 @@ import { usePagedQuery, type PagedQuery } from '../../core/query/use-paged-query
 import { useWatchedSalons } from '../../core/realtime/use-watched-salons';
 import { toTimeParams, type SearchFilters } from './filters';
 
-export function useSalonSearch({ area, time }: SearchFilters): PagedQuery<SalonSearchResult> {
-  const query = { ...area, ...toTimeParams(time) };
+export function useSalonSearch({
+  area,
+  time,
+  isContractedOnly,
+}: SearchFilters): PagedQuery<SalonSearchResult> {
+  const contracted = isContractedOnly ? ('true' as const) : undefined;
+  const query = { ...area, ...toTimeParams(time), contracted };
   const results = usePagedQuery(['/salons', query], (api, cursor) =>
     api.GET('/salons', { params: { query: { ...query, cursor } } }),
   );

@@ -12,10 +12,11 @@ import { NO_FILTERS, toTimeParams } from './filters';
 import { isSelectionFull } from './salon-selection';
 import { SearchResults } from './search-results';
 import { useSearchTranslation } from './translations';
+import { useRememberedFilters } from './use-remembered-filters';
 
 export function SearchScreen(): ReactNode {
   const t = useSearchTranslation();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useRememberedFilters();
   // Holds whole salons rather than ids, so that the selection survives a change of filters.
   const [selection, setSelection] = useState<SalonSummary[] | null>(null);
   const [recipients, setRecipients] = useState<SalonSummary[] | null>(null);

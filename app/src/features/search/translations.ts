@@ -3,6 +3,7 @@ import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i
 const ja = {
   title: '席を探す',
   filter: { submit: 'この条件で探す', clear: '条件をクリア' },
+  contracted: '契約済み',
   area: {
     title: 'エリア',
     prefecture: '都道府県',
@@ -56,6 +57,7 @@ const ja = {
 const en: EnglishTranslation<typeof ja> = {
   title: 'Find a seat',
   filter: { submit: 'Show salons', clear: 'Clear filter' },
+  contracted: 'Contracted',
   area: {
     title: 'Area',
     prefecture: 'Prefecture',

@@ -107,3 +107,25 @@ describe('resizing', () => {
     );
   });
 });
+
+describe('a move', () => {
+  function moveTo(time: string): SelectionAction {
+    return { type: 'move', seatId: 'A', time: toTime(time), defaultSlots: 4 };
+  }
+
+  test('selects the default length without a selection', () => {
+    expect(applyActions(day, moveTo('10:00'))).toEqual(buildState('10:00-11:00'));
+  });
+
+  test('keeps the length of the selection', () => {
+    const state = applyActions(day, moveTo('10:00'), resizeTo(2), moveTo('10:15'));
+
+    expect(state).toEqual(buildState('10:15-10:45'));
+  });
+
+  test('is shortened by taken time, and reports the limit', () => {
+    const expected = buildState('11:30-12:00', 'stopped_at_taken');
+
+    expect(applyActions(day, moveTo('11:30'))).toEqual(expected);
+  });
+});

@@ -1,4 +1,5 @@
-import type { EpochMs } from '@stylist/domain/time/jst';
+import type { SeatTimeInput } from '@stylist/domain/bookings/schema';
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { TimeRange } from '@stylist/domain/time/ranges';
 import { countSlots, createSlotRange, MAX_SLOTS } from '@stylist/domain/time/slots';
 import { findObstacle, findSeat, type GridDay, type Obstacle } from './grid-day';
@@ -8,7 +9,7 @@ export interface Selection {
   range: TimeRange;
 }
 
-type ExtensionLimit = 'stopped_at_taken' | 'stopped_at_closing' | 'stopped_at_max_length';
+export type ExtensionLimit = 'stopped_at_taken' | 'stopped_at_closing' | 'stopped_at_max_length';
 
 export interface SelectionState {
   selection: Selection | null;
@@ -18,10 +19,16 @@ export interface SelectionState {
 
 export type SelectionAction =
   | { type: 'tap'; seatId: string; time: EpochMs }
+  /** Keeps the length of the selection, or without one selects `defaultSlots` slots. */
+  | { type: 'move'; seatId: string; time: EpochMs; defaultSlots: number }
   | { type: 'resize'; slots: number }
   | { type: 'replace'; selection: Selection | null };
 
 export const EMPTY_SELECTION_STATE: SelectionState = { selection: null, limit: null };
+
+export function toSeatTimeInput({ seatId, range }: Selection): SeatTimeInput {
+  return { seatId, startAt: toInstant(range.start), slots: countSlots(range) };
+}
 
 export function findSelectionObstacle(day: GridDay, { seatId, range }: Selection): Obstacle | null {
   return findObstacle(day, findSeat(day, seatId), range);
@@ -78,6 +85,17 @@ function applyTap(
   return isLimitRepeated && !restarted.limit ? restarted : resized;
 }
 
+function applyMove(
+  day: GridDay,
+  current: Selection | null,
+  { seatId, time, defaultSlots }: Extract<SelectionAction, { type: 'move' }>,
+): SelectionState {
+  const restarted = startSelection(day, current, seatId, time);
+  if (restarted.limit || !restarted.selection) return restarted;
+  const slots = current ? countSlots(current.range) : defaultSlots;
+  return resizeSelection(day, restarted.selection, slots);
+}
+
 /** A selection that is no longer free in `day` is discarded before `action` is applied. */
 export function reduceSelection(
   day: GridDay,
@@ -89,6 +107,8 @@ export function reduceSelection(
   switch (action.type) {
     case 'tap':
       return applyTap(day, state, action.seatId, action.time);
+    case 'move':
+      return applyMove(day, state.selection, action);
     case 'resize':
       return state.selection ? resizeSelection(day, state.selection, action.slots) : state;
     case 'replace':

@@ -5,6 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
+import { useRuntime } from '../../core/runtime';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { Button } from '../../ui/controls/button';
 import { ErrorNotice, Notice } from '../../ui/feedback/notice';
@@ -13,7 +14,6 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { useCreateInvitation } from './queries';
-import { shareText } from './share-text';
 import { useTeamsTranslation } from './translations';
 
 export function InviteButton({ salonName }: { salonName: string }): ReactNode {
@@ -57,6 +57,7 @@ function InvitationSheet({
   const t = useTeamsTranslation();
   const styles = useStyles();
   const expiry = formatDateTime(Date.parse(expiresAt), useLanguage());
+  const { shareText } = useRuntime().services;
   const shareInvitation = useMutation({
     mutationFn: () => shareText(t('invitation.message', { salonName, code, expiry })),
   });

@@ -9,6 +9,7 @@ export default function PickerRoute(): ReactNode {
     date?: string;
     start?: string;
     slots?: string;
+    seatId?: string;
   }>();
   return <PickerScreen salonId={id} searchedTime={parseSearchedTime(params)} />;
 }

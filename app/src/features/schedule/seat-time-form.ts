@@ -1,11 +1,9 @@
-import type { BlockInput } from '@stylist/domain/bookings/schema';
 import { toDailyWindow } from '@stylist/domain/salons/opening-hours';
 import {
   combineDateAndTime,
   getJstDate,
   getJstTimeOfDay,
   getStartOfDay,
-  toInstant,
   type EpochMs,
   type IsoDate,
   type TimeOfDay,
@@ -13,18 +11,8 @@ import {
 import type { TimeRange } from '@stylist/domain/time/ranges';
 import { countSlots, createSlotRange, roundUpToSlot } from '@stylist/domain/time/slots';
 import type { GridDay } from '../seat-grid/grid-day';
-import type { Selection } from '../seat-grid/selection';
 
 const DEFAULT_SLOT_COUNT = 4;
-
-/** The length is stored instead of the end, so that changing the start moves the whole block. */
-export interface BlockFormValues {
-  seatId: string;
-  date: IsoDate;
-  start: TimeOfDay;
-  slots: number;
-  note: string;
-}
 
 /** Suggests an hour from the next open slot today, and from the opening time otherwise. */
 export function suggestBlockRange({ date, windows }: GridDay, now: EpochMs): TimeRange {
@@ -35,20 +23,6 @@ export function suggestBlockRange({ date, windows }: GridDay, now: EpochMs): Tim
       ? Math.max(nextWindow.start, nextSlot)
       : (windows.at(-1)?.start ?? getStartOfDay(date));
   return createSlotRange(start, DEFAULT_SLOT_COUNT);
-}
-
-export function toBlockFormValues({ seatId, range }: Selection): BlockFormValues {
-  return {
-    seatId,
-    date: getJstDate(range.start),
-    start: getJstTimeOfDay(range.start),
-    slots: countSlots(range),
-    note: '',
-  };
-}
-
-export function toBlockInput({ date, start, ...fields }: BlockFormValues): BlockInput {
-  return { ...fields, startAt: toInstant(combineDateAndTime(date, start)) };
 }
 
 export function getEndTime(date: IsoDate, start: TimeOfDay, slots: number): TimeOfDay {

@@ -1,0 +1,3 @@
+import { ExceptionsScreen } from '../../../features/hours-exceptions/exceptions-screen';
+
+export default ExceptionsScreen;

@@ -1,0 +1,3 @@
+import { WatchesScreen } from '../../features/seat-watches/watches-screen';
+
+export default WatchesScreen;

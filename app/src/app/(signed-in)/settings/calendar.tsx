@@ -1,0 +1,3 @@
+import { CalendarFeedScreen } from '../../../features/calendar-feed/calendar-feed-screen';
+
+export default CalendarFeedScreen;

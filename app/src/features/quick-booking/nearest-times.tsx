@@ -1,0 +1,46 @@
+import type { TimeSuggestions } from '@stylist/domain/search/schema';
+import { formatDateTimeRange, formatYen } from '@stylist/domain/text/format';
+import { parseRange } from '@stylist/domain/time/ranges';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../core/i18n/language';
+import { Button } from '../../ui/controls/button';
+import { Icon } from '../../ui/icon';
+import { Card } from '../../ui/layout/card';
+import { Row } from '../../ui/layout/flex';
+import { Section } from '../../ui/layout/section';
+import { Text } from '../../ui/text';
+import type { SalonTime } from './quick-book-sheet';
+import { useQuickBookingTranslation } from './translations';
+
+interface NearestTimesProps {
+  suggestions: TimeSuggestions[];
+  onSelect: (salonTime: SalonTime) => void;
+}
+
+export function NearestTimes({ suggestions, onSelect }: NearestTimesProps): ReactNode {
+  const t = useQuickBookingTranslation();
+  const language = useLanguage();
+  return (
+    <Section title={t('suggestions.title')} description={t('suggestions.description')}>
+      {suggestions.map(({ salon, times }) => (
+        <Card key={salon.id}>
+          <Row gap="sm">
+            <Icon icon={Store} color="primary" />
+            <Text bold fill>
+              {salon.name}
+            </Text>
+            {times[0] && <Text>{formatYen(times[0].priceYen)}</Text>}
+          </Row>
+          {times.map((time) => (
+            <Button
+              key={time.startAt}
+              label={formatDateTimeRange(parseRange(time), language)}
+              onPress={() => onSelect({ salon, time })}
+            />
+          ))}
+        </Card>
+      ))}
+    </Section>
+  );
+}
