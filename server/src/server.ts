@@ -4,6 +4,7 @@ import { createHttpApp } from './core/http/create-http-app';
 import { registerRoute } from './core/http/register-route';
 import type { Route } from './core/http/route';
 import type { Job } from './core/jobs/job';
+import { maintainQueueJob } from './core/jobs/maintain-queue';
 import { registerSocket } from './core/realtime/register-socket';
 import type { SocketRoute } from './core/realtime/request-handlers';
 import { deleteExpiredDataJob } from './features/account/delete-expired-data';
@@ -71,6 +72,7 @@ const ROUTES: Route[] = [
 const SOCKET_ROUTES: SocketRoute[] = [...chatSocketRoutes, ...interviewSocketRoutes];
 
 export const JOBS: Job[] = [
+  maintainQueueJob,
   contractPdf.renderJob,
   contractPdf.sweepJob,
   invoicePdf.renderJob,

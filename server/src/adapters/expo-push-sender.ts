@@ -1,7 +1,11 @@
 import { PUSH_CHANNEL_ID } from '@stylist/domain/notifications/schema';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
 import type { Logger } from 'pino';
+import { Agent } from 'undici';
 import type { PushFailure, PushMessage, PushSender, PushTicket } from '../core/push';
+
+// undici's defaults are 5 minutes, which would occupy a job worker for that long.
+const TIMEOUT_MS = 15_000;
 
 function toExpoMessage({ pushToken, title, body, badgeCount, data }: PushMessage): ExpoPushMessage {
   return {
@@ -17,7 +21,8 @@ function toExpoMessage({ pushToken, title, body, badgeCount, data }: PushMessage
 }
 
 export function createExpoPushSender(log: Logger, accessToken?: string): PushSender {
-  const expo = new Expo({ accessToken });
+  const httpAgent = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
+  const expo = new Expo({ accessToken, httpAgent });
 
   // Expo's error messages quote push tokens, so only codes are logged.
   function classifyError({ details }: ExpoPushErrorReceipt): PushFailure {

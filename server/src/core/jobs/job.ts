@@ -8,6 +8,8 @@ export interface Job<Payload = never> {
   cron?: string;
   /** Defaults to 25 attempts, which exponential back-off spreads over about three days. */
   maxAttempts?: number;
+  /** Of the jobs that are due, those with the lowest value run first. Defaults to 0. */
+  priority?: number;
   /** Must be safe to run twice. `payload` holds ids, never personal details. */
   run: (deps: Deps, payload: Payload) => Promise<void>;
 }
@@ -27,6 +29,7 @@ export async function enqueueJob<Payload>(
       ${job.name},
       ${JSON.stringify(payload)},
       max_attempts => ${job.maxAttempts ?? null},
+      priority => ${job.priority ?? null},
       job_key => ${deduplicationKey && `${job.name}:${deduplicationKey}`}
     )`.execute(db);
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
@@ -12,6 +14,7 @@ import type { Deps } from '../deps';
 import type { Job } from './job';
 
 const WORKER_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 function getRunnerOptions(deps: Deps, pool: pg.Pool, jobs: Job[]): RunnerOptions {
   const taskList: TaskList = {};
@@ -29,7 +32,7 @@ function getRunnerOptions(deps: Deps, pool: pg.Pool, jobs: Job[]): RunnerOptions
   return { pgPool: pool, taskList, logger, preset, noHandleSignals: true };
 }
 
-export function startWorker(deps: Deps, pool: pg.Pool, jobs: Job[]): Promise<Runner> {
+function startRunner(deps: Deps, pool: pg.Pool, jobs: Job[]): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, cron }) =>
     // The next scheduled run replaces a retry.
     cron ? [{ task: name, match: cron, options: { maxAttempts: 1, jobKey: name } }] : [],
@@ -39,6 +42,38 @@ export function startWorker(deps: Deps, pool: pg.Pool, jobs: Job[]): Promise<Run
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/**
+ * Works on jobs until `stop` is called, which waits for the jobs in progress. A runner stops itself
+ * when it cannot record a job's result, as in a database outage, so it is replaced when that happens.
+ */
+export function startWorker(deps: Deps, pool: pg.Pool, jobs: Job[]): { stop: () => Promise<void> } {
+  const controller = new AbortController();
+  const stopRequested = once(controller.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    const runner = await startRunner(deps, pool, jobs);
+    await Promise.race([runner.promise, stopRequested]);
+    if (controller.signal.aborted) await runner.stop();
+  }
+
+  async function superviseRunner(): Promise<void> {
+    while (!controller.signal.aborted) {
+      await runUntilStopped().catch((error: unknown) =>
+        deps.log.warn({ err: error }, 'job runner failed'),
+      );
+      await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
+    }
+  }
+
+  const stopped = superviseRunner();
+  return {
+    stop() {
+      controller.abort();
+      return stopped;
+    },
+  };
 }
 
 /** Runs jobs until none is due, then returns. */

@@ -51,7 +51,7 @@ export function definePdfJobs({ table, dueColumn, buildDocument, onStored }: Pdf
 
   const enqueueRender: PdfJobs['enqueueRender'] = (db, id) => enqueueJob(db, renderJob, { id }, id);
 
-  // The queue keeps the job of a killed worker locked for four hours; this enqueues it sooner.
+  // Retries every minute, whatever the lock, back-off delay or attempt count of the first job.
   const sweepJob: Job = {
     name: `sweep_${table}_pdfs`,
     cron: '* * * * *',

@@ -59,6 +59,8 @@ export const sendPushJob: Job<{ notificationIds: string[] }> = {
   name: 'send_push',
   // About three hours of back-off. After that, the in-app list is the better way to learn of it.
   maxAttempts: 10,
+  // Most jobs are of this kind. If the push service is slow, codes and PDFs must not queue behind them.
+  priority: 1,
   async run(deps, { notificationIds }) {
     const messages = await buildMessages(deps.db, notificationIds);
     const tickets = await deps.push.send(messages);
