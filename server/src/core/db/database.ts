@@ -9,17 +9,21 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './db-types.gen';
+import { isQueryTimeout } from './errors';
 
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 export const CONNECTION_TIMEOUT_MS = 3000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+/** Measured by the client, for a server that is frozen or cut off and so enforces no timeout. */
+const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
 
 const SESSION_SETTINGS = {
   timezone: 'Asia/Tokyo',
   datestyle: 'ISO',
   lock_timeout: '3s',
-  statement_timeout: '15s',
+  statement_timeout: STATEMENT_TIMEOUT_MS,
   idle_in_transaction_session_timeout: '30s',
   // JIT compilation takes longer than any statement of this server.
   jit: 'off',
@@ -37,6 +41,7 @@ export function createPool(databaseUrl: string, log: Logger, size = 10): pg.Pool
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     types: typeParsers,
     options: Object.entries(SESSION_SETTINGS)
@@ -68,12 +73,16 @@ function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({
-          text,
-          values,
-          name: values.length > 0 ? getStatementName(text) : undefined,
-        });
+      async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+        const name = values.length > 0 ? getStatementName(text) : undefined;
+        try {
+          return await client.query({ text, values, name });
+        } catch (error) {
+          // `pg` would return the connection to the pool with its transaction still open.
+          if (isQueryTimeout(error)) await client.end();
+          throw error;
+        }
+      }
       // The cast drops the cursor overload of `query`; no cursor is configured.
       return { query, release: client.release.bind(client) } as unknown as PostgresPoolClient;
     },

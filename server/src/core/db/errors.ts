@@ -18,15 +18,20 @@ const TRANSIENT_SQL_STATE = /^(08|40P01|53|55P03|57)/;
 
 // `pg` raises these errors without a code.
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Client was closed)/;
 
 function getErrorCode(error: Error): string {
   return 'code' in error ? String(error.code) : '';
 }
 
+export function isQueryTimeout(error: unknown): boolean {
+  return error instanceof Error && error.message === 'Query read timeout';
+}
+
 /** Whether `error` means that the database is unreachable or busy, so that a retry can succeed. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE.test(getErrorCode(error));
+  if (isQueryTimeout(error)) return true;
   return (
     error instanceof Error &&
     (NETWORK_ERROR_CODES.has(getErrorCode(error)) || CONNECTION_ERROR_MESSAGE.test(error.message))
