@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { createExpoPushSender } from './adapters/expo-push-sender';
 import { postgresFileStore } from './adapters/postgres-file-store';
@@ -9,11 +8,21 @@ import { parseEnvironment, toConfig } from './core/config';
 import { createDatabase, createPool } from './core/db/database';
 import { migrateDatabase } from './core/db/migrate';
 import type { Deps } from './core/deps';
+import { listenOnPort } from './core/http/listen-on-port';
 import { createLogger } from './core/logger';
+import { createMetricsApp } from './core/metrics';
 import { runCommand } from './core/setup-error';
 import { createTokenCodec } from './core/tokens';
 import { buildServer } from './server';
 import { startServer } from './start';
+
+/** Below the 30 seconds after which process supervisors commonly send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** The listeners stay registered, because npm and the terminal each deliver the same Ctrl-C. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
 await runCommand(async () => {
   const environment = parseEnvironment(process.env);
@@ -35,9 +44,19 @@ await runCommand(async () => {
     files: postgresFileStore,
     pdf: createThreadedPdfRenderer(new URL('pdfkit-renderer.js', import.meta.url)),
   };
-  const stopServer = await startServer(await buildServer(deps), deps, { databaseUrl, host, port });
+  const app = await buildServer(deps);
+  const metricsApp = createMetricsApp(app, deps, pool);
+  const { METRICS_HOST: metricsHost, METRICS_PORT: metricsPort } = environment;
+  if (metricsPort !== undefined) {
+    await listenOnPort(metricsApp, { host: metricsHost, port: metricsPort }, 'METRICS_PORT');
+  }
+  const stopSignal = waitForStopSignal();
+  const stopServer = await startServer(app, deps, { databaseUrl, host, port });
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  log.info('shutting down');
-  await stopServer();
+  log.info({ signal: await stopSignal }, 'shutting down');
+  setTimeout(() => {
+    log.error(`shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await Promise.all([stopServer(), metricsApp.close()]);
 });

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { createPool } from './core/db/database';
 import type { Deps } from './core/deps';
+import { listenOnPort } from './core/http/listen-on-port';
 import { startWorker } from './core/jobs/worker';
-import { SetupError } from './core/setup-error';
 import { JOBS } from './server';
 
 interface StartOptions {
@@ -19,13 +19,10 @@ export async function startServer(
   deps: Deps,
   { databaseUrl, host, port }: StartOptions,
 ): Promise<() => Promise<void>> {
-  await app.listen({ host, port }).catch((error: unknown) => {
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new SetupError(`Port ${port} is in use: stop the other process, or set PORT.`);
-  });
+  await listenOnPort(app, { host, port }, 'PORT');
   // The queue has its own pool, because it holds one connection permanently for LISTEN.
   const queuePool = createPool(databaseUrl, deps.log, JOB_QUEUE_POOL_SIZE);
-  const worker = await startWorker(deps, queuePool, JOBS);
+  const worker = startWorker(deps, queuePool, JOBS);
 
   return async () => {
     await Promise.all([app.close(), worker.stop()]);

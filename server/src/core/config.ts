@@ -18,6 +18,7 @@ export interface Config {
 }
 
 const WebUrl = type(/^https?:\/\/\S+$/).describe('an https:// URL');
+const Port = type('string.integer.parse').to('0 <= number <= 65535');
 const CommaSeparatedList = type.string.pipe((text) => text.split(/[\s,]+/).filter(Boolean));
 
 /** Rejects what `new URL` would throw on, because that error prints the URL with its password. */
@@ -44,7 +45,9 @@ const Environment = type({
   TURN_URLS: CommaSeparatedList.default(''),
   TURN_SECRET: "string = ''",
   HOST: "string = '0.0.0.0'",
-  PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
+  PORT: Port.default('3000'),
+  METRICS_HOST: "string = '127.0.0.1'",
+  'METRICS_PORT?': Port,
   DATABASE_POOL_SIZE: type('string.integer.parse').to('number >= 1').default('16'),
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
 }).pipe((environment, traversal) =>

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Deps } from '../deps';
+import { drainConnectionsOnClose } from './drain-connections';
 import { sendProblem } from './problems';
 import { toJsonSchema } from './route-schema';
 import { addSecurityHeaders } from './security-headers';
@@ -26,7 +27,14 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendProblem,
+    // During a shutdown, a request on a connection that is already open is still served.
+    return503OnClosing: false,
   });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  drainConnectionsOnClose(app);
   app.decorateRequest('actor', null);
   app.setErrorHandler(sendProblem);
   // `registerRoute` validates with arktype; the JSON schemas only document and serialize.

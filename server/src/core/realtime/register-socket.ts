@@ -85,9 +85,11 @@ export async function registerSocket(app: FastifyInstance, options: SocketOption
     // frame. The default handler would terminate the socket before the client has read it.
     errorHandler: (error, _socket, request) =>
       request.log.info({ err: error }, 'socket protocol error'),
-    preClose() {
+    preClose(done) {
+      app.websocketServer.close();
       // A closing handshake with an unreachable client would delay the shutdown by 30 seconds.
       for (const socket of app.websocketServer.clients) socket.terminate();
+      done();
     },
   });
   app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
