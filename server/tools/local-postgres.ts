@@ -29,7 +29,7 @@ function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminQuery(
+export async function runAdminQuery(
   text: string,
   values?: string[],
   connectionString = getServerUrl(),

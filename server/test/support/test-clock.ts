@@ -5,7 +5,7 @@ export const TOMORROW = '2027-01-08';
 
 /** `toJst('2027-01-08 10:00')` is `2027-01-08T10:00:00+09:00`, as the API writes it. */
 export function toJst(dateAndTime: string) {
-  const [date, time] = dateAndTime.split(' ');
+  const [date, time = ''] = dateAndTime.split(' ');
   return `${date}T${time.padEnd(8, ':00')}+09:00`;
 }
 
