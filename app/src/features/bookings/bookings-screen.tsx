@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { useSeatWatches } from '../seat-watches/queries';
 import { WatchesLink } from '../seat-watches/watches-link';
+import { StatementsButton } from '../statements/statements-button';
 import { BookingCard, InProgressCard } from './booking-cards';
 import { BookingScreen } from './booking-screen';
 import { findWeekHeading, isInProgress, type Week } from './booking-timing';
@@ -37,7 +38,7 @@ export function BookingsScreen(): ReactNode {
       renderDetail={(id) => <BookingScreen bookingId={id} />}
     >
       {(controls) => (
-        <Screen isRoot layout="fixed" title={t('title')}>
+        <Screen isRoot layout="fixed" title={t('title')} actions={<StatementsButton />}>
           <View style={styles.periods}>
             <SegmentedControl
               label={t('period')}

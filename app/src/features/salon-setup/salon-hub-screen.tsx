@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { ConfirmEmailPrompt } from '../account/confirm-email-prompt';
 import { ExceptionsRow } from '../hours-exceptions/exceptions-row';
+import { BillingMenu } from '../invoices/billing-menu';
 import { SalonCard } from '../salons/salon-card';
 import { getSalonPath } from '../salons/salon-paths';
 import { SettingsButton } from '../settings/settings-button';
@@ -53,6 +54,7 @@ export function SalonHubScreen(): ReactNode {
             onPress={() => router.push(getSalonPath(salon.id))}
           />
           <SalonMenu salon={salon} />
+          <BillingMenu />
           <ListingSwitch salon={salon} />
           <ConfirmEmailPrompt />
         </Screen>

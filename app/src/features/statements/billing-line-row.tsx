@@ -31,9 +31,14 @@ export function BillingLineRow({ line, month, isUnbilled }: BillingLineRowProps)
   return (
     <Touchable style={styles.row} onPress={() => router.push(`/bookings/${line.bookingId}`)}>
       <Row gap="sm">
-        <Text variant="support" bold fill>
-          {formatDate(line.businessDate, language)} {formatLineTimes(line, language)}
-        </Text>
+        <Row fill wrap style={styles.dateAndTimes}>
+          <Text variant="support" bold>
+            {formatDate(line.businessDate, language)}
+          </Text>
+          <Text variant="support" bold>
+            {formatLineTimes(line, language)}
+          </Text>
+        </Row>
         <Row gap="md">
           <Text>{formatYen(line.amountYen)}</Text>
           <Icon icon={ChevronRight} color="muted" size={18} />
@@ -57,4 +62,5 @@ export function BillingLineRow({ line, month, isUnbilled }: BillingLineRowProps)
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  dateAndTimes: { columnGap: SPACE.xs },
 });
