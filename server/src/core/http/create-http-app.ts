@@ -47,7 +47,7 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
     (_request, body, done) => done(null, body),
   );
 
-  await addSecurityHeaders(app, deps.config.publicUrl);
+  addSecurityHeaders(app, deps.config.publicUrl);
   await app.register(fastifyCookie, { hook: false });
   await app.register(fastifySwagger, {
     openapi: {

@@ -1,8 +1,9 @@
-import fastifyHelmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
-export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string): Promise<void> {
-  await app.register(fastifyHelmet, {
+/** Uses helmet directly, because @fastify/helmet parses the options again for every request. */
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -23,4 +24,7 @@ export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string
     // In development, the web app loads salon photos from another port of the same host.
     crossOriginResourcePolicy: { policy: 'same-site' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
