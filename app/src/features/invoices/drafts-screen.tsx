@@ -91,19 +91,21 @@ export function DraftsScreen({
         }
       >
         {children}
-        <QueryView query={detailsQuery} skeleton={null}>
-          {(details) =>
-            details === null && (
-              <NextStepCard
-                icon={Landmark}
-                title={t('details.promptTitle')}
-                body={t('details.promptBody')}
-                onPress={() => router.push('/salon/billing')}
-              />
-            )
-          }
+        <QueryView query={detailsQuery}>
+          {(details) => (
+            <>
+              {details === null && (
+                <NextStepCard
+                  icon={Landmark}
+                  title={t('details.promptTitle')}
+                  body={t('details.promptBody')}
+                  onPress={() => router.push('/salon/billing')}
+                />
+              )}
+              <QueryView query={draftsQuery}>{renderDrafts}</QueryView>
+            </>
+          )}
         </QueryView>
-        <QueryView query={draftsQuery}>{renderDrafts}</QueryView>
       </Screen>
       <UnsavedChangesGuard form={{ formState }} />
     </>
