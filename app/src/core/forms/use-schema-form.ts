@@ -1,3 +1,4 @@
+import { Refusal } from '@stylist/domain/refusals';
 import type { FieldError } from '@stylist/domain/validation/field-errors';
 import { createValidator, type Schema } from '@stylist/domain/validation/validate';
 import { useMemo, useRef, useState } from 'react';
@@ -8,6 +9,7 @@ import {
   type FieldErrors,
   type FieldValues,
   type Path,
+  type ResolverOptions,
   type UseFormReturn,
 } from 'react-hook-form';
 import { getProblem } from '../api/errors';
@@ -36,6 +38,13 @@ export interface SchemaForm<Values extends FieldValues, Output = unknown> extend
   submitError: unknown;
 }
 
+function listMountedFields<Values extends FieldValues>({
+  names = [],
+  fields,
+}: ResolverOptions<Values>): string[] {
+  return names.filter((name) => get(fields, `${name}.mount`) === true);
+}
+
 /** A form whose client-side and server-side field errors both appear, translated, on their fields. */
 export function useSchemaForm<Values extends FieldValues, Output>(
   options: SchemaFormOptions<Values, Output>,
@@ -45,11 +54,17 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   const validate = useMemo(() => createValidator(schema), [schema]);
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isSubmitting = useRef(false);
+  const submittedFields = useRef<string[]>(null);
 
   const toFormError = (error: FieldError): { type: string; message: string } => ({
     type: error.code,
     message: t(error.code, { replace: error }),
   });
+
+  /** The control of a list or an object also shows the errors of its members. */
+  function isShownOnField({ field }: FieldError): boolean {
+    return submittedFields.current?.some((name) => `${field}.`.startsWith(`${name}.`)) ?? false;
+  }
 
   const form = useForm<Values, unknown, Output>({
     values: defaultValues,
@@ -60,9 +75,16 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       keepIsSubmitted: true,
       keepIsSubmitSuccessful: true,
     },
-    resolver(values) {
+    resolver(values, _context, resolverOptions) {
       const result = validate(toInput ? toInput(values) : values);
       const fieldErrors = result.isValid ? (findErrors?.(result.value) ?? []) : result.errors;
+      // Only the validation that starts a submission receives every field.
+      if (isSubmitting.current && !submittedFields.current) {
+        submittedFields.current = listMountedFields(resolverOptions);
+        if (fieldErrors.length > 0 && !fieldErrors.some(isShownOnField)) {
+          setSubmitError(new Refusal('validation_failed', { errors: fieldErrors }));
+        }
+      }
       if (result.isValid && fieldErrors.length === 0) return { values: result.value, errors: {} };
       const errors: FieldErrors<Values> = {};
       for (const error of fieldErrors) set(errors, error.field, toFormError(error));
@@ -74,7 +96,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     const fieldErrors = (getProblem(error)?.errors ?? []).filter(
       ({ field }) => get(form.getValues(), field) !== undefined,
     );
-    if (fieldErrors.length === 0) setSubmitError(error);
+    if (!fieldErrors.some(isShownOnField)) setSubmitError(error);
     fieldErrors.forEach((fieldError, index) =>
       form.setError(fieldError.field as Path<Values>, toFormError(fieldError), {
         shouldFocus: index === 0,
@@ -85,6 +107,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   function submit(): void {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
+    submittedFields.current = null;
     setSubmitError(null);
     void form
       .handleSubmit((output) => onSubmit(output))()
