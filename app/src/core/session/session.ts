@@ -7,12 +7,15 @@ import { createStore, type ReadonlyStore } from '../store';
 import { clearUserStorage, readStoredJson } from './user-storage';
 
 const USER_STORAGE_KEY = 'signedInUser';
+const StoredUserId = User.pick('id');
 
 export interface Session {
   /** The signed-in user. It is persisted, so that the app starts signed in without a network. */
   user: ReadonlyStore<User | null>;
   /** Increases each time that the stored data is wiped, so that copies in memory are dropped too. */
   wipeCount: ReadonlyStore<number>;
+  /** True from when the server refuses the refresh token until the next `start` or `end`. */
+  wasEndedRemotely: ReadonlyStore<boolean>;
   /** The value to send when signing in or up on this platform. */
   refreshTokenDelivery: RefreshTokenDelivery;
   start: (grant: SessionGrant) => Promise<void>;
@@ -29,6 +32,7 @@ export function createSession(
 ): Session {
   const user = createStore(readStoredJson(storage, USER_STORAGE_KEY, User));
   const wipeCount = createStore(0);
+  const wasEndedRemotely = createStore(false);
   // A promise, so that concurrent requests share one refresh. It is kept in memory only.
   let accessToken: Promise<string> | null = null;
 
@@ -37,17 +41,22 @@ export function createSession(
     user.setState(nextUser);
   }
 
-  function wipeUserData(): void {
-    clearUserStorage(storage);
+  function wipeUserData(userId?: string): void {
+    clearUserStorage(storage, userId);
     wipeCount.setState(wipeCount.getState() + 1);
     deleteTemporaryFiles?.();
   }
 
-  async function endSession(): Promise<void> {
+  async function endSession({ isRemote }: { isRemote: boolean }): Promise<void> {
+    const userId = user.getState()?.id;
     accessToken = null;
-    storage.remove(USER_STORAGE_KEY);
+    // Browser tabs share the storage, and another tab may have signed in as someone else.
+    if (readStoredJson(storage, USER_STORAGE_KEY, StoredUserId)?.id === userId) {
+      storage.remove(USER_STORAGE_KEY);
+    }
+    wasEndedRemotely.setState(isRemote);
     user.setState(null);
-    wipeUserData();
+    wipeUserData(userId);
     await refreshTokenStore?.clear();
   }
 
@@ -63,7 +72,7 @@ export function createSession(
       if (user.getState()?.id !== userId) throw error;
       accessToken = null;
       // Any other failure, such as an unreachable server, leaves the user signed in.
-      if (isRefusal(error, 'unauthenticated')) await endSession();
+      if (isRefusal(error, 'unauthenticated')) await endSession({ isRemote: true });
       throw error;
     }
   }
@@ -71,10 +80,12 @@ export function createSession(
   return {
     user,
     wipeCount,
+    wasEndedRemotely,
     refreshTokenDelivery: refreshTokenStore ? 'body' : 'cookie',
     async start(grant) {
       if (grant.refreshToken) await refreshTokenStore?.write(grant.refreshToken);
       accessToken = Promise.resolve(grant.accessToken);
+      wasEndedRemotely.setState(false);
       wipeUserData();
       saveUser(grant.user);
     },
@@ -83,10 +94,10 @@ export function createSession(
       if (previousUser?.id !== nextUser.id) return;
       const hasLeftSalon =
         previousUser.salonId !== null && previousUser.salonId !== nextUser.salonId;
-      if (hasLeftSalon) wipeUserData();
+      if (hasLeftSalon) wipeUserData(nextUser.id);
       saveUser(nextUser);
     },
-    end: endSession,
+    end: () => endSession({ isRemote: false }),
     async runAuthorized(send) {
       const userId = user.getState()?.id;
       if (!userId) throw new Refusal('unauthenticated');

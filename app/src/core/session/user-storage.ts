@@ -15,13 +15,17 @@ export function readStoredJson<Value>(
   return result.isValid ? result.value : null;
 }
 
+function getKeyPrefix(userId: string): string {
+  return `${USER_KEY_PREFIX}${userId}:`;
+}
+
 /** Returns the part of `storage` that belongs to `userId` and is wiped when their access ends. */
 export function createUserStorage(
   storage: KeyValueStorage,
   userId: string,
   isWiped: () => boolean,
 ): UserStorage {
-  const prefix = `${USER_KEY_PREFIX}${userId}:`;
+  const prefix = getKeyPrefix(userId);
   return {
     getString: (key) => storage.getString(prefix + key),
     remove: (key) => storage.remove(prefix + key),
@@ -32,8 +36,10 @@ export function createUserStorage(
   };
 }
 
-export function clearUserStorage(storage: KeyValueStorage): void {
+/** Omitting `userId` removes the data of every user. */
+export function clearUserStorage(storage: KeyValueStorage, userId?: string): void {
+  const prefix = userId === undefined ? USER_KEY_PREFIX : getKeyPrefix(userId);
   for (const key of storage.getAllKeys()) {
-    if (key.startsWith(USER_KEY_PREFIX)) storage.remove(key);
+    if (key.startsWith(prefix)) storage.remove(key);
   }
 }
