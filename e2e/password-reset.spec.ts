@@ -91,3 +91,9 @@ test('a failed sign-in after the reset returns to the sign-in screen', async ({ 
   await expect(page.getByText('Your password has been reset')).toBeVisible();
   await expect(page).toHaveURL('/sign-in');
 });
+
+test('the email typed at sign-in stays out of the URL', async ({ page }) => {
+  await requestCode(page, 'nobody@example.com');
+
+  await expect(page).toHaveURL('/reset-password');
+});

@@ -94,6 +94,7 @@ test('a device whose session is ended returns to sign-in', async ({ hairdresser,
   await confirmWithPassword(page, 'Sign out');
 
   await expect(otherDevice).toHaveURL('/sign-in');
+  await expect(otherDevice.getByText('You were signed out')).toBeVisible();
   await expect(page.getByText('Safari on iPhone')).toHaveCount(0);
 });
 

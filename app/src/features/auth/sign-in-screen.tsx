@@ -3,7 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useRuntime } from '../../core/runtime';
+import { useStore } from '../../core/store';
 import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/feedback/notice';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
@@ -12,12 +14,15 @@ import { Text } from '../../ui/text';
 import { LanguageButton } from '../settings/language-controls';
 import { AuthErrorNotice } from './auth-error-notice';
 import { EmailField, PasswordField } from './credential-fields';
+import { useEmailDraft } from './email-draft';
 import { signIn } from './queries';
 import { useAuthTranslation } from './translations';
 
 export function SignInScreen(): ReactNode {
   const t = useAuthTranslation();
   const runtime = useRuntime();
+  const wasEndedRemotely = useStore(runtime.session.wasEndedRemotely);
+  const emailDraft = useEmailDraft();
   const params = useLocalSearchParams<{ next?: string }>();
   const form = useSchemaForm({
     schema: SignInInput,
@@ -26,8 +31,8 @@ export function SignInScreen(): ReactNode {
   });
 
   function openPasswordReset(): void {
-    const email = form.getValues('email');
-    router.push({ pathname: '/reset-password', params: { ...params, email } });
+    emailDraft.setState(form.getValues('email'));
+    router.push({ pathname: '/reset-password', params });
   }
 
   return (
@@ -37,6 +42,7 @@ export function SignInScreen(): ReactNode {
       actions={<LanguageButton />}
       offlineMessage={t('offline')}
     >
+      {wasEndedRemotely && <Notice tone="warn" message={t('signIn.endedRemotely')} />}
       <Card flush>
         <SalonIllustration height={132} />
         <Column gap="xs" padding="lg">

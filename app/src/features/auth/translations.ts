@@ -16,6 +16,8 @@ const ja = {
     submit: 'ログイン',
     toSignUp: 'アカウントを作成',
     toReset: 'パスワードをお忘れの方',
+    endedRemotely:
+      'ログアウトされました。ほかの端末やタブでの操作、パスワードの変更、有効期限切れなどが考えられます。もう一度ログインしてください。',
   },
   signUp: { title: 'アカウントを作成', submit: '登録する', role: 'ご利用の目的' },
   roles: {
@@ -70,6 +72,8 @@ const en: EnglishTranslation<typeof ja> = {
     submit: 'Sign in',
     toSignUp: 'Create an account',
     toReset: 'Forgot your password?',
+    endedRemotely:
+      'You were signed out. This usually means that your sign-in was ended from another device or tab, your password changed, or the sign-in expired. Please sign in again.',
   },
   signUp: { title: 'Create an account', submit: 'Sign up', role: 'I am joining as' },
   roles: {

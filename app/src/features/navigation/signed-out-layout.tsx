@@ -2,6 +2,7 @@ import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRuntime } from '../../core/runtime';
 import { useStore } from '../../core/store';
+import { EmailDraftProvider } from '../auth/email-draft';
 import { getHomePath } from './home-path';
 
 // `//host` and `/\host` are URLs of another site.
@@ -11,5 +12,9 @@ export function SignedOutLayout(): ReactNode {
   const user = useStore(useRuntime().session.user);
   const { next = '' } = useGlobalSearchParams<{ next?: string }>();
   if (user) return <Redirect href={APP_PATH.test(next) ? next : getHomePath(user)} />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <EmailDraftProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+    </EmailDraftProvider>
+  );
 }
