@@ -54,6 +54,15 @@ test('a picked photo appears on the saved résumé', async ({ editor }) => {
   await expect(photo).toBeVisible();
 });
 
+test('saving is disabled while a photo is being uploaded', async ({ editor }) => {
+  // A handler that neither continues nor fulfills the request keeps it pending.
+  await editor.route('**/resume-photos', () => undefined);
+
+  await pickPhoto(editor, await editor.screenshot());
+
+  await expect(editor.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('a file that is not an image is refused', async ({ editor }) => {
   await pickPhoto(editor, Buffer.from('not an image'));
 

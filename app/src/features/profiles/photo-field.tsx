@@ -1,7 +1,9 @@
+import type { UploadedPhoto } from '@stylist/domain/files/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
+import type { ApiMutation } from '../../core/query/use-api-mutation';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ErrorNotice } from '../../ui/feedback/notice';
@@ -9,18 +11,21 @@ import { FieldFrame } from '../../ui/forms/field-frame';
 import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { Avatar } from '../files/avatar';
-import { usePhotoUpload } from '../files/queries';
 import type { ProfileControl } from './profile-form';
 import { useProfilesTranslation } from './translations';
 
-export function PhotoField({ control }: { control: ProfileControl }): ReactNode {
+interface PhotoFieldProps {
+  control: ProfileControl;
+  upload: ApiMutation<void, UploadedPhoto | null>;
+}
+
+export function PhotoField({ control, upload }: PhotoFieldProps): ReactNode {
   const t = useProfilesTranslation();
   const tCommon = useCommonTranslation();
   const {
     field: { ref, value: photoUrl, onChange },
     fieldState,
   } = useController({ control, name: 'photoUrl' });
-  const upload = usePhotoUpload('resume_photo');
   return (
     <FieldFrame ref={ref} error={fieldState.error?.message}>
       <Row gap="xs" wrap>

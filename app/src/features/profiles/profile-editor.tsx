@@ -11,6 +11,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { UnsavedChangesGuard } from '../../ui/forms/unsaved-changes-guard';
 import { Screen } from '../../ui/layout/screen';
 import type { ScreenHeaderProps } from '../../ui/layout/screen-header';
+import { usePhotoUpload } from '../files/queries';
 import { ContractDetailsSection } from './contract-details-section';
 import { HistoryFields } from './history-fields';
 import { PhotoField } from './photo-field';
@@ -37,11 +38,18 @@ export function ProfileEditor({ profile, onSaved, ...headerProps }: ProfileEdito
     onSubmit: (input) => saveProfile.mutateAsync(input).then(onSaved),
   });
   const { control } = form;
+  const upload = usePhotoUpload('resume_photo');
+  const disabledReason = upload.isPending ? t('photo.uploading') : undefined;
 
   return (
     <FormProvider {...form}>
-      <Screen {...headerProps} footer={<SubmitButton form={form} label={tCommon('save')} />}>
-        <PhotoField control={control} />
+      <Screen
+        {...headerProps}
+        footer={
+          <SubmitButton form={form} label={tCommon('save')} disabledReason={disabledReason} />
+        }
+      >
+        <PhotoField control={control} upload={upload} />
         <TextField control={control} name="name" label={t('name')} autoComplete="name" />
         <TextField control={control} name="nameKana" label={t('nameKana')} autoComplete="off" />
         <FieldRow>
