@@ -13,11 +13,11 @@ const JSON_HEADERS = { 'content-type': 'application/json' };
 let server: Server;
 afterEach(() => void server.close());
 
-async function sendRequest(handleRequest: RequestListener) {
+async function sendRequest(handleRequest: RequestListener, init?: RequestInit) {
   server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const transport = createTransport(createServerClock(createStorage()));
-  return transport(new Request(`http://127.0.0.1:${server.address().port}`));
+  return transport(new Request(`http://127.0.0.1:${server.address().port}`, init));
 }
 
 test('Japanese text in a JSON response is decoded as UTF-8', async () => {
@@ -47,4 +47,21 @@ test('a connection lost during the body is a network error by the timeout', asyn
   timeout.abort();
 
   expect(await outcome).toBeInstanceOf(NetworkError);
+});
+
+test.each([
+  ['application/json', 30_000],
+  ['application/octet-stream', 120_000],
+])('a request of type %s times out after %i ms', async (contentType, expectedTimeoutMs) => {
+  const createTimeoutSignal = jest
+    .spyOn(AbortSignal, 'timeout')
+    .mockReturnValueOnce(new AbortController().signal);
+
+  await sendRequest((_request, reply) => reply.writeHead(204).end(), {
+    method: 'POST',
+    headers: { 'content-type': contentType },
+    body: '{}',
+  });
+
+  expect(createTimeoutSignal).toHaveBeenLastCalledWith(expectedTimeoutMs);
 });

@@ -1,9 +1,11 @@
 import { Refusal } from '@stylist/domain/refusals';
-import { SECOND_MS } from '@stylist/domain/time/jst';
+import { MINUTE_MS, SECOND_MS } from '@stylist/domain/time/jst';
 import type { ServerClock } from '../clock/server-clock';
 import { NetworkError, parseRefusal } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+// A mobile plan past its data allowance sends 128 kbit/s, or about one megabyte a minute.
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Resolves to a 2xx response. Rejects with a `Refusal` or a `NetworkError` otherwise. */
 export type Transport = (request: Request) => Promise<Response>;
@@ -35,7 +37,8 @@ async function fetchCompleteResponse(request: Request, signal: AbortSignal): Pro
 
 export function createTransport(clock: ServerClock): Transport {
   return async (request) => {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const isUpload = request.headers.get('content-type') === 'application/octet-stream';
+    const signal = AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
     const response = await fetchCompleteResponse(request, signal).catch((cause: unknown) => {
       throw new NetworkError(`${request.method} ${request.url} received no response`, { cause });
     });
