@@ -46,3 +46,16 @@ test('a message that was being sent is restored as failed after a restart', () =
 
   expect(openOutbox().messages.getState()).toEqual([{ ...INPUT, status: 'failed' }]);
 });
+
+test('a failed message stays stored when another tab sends a message', async () => {
+  const storage = createMemoryStorage();
+  const sendRequest = vi.fn().mockRejectedValueOnce(new NetworkError());
+  const openOutbox = () =>
+    createOutbox({ isConnected: createStore(true), sendRequest }, storage, vi.fn());
+  const [firstTab, secondTab] = [openOutbox(), openOutbox()];
+  await firstTab.sendMessage(INPUT);
+
+  await secondTab.sendMessage({ ...INPUT, id: '00000000-0000-4000-8000-000000000004' });
+
+  expect(openOutbox().messages.getState()).toEqual([{ ...INPUT, status: 'failed' }]);
+});

@@ -6,6 +6,7 @@ import { createStore, type ReadonlyStore } from '../../core/store';
 
 const STORAGE_KEY = 'unsentMessages';
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const StoredInputs = MessageInput.array();
 
 export interface UnsentMessage extends MessageInput {
   status: 'sending' | 'failed';
@@ -39,28 +40,30 @@ function toInput({ id, threadId, text }: MessageInput): MessageInput {
   return { id, threadId, text };
 }
 
+function readStoredInputs(storage: UserStorage): MessageInput[] {
+  return readStoredJson(storage, STORAGE_KEY, StoredInputs) ?? [];
+}
+
 /** A message leaves the outbox after `onSent` has resolved, so that its bubble never disappears. */
 export function createOutbox(
   socket: RealtimeSocket,
   storage: UserStorage,
   onSent: (message: Message) => Promise<void>,
 ): Outbox {
-  const storedInputs = readStoredJson(storage, STORAGE_KEY, MessageInput.array()) ?? [];
   const messages = createStore(
-    storedInputs.map((input): UnsentMessage => ({ ...input, status: 'failed' })),
+    readStoredInputs(storage).map((input): UnsentMessage => ({ ...input, status: 'failed' })),
   );
 
-  function saveMessages(nextMessages: UnsentMessage[]): void {
-    storage.set(STORAGE_KEY, JSON.stringify(nextMessages.map(toInput)));
-    messages.setState(nextMessages);
-  }
-
-  function listOtherMessages(messageId: string): UnsentMessage[] {
-    return messages.getState().filter(({ id }) => id !== messageId);
+  /** The stored list is read again, because other browser tabs keep their messages in it too. */
+  function replaceMessage(messageId: string, replacements: UnsentMessage[]): void {
+    const isOtherMessage = ({ id }: MessageInput): boolean => id !== messageId;
+    const inputs = [...readStoredInputs(storage).filter(isOtherMessage), ...replacements];
+    storage.set(STORAGE_KEY, JSON.stringify(inputs.map(toInput)));
+    messages.setState([...messages.getState().filter(isOtherMessage), ...replacements]);
   }
 
   function markAsFailed(messageId: string, error: unknown): void {
-    saveMessages(
+    messages.setState(
       messages
         .getState()
         .map((message) =>
@@ -70,7 +73,7 @@ export function createOutbox(
   }
 
   function removeMessage(messageId: string): void {
-    saveMessages(listOtherMessages(messageId));
+    replaceMessage(messageId, []);
   }
 
   return {
@@ -78,7 +81,7 @@ export function createOutbox(
     removeMessage,
     async sendMessage(message) {
       const input = toInput(message);
-      saveMessages([...listOtherMessages(input.id), { ...input, status: 'sending' }]);
+      replaceMessage(input.id, [{ ...input, status: 'sending' }]);
       try {
         await waitForConnection(socket);
         await onSent(await socket.sendRequest('send_message', input));
