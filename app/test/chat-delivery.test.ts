@@ -20,7 +20,7 @@ test('1,000 messages cross two processes once and in order while sockets are cut
   server,
 }) => {
   const { staff, hairdresser, threadId } = await createChatPair(server);
-  const secondProcess = await startServerProcess(server);
+  const secondProcess = await startServerProcess(server, { runsJobs: false });
   onTestFinished(secondProcess.kill);
   await sendMessages(server, hairdresser, threadId, ['first']);
   const sender = await openChatClient(server, hairdresser, threadId);
@@ -61,8 +61,12 @@ test('the heartbeat replaces a half-open socket and fetches the 120 missed messa
   await sendMessages(server, hairdresser, threadId, buildMessageTexts(120));
   expect(receiver.getTexts()).toEqual(['first']);
 
-  // Sends the ping. Its reply timeout runs in real time, because the server shares `setTimeout`.
+  // Sends the ping, whose reply timeout expires at once. The server needs the real `setTimeout`.
+  const setTimeoutSpy = vi
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback) => queueMicrotask(callback));
   vi.advanceTimersByTime(20_000);
+  setTimeoutSpy.mockRestore();
 
   await expect.poll(receiver.getTexts).toEqual(['first', ...buildMessageTexts(120)]);
 });

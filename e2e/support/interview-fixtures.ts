@@ -4,6 +4,8 @@ import { test as partyTest } from './party-fixtures';
 import { expectVideoFlow, recordWebRtcObjects } from './webrtc';
 
 interface Fixtures {
+  /** Installs `page.clock`. It runs in real time, and a test can also advance it. */
+  hasPageClock: boolean;
   /** Starts 5 minutes after the server's time. */
   interview: { id: string; applicationId: string };
   /** Opens the application of `interview`, by default with the camera and microphone allowed. */
@@ -17,9 +19,11 @@ export function joinInterview(page: Page) {
 }
 
 export const test = partyTest.extend<Fixtures>({
+  hasPageClock: [false, { option: true }],
+
   interview: async ({ hairdresser, salon }, use) => use(await createInterview(hairdresser, salon)),
 
-  async openApplicationAs({ openAppAs, interview }, use, testInfo) {
+  async openApplicationAs({ openAppAs, interview, hasPageClock }, use, testInfo) {
     // Two browsers encode and decode video in software.
     testInfo.slow();
     await use(async (user, options = {}) => {
@@ -27,6 +31,7 @@ export const test = partyTest.extend<Fixtures>({
         permissions: ['camera', 'microphone'],
         ...options,
       });
+      if (hasPageClock) await page.clock.install();
       await page.evaluate(recordWebRtcObjects);
       await page.addInitScript(recordWebRtcObjects);
       return page;

@@ -40,17 +40,17 @@ function countDecodedFrames(page: Page) {
     .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
 }
 
+async function expectNewFrames(page: Page) {
+  const initialCount = await countDecodedFrames(page);
+  await expect
+    .poll(() => countDecodedFrames(page), { timeout: 5000, intervals: [200] })
+    .toBeGreaterThan(initialCount + 3);
+}
+
 /** Waits until the count of decoded frames in the remote tile rises on every page. */
 export async function expectVideoFlow(...pages: Page[]) {
-  for (const page of pages) {
-    // The count restarts if the connection is replaced, so each attempt reads it again.
-    await expect(async () => {
-      const initialCount = await countDecodedFrames(page);
-      await expect
-        .poll(() => countDecodedFrames(page), { timeout: 5000 })
-        .toBeGreaterThan(initialCount + 3);
-    }).toPass(MEDIA_TIMEOUT);
-  }
+  // The count restarts if the connection is replaced, so each attempt reads it again.
+  await Promise.all(pages.map((page) => expect(() => expectNewFrames(page)).toPass(MEDIA_TIMEOUT)));
 }
 
 export function getConnectionStats(page: Page) {
