@@ -12,19 +12,10 @@ import { buildDailyHours, SAMPLE_SALON } from '@stylist/server/test/support/samp
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/fixtures';
 import { selectOption } from './support/select-option';
+import { submitTimeFilter } from './support/time-filter';
 
 function getSalonCards(page: Page) {
   return page.getByRole('button', { name: '/15 min' });
-}
-
-/** Searches for 10:00–11:15 on `TOMORROW`. */
-async function submitTimeFilter(page: Page) {
-  await page.getByRole('button', { name: 'Date and time' }).click();
-  await page.getByRole('radio', { name: 'Fri, Jan 8' }).click();
-  await page.getByRole('radio', { name: 'Set a time' }).click();
-  await page.getByRole('checkbox', { name: '60 min' }).check();
-  await page.getByRole('button', { name: '15 minutes longer' }).click();
-  await page.getByRole('button', { name: 'Show salons' }).click();
 }
 
 test.describe('filters', () => {

@@ -14,9 +14,9 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text';
 import { useCreateBooking } from '../picker/queries';
 import { createQuote } from '../picker/quote';
+import { useRoster } from '../roster/queries';
 import { SeatTimeFields } from '../schedule/seat-time-fields';
 import type { Selection } from '../seat-grid/selection';
-import { useRoster } from './queries';
 import { StaffNote } from './staff-note';
 import { useBookingChangesTranslation } from './translations';
 

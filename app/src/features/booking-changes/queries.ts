@@ -1,13 +1,11 @@
 import type { Page } from '@stylist/domain/api';
 import type { BookingEvent } from '@stylist/domain/bookings/change-schema';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
-import type { RosterEntry } from '@stylist/domain/roster/schema';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isRefusal } from '../../core/api/errors';
 import type { ApiQuery } from '../../core/query/api-query';
 import { useApiMutation, type ApiMutation } from '../../core/query/use-api-mutation';
-import { usePagedQuery, type PagedQuery } from '../../core/query/use-paged-query';
 import { useRuntime } from '../../core/runtime';
 
 interface BookingChangeRequest {
@@ -37,8 +35,4 @@ export function useBookingHistory(bookingId: string): ApiQuery<Page<BookingEvent
   const { api } = useRuntime();
   const params = { path: { id: bookingId } };
   return useQuery(api.queryOptions('get', '/bookings/{id}/history', { params }));
-}
-
-export function useRoster(): PagedQuery<RosterEntry> {
-  return usePagedQuery(['/roster'], (api) => api.GET('/roster'));
 }
