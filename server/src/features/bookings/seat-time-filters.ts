@@ -18,6 +18,9 @@ export function occupiesRange(startAt: InstantOperand, endAt: InstantOperand): R
     and seat_times.start_at < ${endAt} and ${endsAfter(startAt)})`;
 }
 
+/** A JSON path that matches opening hours which end at or after midnight. */
+export const OPEN_AT_MIDNIGHT = sql.lit('$.** ? (@.close < @.open || @.close == "24:00")');
+
 /**
  * Lowers `endAt` to the end of `date` unless the enclosing query's salon is ever open at
  * midnight. This only saves reading later rows, which cannot affect a daytime salon's day.
@@ -28,7 +31,7 @@ export function limitToOpeningDay(
 ): RawBuilder<Instant> {
   const calendar = selectOpeningCalendar(sql`${date}::date`, endAt);
   return sql`case
-    when ${calendar} @? '$.** ? (@.close < @.open || @.close == "24:00")'
+    when ${calendar} @? ${OPEN_AT_MIDNIGHT}
       then ${endAt}::timestamptz
     else least(${endAt}::timestamptz, (${date}::date + 1)::timestamptz)
   end`;

@@ -15,7 +15,7 @@ import type { Candidate, SalonOccupancy } from './select-candidates';
 function listActiveSeats({ seats, takenTimes }: SalonOccupancy): (Seat & { taken: TimeRange[] })[] {
   return seats
     .filter((seat) => seat.active)
-    .map((seat) => ({ ...seat, taken: takenTimes.filter(({ seatId }) => seatId === seat.id) }));
+    .map((seat) => ({ taken: takenTimes.filter(({ seatId }) => seatId === seat.id), ...seat }));
 }
 
 function toBookableTime(
@@ -25,12 +25,12 @@ function toBookableTime(
 ): BookableTime {
   const slots = countSlots(range);
   return {
-    ...serializeRange(range),
     seatId: seat.id,
     seatLabel: seat.label,
     slots,
     priceYen: calculatePriceYen(slots, pricePerSlotYen),
     cancelDeadlineAt: toInstant(getCancelDeadline(range.start, cancelCutoffHours)),
+    ...serializeRange(range),
   };
 }
 

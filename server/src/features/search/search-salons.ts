@@ -27,7 +27,7 @@ export async function searchSalons(
     ...(city?.endsWith('区') ? { ward: city } : { municipality: city }),
     ...(timeFilter && { date, ...serializeRange(getFilterBounds(timeFilter)) }),
     ...(query.contracted === 'true' && { contractedOnly: true as const }),
-    ...(start && { requireFreeSeat: true as const }),
+    ...(start ? { requireFreeSeat: true as const } : { requireFreeTime: true as const }),
   };
 
   const results: SalonSearchResult[] = [];
@@ -38,7 +38,7 @@ export async function searchSalons(
     const candidates = await selectCandidates(deps.db, { ...filter, cursor, limit });
     for (const candidate of candidates) {
       const bookableTime = timeFilter && findBookableTime(candidate, timeFilter, now);
-      if (!timeFilter || bookableTime) results.push({ ...candidate, bookableTime });
+      if (!timeFilter || bookableTime) results.push({ bookableTime, ...candidate });
     }
     if (candidates.length < limit) break;
     cursor = candidates.at(-1)?.id;

@@ -5,7 +5,7 @@ import type { Instant, IsoDate } from '@stylist/domain/time/jst';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
-import { limitToOpeningDay, occupiesRange } from '../bookings/seat-time-filters';
+import { limitToOpeningDay } from '../bookings/seat-time-filters';
 import { selectTakenTimes, type TakenTime } from '../bookings/taken-times';
 import {
   IS_SALON_LISTED,
@@ -14,6 +14,7 @@ import {
   selectOpeningCalendar,
   selectSeats,
 } from '../salons/salon-columns';
+import { hasFreeSeat, mayHaveFreeTime } from './vacancy-filters';
 
 export interface SalonOccupancy {
   calendar: OpeningCalendar;
@@ -40,6 +41,8 @@ interface CandidateFilter {
   endAt?: Instant;
   /** Skips salons that have no seat free from `startAt` to `endAt`. */
   requireFreeSeat?: true;
+  /** Skips most salons that are closed or fully booked on `date`. */
+  requireFreeTime?: true;
   contractedOnly?: true;
 }
 
@@ -47,14 +50,6 @@ interface CandidateFilter {
 function isContractedWith(userId: Expression<string>): RawBuilder<boolean> {
   return sql`salons.suspended_at is null and salons.id = any(array(
     select salon_id from contracts where hairdresser_id = ${userId} and status = 'signed'))`;
-}
-
-function hasFreeSeat(
-  startAt: Expression<Instant>,
-  endAt: Expression<Instant>,
-): RawBuilder<boolean> {
-  return sql`not array(select id from seats where salon_id = salons.id and active) <@ array(
-    select seat_id from seat_times where salon_id = salons.id and ${occupiesRange(startAt, endAt)})`;
 }
 
 /** Selects salons in listing order. Whether a time is bookable is left to the domain rules. */
@@ -83,6 +78,7 @@ export const selectCandidates = precompileQuery<CandidateFilter, Candidate>(
     if (filter.ward) query = query.where('city', '=', filter.ward);
     if (filter.requireFreeSeat && startAt && endAt)
       query = query.where(hasFreeSeat(startAt, endAt));
+    if (filter.requireFreeTime && date) query = query.where(mayHaveFreeTime(date));
     if (cursor) {
       const cursorRow = db.selectFrom('salons').select('sortOrder').where('id', '=', cursor);
       query = query.where('sortOrder', '>', cursorRow);
