@@ -18,20 +18,28 @@ export const DAY_MS = 24 * HOUR_MS;
 // implemented incorrectly, and makes every result independent of the process time zone.
 const JST_OFFSET_MS = 9 * HOUR_MS;
 
-function toJstIsoString(time: EpochMs): string {
-  return new Date(time + JST_OFFSET_MS).toISOString();
+function padNumber(value: number, digitCount = 2): string {
+  return String(value).padStart(digitCount, '0');
 }
 
+// These three join the fields themselves, because `toISOString` takes several times as long.
 export function toInstant(time: EpochMs): Instant {
-  return toJstIsoString(time).replace(/(\.000)?Z$/, '+09:00');
+  const date = new Date(time);
+  const milliseconds = date.getUTCMilliseconds();
+  const seconds = padNumber(date.getUTCSeconds());
+  const fraction = milliseconds === 0 ? '' : `.${padNumber(milliseconds, 3)}`;
+  return `${getJstDate(time)}T${getJstTimeOfDay(time)}:${seconds}${fraction}+09:00`;
 }
 
 export function getJstDate(time: EpochMs): IsoDate {
-  return toJstIsoString(time).slice(0, 10);
+  const date = new Date(time + JST_OFFSET_MS);
+  const year = padNumber(date.getUTCFullYear(), 4);
+  return `${year}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
 }
 
 export function getJstTimeOfDay(time: EpochMs): TimeOfDay {
-  return toJstIsoString(time).slice(11, 16);
+  const date = new Date(time + JST_OFFSET_MS);
+  return `${padNumber(date.getUTCHours())}:${padNumber(date.getUTCMinutes())}`;
 }
 
 export function getStartOfDay(date: IsoDate): EpochMs {

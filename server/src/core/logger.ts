@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Both serializers are allow-lists, so that no credential or personal detail reaches the log. */
@@ -14,4 +14,22 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
     err: (error: NodeJS.ErrnoException) => ({ code: error.code, stack: error.stack }),
   };
   return pino({ level, serializers }, destination);
+}
+
+/** Logs one line for a read instead of Fastify's two, because each line is a system call. */
+export class CompactLogController extends LogController {
+  override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
+    // A write whose client has disconnected takes effect without completing, as does an upgrade.
+    if (request.method !== 'GET' || request.headers.upgrade) super.incomingRequest(request, reply);
+  }
+
+  override requestCompleted(
+    error: Error | null,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) request.log.error({ ...fields, err: error }, 'request errored');
+    else request.log.info(fields, 'request completed');
+  }
 }

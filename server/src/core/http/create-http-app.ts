@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Deps } from '../deps';
+import { CompactLogController } from '../logger';
 import { drainConnectionsOnClose } from './drain-connections';
 import { sendProblem } from './problems';
 import { toJsonSchema } from './route-schema';
@@ -22,6 +23,7 @@ export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = deps.log;
   const app = fastify({
     loggerInstance,
+    logController: new CompactLogController(),
     genReqId: () => randomUUID(),
     trustProxy: deps.config.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
