@@ -1,6 +1,7 @@
 import { Refusal } from '@stylist/domain/refusals';
 import type { Instant } from '@stylist/domain/time/jst';
 import type { Transaction } from './database';
+import { precompileQuery, type Placeholders } from './precompile-query';
 
 export interface IdempotencyKey {
   userId: string;
@@ -9,6 +10,28 @@ export interface IdempotencyKey {
   requestHash: string;
   createdAt: Instant;
 }
+
+const insertKey = precompileQuery((db, values: Placeholders<IdempotencyKey>) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
+const storeResultIds = precompileQuery(
+  (
+    db,
+    {
+      resultIds,
+      ...primaryKey
+    }: Placeholders<{ userId: string; key: string; resultIds: string[] }>,
+  ) =>
+    db
+      .updateTable('idempotencyKeys')
+      .set({ resultIds })
+      .where((eb) => eb.and(primaryKey)),
+);
 
 /**
  * Runs `create` once per key and returns the ids of the rows that it created, also on a repeat.
@@ -23,13 +46,7 @@ export async function createOnce<Ids extends string[]>(
   if (!idempotencyKey) return create();
   const { userId, key, requestHash } = idempotencyKey;
 
-  const inserted = await tx
-    .insertInto('idempotencyKeys')
-    .values(idempotencyKey)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
-
+  const [inserted] = await insertKey(tx, idempotencyKey);
   if (!inserted) {
     const stored = await tx
       .selectFrom('idempotencyKeys')
@@ -41,10 +58,6 @@ export async function createOnce<Ids extends string[]>(
   }
 
   const resultIds = await create();
-  await tx
-    .updateTable('idempotencyKeys')
-    .set({ resultIds })
-    .where((eb) => eb.and({ userId, key }))
-    .execute();
+  await storeResultIds(tx, { userId, key, resultIds });
   return resultIds;
 }

@@ -3,6 +3,11 @@ import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Actor } from '../actor';
 import type { Deps } from '../deps';
 import type { Transaction } from './database';
+import { precompileQuery, type Placeholders } from './precompile-query';
+
+const lockSession = precompileQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.selectFrom('sessions').select('id').where('id', '=', id).forKeyShare(),
+);
 
 /**
  * Runs an action's writes in one transaction that holds a lock on the actor's session. Account
@@ -17,12 +22,7 @@ export function runTransaction<Result>(
   work: (tx: Transaction, now: EpochMs) => Promise<Result>,
 ): Promise<Result> {
   return deps.db.transaction().execute(async (tx) => {
-    const session = await tx
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', actor.sessionId)
-      .forKeyShare()
-      .executeTakeFirst();
+    const [session] = await lockSession(tx, { id: actor.sessionId });
     if (!session) throw new Refusal('unauthenticated');
     return work(tx, deps.clock.now());
   });

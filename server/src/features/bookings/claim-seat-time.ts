@@ -4,18 +4,22 @@ import type { Insertable, Updateable } from 'kysely';
 import type { Transaction } from '../../core/db/database';
 import type { SeatTimes } from '../../core/db/db-types.gen';
 import { isConstraintViolation } from '../../core/db/errors';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
+
+const insertSeatTime = precompileQuery((db, values: Placeholders<Insertable<SeatTimes>>) =>
+  db
+    .insertInto('seatTimes')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
 
 /** Inserts a booking or block and returns its id. */
 export async function claimSeatTime(
   tx: Transaction,
   seatTime: Insertable<SeatTimes>,
 ): Promise<string> {
-  const row = await tx
-    .insertInto('seatTimes')
-    .values(seatTime)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const [row] = await insertSeatTime(tx, seatTime);
   if (!row) throw new Refusal('slot_taken');
   return row.id;
 }

@@ -1,11 +1,11 @@
 import type { SalonConditions } from '@stylist/domain/bookings/changes';
 import type { Parties } from '@stylist/domain/parties';
 import { Refusal, requireFound } from '@stylist/domain/refusals';
-import { toInstant } from '@stylist/domain/time/jst';
-import type { TimeRange } from '@stylist/domain/time/ranges';
+import { serializeRange, type InstantRange, type TimeRange } from '@stylist/domain/time/ranges';
 import { sql } from 'kysely';
 import type { PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { isPairActive } from '../salons/pair-status';
 import { selectOpeningCalendar } from '../salons/salon-columns';
 import { lockSeats } from '../salons/seats';
@@ -27,47 +27,62 @@ interface RentalRequest {
   previousSeatId?: string;
 }
 
+type RentalKey = Pick<Rental, 'hairdresserId' | 'seatId'>;
+
+const lockContract = precompileQuery(
+  (db, { hairdresserId, seatId, salonId }: Placeholders<RentalKey & { salonId?: string }>) =>
+    db
+      .selectFrom('seats')
+      .select((eb) => [
+        'salonId',
+        eb
+          .selectFrom('contracts')
+          .select('contracts.id')
+          .whereRef('contracts.salonId', '=', 'seats.salonId')
+          .where('hairdresserId', '=', hairdresserId)
+          .where('status', '=', sql.lit('signed' as const))
+          // A plain read and FOR KEY SHARE both miss a void that has not committed yet.
+          .forShare()
+          .as('contractId'),
+      ])
+      .where((eb) => eb.and({ id: seatId, salonId })),
+);
+
+const selectConditions = precompileQuery(
+  (db, { hairdresserId, seatId, startAt, endAt }: Placeholders<RentalKey & InstantRange>) =>
+    db
+      .selectFrom('salons')
+      .innerJoin('seats', 'seats.salonId', 'salons.id')
+      .select([
+        'pricePerSlotYen',
+        'cancelCutoffHours',
+        'seats.active as isSeatActive',
+        isPairActive(hairdresserId).as('isPairActive'),
+        selectOpeningCalendar(startAt, endAt).as('calendar'),
+      ])
+      .where('seats.id', '=', seatId),
+);
+
 /** Locks the contract against a void and the seat against other writes, until `tx` ends. */
 export async function lockRental(
   tx: Transaction,
   actor: PartyActor,
   { hairdresserId, seatId, range, previousSeatId = seatId }: RentalRequest,
 ): Promise<Rental> {
-  const { salonId, contractId } = await tx
-    .selectFrom('seats')
-    .select((eb) => [
-      'salonId',
-      eb
-        .selectFrom('contracts')
-        .select('contracts.id')
-        .whereRef('contracts.salonId', '=', 'seats.salonId')
-        .where('hairdresserId', '=', hairdresserId)
-        .where('status', '=', sql.lit('signed' as const))
-        // A plain read and FOR KEY SHARE both miss a void that has not committed yet.
-        .forShare()
-        .as('contractId'),
-    ])
-    .where('id', '=', seatId)
-    .$if(actor.role === 'salon_staff', (query) => query.where('salonId', '=', actor.salonId))
-    .executeTakeFirst()
-    .then(requireFound);
-
+  const [seat] = await lockContract(tx, {
+    hairdresserId,
+    seatId,
+    salonId: actor.salonId ?? undefined,
+  });
+  const { salonId, contractId } = requireFound(seat);
   await lockSeats(tx, [seatId, previousSeatId]);
-
   // A separate statement, so that it sees what committed while the locks were awaited.
-  const conditions = await tx
-    .selectFrom('salons')
-    .innerJoin('seats', 'seats.salonId', 'salons.id')
-    .select([
-      'pricePerSlotYen',
-      'cancelCutoffHours',
-      'seats.active as isSeatActive',
-      isPairActive(hairdresserId).as('isPairActive'),
-      selectOpeningCalendar(toInstant(range.start), toInstant(range.end)).as('calendar'),
-    ])
-    .where('seats.id', '=', seatId)
-    .executeTakeFirstOrThrow();
-  return { ...conditions, salonId, hairdresserId, seatId, contractId };
+  const [conditions] = await selectConditions(tx, {
+    hairdresserId,
+    seatId,
+    ...serializeRange(range),
+  });
+  return { salonId, hairdresserId, seatId, contractId, ...requireFound(conditions) };
 }
 
 /** Required for every new, longer or moved booking. */

@@ -4,12 +4,14 @@ import {
   getBookingStatus,
 } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
+import type { Parties } from '@stylist/domain/parties';
 import { requireFound } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import { sql, type Expression, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 
 export type BookingRow = Omit<Booking, 'priceYen' | 'cancelDeadlineAt'>;
 
@@ -49,6 +51,11 @@ export function toBooking(row: BookingRow, now: EpochMs): Booking {
   };
 }
 
+const selectOwnBooking = precompileQuery(
+  (db, filter: Placeholders<Partial<Parties> & { id: string }>) =>
+    selectBookings(db, filter.hairdresserId).where((eb) => eb.and(filter)),
+);
+
 export async function getBooking(
   db: Database,
   actor: PartyActor,
@@ -56,9 +63,6 @@ export async function getBooking(
   now: EpochMs,
 ): Promise<Booking> {
   const party = getPartyFilter(actor);
-  const row = await selectBookings(db, actor.userId)
-    .where('id', '=', bookingId)
-    .where(party.column, '=', party.id)
-    .executeTakeFirst();
+  const [row] = await selectOwnBooking(db, { id: bookingId, [party.column]: party.id });
   return toBooking(requireFound(row), now);
 }

@@ -1,35 +1,34 @@
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import type { Seat } from '@stylist/domain/salons/schema';
-import { sql, type Expression } from 'kysely';
 import type { Transaction } from '../../core/db/database';
 import { isConstraintViolation } from '../../core/db/errors';
 import { isAnyOf } from '../../core/db/expressions';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { assertPrintable } from '../../core/pdf/font';
 import { publishSalonChange } from './publish-salon-change';
 
 // Every write to a row of `seat_times` holds the lock of its seat. That prevents the deadlocks of
 // concurrent writes on an exclusion constraint, and orders bookings against deactivation.
-function lockMatchingSeats(tx: Transaction, filter: Expression<boolean>): Promise<Seat[]> {
-  return tx
-    .selectFrom('seats')
-    .select(['id', 'salonId', 'label', 'active'])
-    .where(filter)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
+const lockMatchingSeats = precompileQuery(
+  (db, { salonId, seatIds }: Placeholders<{ salonId?: string; seatIds?: string[] }>) => {
+    let query = db.selectFrom('seats').select(['id', 'salonId', 'label', 'active']);
+    if (salonId) query = query.where('salonId', '=', salonId);
+    if (seatIds) query = query.where(isAnyOf('id', seatIds));
+    return query.orderBy('id').forNoKeyUpdate();
+  },
+);
 
 export async function lockSeat(tx: Transaction, salonId: string, seatId: string): Promise<Seat> {
-  const [seat] = await lockMatchingSeats(tx, sql`id = ${seatId} and salon_id = ${salonId}`);
+  const [seat] = await lockMatchingSeats(tx, { salonId, seatIds: [seatId] });
   return requireFound(seat);
 }
 
 export async function lockSeats(tx: Transaction, seatIds: string[]): Promise<void> {
-  await lockMatchingSeats(tx, isAnyOf('id', seatIds));
+  await lockMatchingSeats(tx, { seatIds });
 }
 
 export async function lockAllSeats(tx: Transaction, salonId: string): Promise<void> {
-  await lockMatchingSeats(tx, sql`salon_id = ${salonId}`);
+  await lockMatchingSeats(tx, { salonId });
 }
 
 /** Inserts `seat`, or updates its label and active flag. */
