@@ -7,17 +7,21 @@ import { test } from '../support/fixtures';
 
 const createJob = (name: string) => ({ name, run: vi.fn(async () => undefined) });
 
-test('the worker continues after it has failed to record a result', async ({ isolatedServer }) => {
+test('a runner that fails to record a result is replaced, even if it never stops', async ({
+  isolatedServer,
+}) => {
   const { deps, pool } = isolatedServer;
   deps.log.level = 'silent';
   const logError = vi.spyOn(deps.log, 'error');
   const job = createJob('sample');
+  const endlessJob = { name: 'endless', run: () => new Promise<void>(() => undefined) };
+  await enqueueJob(deps.db, endlessJob, {});
   await enqueueJob(deps.db, job, {});
   // A reference to the job's row makes its deletion fail.
   await pool.query(`
     create table job_references (id bigint references graphile_worker._private_jobs);
     insert into job_references select id from graphile_worker.jobs`);
-  const worker = startWorker(deps, pool, [job]);
+  const worker = startWorker(deps, pool, [endlessJob, job]);
   await expect
     .poll(() => logError)
     .toHaveBeenCalledWith(expect.anything(), expect.stringContaining('Failed to complete jobs'));

@@ -54,8 +54,10 @@ export function startWorker(deps: Deps, pool: pg.Pool, jobs: Job[]): { stop: () 
 
   async function runUntilStopped(): Promise<void> {
     const runner = await startRunner(deps, pool, jobs);
-    await Promise.race([runner.promise, stopRequested]);
-    if (controller.signal.aborted) await runner.stop();
+    // In graphile-worker 0.17, a runner's promises may never settle after a second such error.
+    const failed = once(runner.events, 'pool:fatalError');
+    await Promise.race([runner.promise, failed, stopRequested]);
+    await Promise.race([runner.stop(), failed]);
   }
 
   async function superviseRunner(): Promise<void> {
