@@ -9,7 +9,7 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './db-types.gen';
-import { isQueryTimeout } from './errors';
+import { isConnectionUnusable } from './errors';
 
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
@@ -78,8 +78,7 @@ function enablePreparedStatements(pool: pg.Pool): PostgresPool {
         try {
           return await client.query({ text, values, name });
         } catch (error) {
-          // `pg` would return the connection to the pool with its transaction still open.
-          if (isQueryTimeout(error)) await client.end();
+          if (isConnectionUnusable(error)) await client.end();
           throw error;
         }
       }

@@ -24,14 +24,19 @@ function getErrorCode(error: Error): string {
   return 'code' in error ? String(error.code) : '';
 }
 
-export function isQueryTimeout(error: unknown): boolean {
+/**
+ * Whether the connection that raised `error` must be discarded. After a client-side timeout, its
+ * transaction is still open. After a migration has added a column, its prepared `select *` fails.
+ */
+export function isConnectionUnusable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return error.routine === 'RevalidateCachedQuery';
   return error instanceof Error && error.message === 'Query read timeout';
 }
 
 /** Whether `error` means that the database is unreachable or busy, so that a retry can succeed. */
 export function isTransientDatabaseError(error: unknown): boolean {
+  if (isConnectionUnusable(error)) return true;
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE.test(getErrorCode(error));
-  if (isQueryTimeout(error)) return true;
   return (
     error instanceof Error &&
     (NETWORK_ERROR_CODES.has(getErrorCode(error)) || CONNECTION_ERROR_MESSAGE.test(error.message))
