@@ -3,10 +3,11 @@ import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Deps } from '../../core/deps';
 
+// `not in` would take quadratic time once the ids of all salon photos exceed `work_mem`.
 const IS_UNUSED_PHOTO = sql<boolean>`files.kind <> 'pdf'
   and not exists (select from profiles where photo_id = files.id)
   and not exists (select from applications where resume_photo_id = files.id)
-  and files.id not in (select unnest(photo_ids) from salons)`;
+  and not exists (select from salons, unnest(photo_ids) as photo_id where photo_id = files.id)`;
 
 /** Deletes the photos that match `filter` and that no profile, application or salon shows. */
 export async function deleteUnusedPhotos(
