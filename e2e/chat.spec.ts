@@ -126,6 +126,17 @@ test("an older page does not move the reader's position", async ({ chat, openApp
   await expect(page.getByText('message 21')).toBeInViewport();
 });
 
+test('an older page that fails to load is reported', async ({ chat, openAppAs }) => {
+  await chat.sendAsStaff(...buildMessageTexts(70));
+  const page = await openAppAs(chat.hairdresser, chat.path);
+  await page.getByText('message 70', { exact: true }).hover();
+  await page.route('**/messages?cursor=*', (route) => route.abort());
+
+  await scrollUpTo(page, 'message 21');
+
+  await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+});
+
 test('a message stays unread while the reader is scrolled up', async ({ chat, openAppAs }) => {
   await chat.sendAsStaff(...buildMessageTexts(30));
   const page = await openAppAs(chat.hairdresser, chat.path);

@@ -10,6 +10,7 @@ import { useIsOnline } from '../../core/query/use-is-online';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { ErrorNotice } from '../../ui/feedback/notice';
 import { SPACE } from '../../ui/theme';
 import { useOutbox, useUnsentMessages } from './chat-provider';
 import { MessageBubble } from './message-bubble';
@@ -89,13 +90,16 @@ export function MessageList({ thread, messages, olderPageRequest }: MessageListP
         onStartReachedThreshold={1}
         ListHeaderComponent={
           hasOlderMessages(messages) ? (
-            <Button
-              variant="text"
-              label={t('loadOlder')}
-              isLoading={olderPageRequest.isPending}
-              requiresConnection
-              onPress={loadOlderPage}
-            />
+            <View style={styles.header}>
+              <Button
+                variant="text"
+                label={t('loadOlder')}
+                isLoading={olderPageRequest.isPending}
+                requiresConnection
+                onPress={loadOlderPage}
+              />
+              <ErrorNotice error={olderPageRequest.error} />
+            </View>
           ) : null
         }
       />
@@ -113,5 +117,6 @@ export function MessageList({ thread, messages, olderPageRequest }: MessageListP
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.lg },
   jumpButton: { alignSelf: 'center', bottom: SPACE.md, position: 'absolute' },
 });
