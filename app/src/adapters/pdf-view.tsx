@@ -5,7 +5,7 @@ import type { PdfViewProps } from '../core/services';
 import { useColors } from '../ui/theme';
 import { deleteTemporaryFile, getTemporaryFileUri, writeTemporaryFile } from './temporary-files';
 
-export function PdfView({ content }: PdfViewProps): ReactNode {
+export function PdfView({ content, onError }: PdfViewProps): ReactNode {
   const colors = useColors();
   const [uri] = useState(() => getTemporaryFileUri(`${randomUUID()}.pdf`));
   // A layout effect, so that the file exists before `Pdf` mounts its native view.
@@ -18,6 +18,7 @@ export function PdfView({ content }: PdfViewProps): ReactNode {
     <Pdf
       source={{ uri }}
       trustAllCerts={false}
+      onError={onError}
       style={{ flex: 1, backgroundColor: colors.sunken }}
     />
   );

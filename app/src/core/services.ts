@@ -16,6 +16,8 @@ export interface RefreshTokenStore {
 }
 
 export interface PdfViewProps {
+  /** Called if the native viewer cannot open the document. A browser shows its own message. */
+  onError: () => void;
   content: ArrayBuffer;
   title: string;
 }

@@ -6,10 +6,10 @@ import Pdf from 'react-native-pdf';
 import { PdfView } from '../../src/adapters/pdf-view';
 import { deleteTemporaryFiles } from '../../src/adapters/temporary-files';
 
-function renderPdfView() {
+function renderPdfView(onError = () => {}) {
   render(
     <StrictMode>
-      <PdfView title="Contract" content={Uint8Array.of(37, 80, 68, 70).buffer} />
+      <PdfView title="Contract" content={Uint8Array.of(37, 80, 68, 70).buffer} onError={onError} />
     </StrictMode>,
   );
   return new File(screen.UNSAFE_getByType(Pdf).props.source.uri);
@@ -32,4 +32,13 @@ test('the viewer closes without an error after a sign-out has deleted its file',
   deleteTemporaryFiles();
 
   expect(screen.unmount).not.toThrow();
+});
+
+test('a failure of the native viewer is reported', () => {
+  let errorCount = 0;
+  renderPdfView(() => errorCount++);
+
+  screen.UNSAFE_getByType(Pdf).props.onError(new Error('Load pdf failed'));
+
+  expect(errorCount).toBe(1);
 });

@@ -1,13 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import FileClock from 'lucide-react-native/icons/file-clock';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { readData } from '../../core/api/create-api';
 import { isRefusal } from '../../core/api/errors';
 import { useRuntime } from '../../core/runtime';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { ErrorNotice } from '../../ui/feedback/notice';
+import { ErrorNotice, Notice } from '../../ui/feedback/notice';
 import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -26,6 +26,7 @@ interface PdfScreenProps {
 export function PdfScreen({ title, path, id, fileName }: PdfScreenProps): ReactNode {
   const t = useFilesTranslation();
   const { api, services } = useRuntime();
+  const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const query = useQuery({
     queryKey: ['get', path, { id }],
     queryFn: () => readData(api.GET(path, { params: { path: { id } }, parseAs: 'arrayBuffer' })),
@@ -61,7 +62,12 @@ export function PdfScreen({ title, path, id, fileName }: PdfScreenProps): ReactN
             </>
           }
         >
-          <services.PdfView content={content} title={title} />
+          {hasViewerFailed && <Notice isBanner tone="danger" message={t('viewerFailed')} />}
+          <services.PdfView
+            content={content}
+            title={title}
+            onError={() => setHasViewerFailed(true)}
+          />
         </Screen>
       )}
     </QueryScreen>

@@ -38,6 +38,7 @@ export function DailyHoursSheet({
     <Sheet
       title={t('hours.sheetTitle', { weekday: formatWeekday(weekday, language) })}
       onClose={onClose}
+      hasUnsavedInput={draft !== hours || isForEveryDay}
       footer={<Button variant="filled" label={t('hours.submit')} onPress={submitHours} />}
     >
       <DailyHoursFields
