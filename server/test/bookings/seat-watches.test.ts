@@ -8,8 +8,9 @@ import {
 } from '../support/booking-requests';
 import { createBooking, createRenter, type TestUser } from '../support/builders';
 import { listNotificationKinds } from '../support/database-state';
-import { requestBlock, test as rentalTest } from '../support/rental-fixtures';
+import { requestBlock, test as rentalTest, updateSalon } from '../support/rental-fixtures';
 import { getOutcome } from '../support/responses';
+import { buildDailyHours } from '../support/sample-inputs';
 import { toJst } from '../support/test-clock';
 
 const START = '2027-01-15 10:00';
@@ -110,6 +111,20 @@ test('closing the date does not notify', async ({
   await requireSuccess(requestException(salon, '2027-01-15', { cancelBookings }));
 
   expect(await runJobsAndCountNotifications()).toBe(0);
+});
+
+test('free time outside the weekly hours notifies once the hours include it', async ({
+  salon,
+  renter,
+  booking,
+  runJobsAndCountNotifications,
+}) => {
+  await updateSalon(salon, { hours: buildDailyHours('12:00', '21:00') });
+  await requireSuccess(requestCancellation(renter, booking));
+  expect(await runJobsAndCountNotifications()).toBe(0);
+
+  await updateSalon(salon, { hours: buildDailyHours('09:00', '21:00') });
+  expect(await runJobsAndCountNotifications()).toBe(1);
 });
 
 test('a removed watch does not notify', async ({

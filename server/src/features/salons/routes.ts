@@ -1,10 +1,9 @@
 import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
-import { Salon, SalonInput, SalonPatch, Seat, SeatInput } from '@stylist/domain/salons/schema';
+import { Salon, SalonInput, Seat, SeatInput } from '@stylist/domain/salons/schema';
 import { defineRoute, type Route } from '../../core/http/route';
 import { addSeat } from './add-seat';
 import { createSalon } from './create-salon';
 import { getSalon, listRentedSalons } from './get-salon';
-import { updateSalon } from './update-salon';
 
 export const salonRoutes: Route[] = [
   defineRoute({
@@ -36,16 +35,6 @@ export const salonRoutes: Route[] = [
     response: definePage(Salon),
     handle: ({ deps, actor }) =>
       listRentedSalons(deps.db, actor, deps.clock.now()).then(toSinglePage),
-  }),
-  defineRoute({
-    method: 'PATCH',
-    path: '/salons/:id',
-    summary: 'Change a salon',
-    access: 'salon',
-    params: IdParams,
-    body: SalonPatch,
-    response: Salon,
-    handle: ({ deps, actor, params, body }) => updateSalon(deps, actor, params.id, body),
   }),
   defineRoute({
     method: 'POST',

@@ -2,16 +2,27 @@ import { definePage, IdParams, toSinglePage } from '@stylist/domain/api';
 import { GridQuery, Schedule } from '@stylist/domain/bookings/grid-schema';
 import { Block, BlockInput, Booking, SeatPatch } from '@stylist/domain/bookings/schema';
 import { DateRangeInput, ExceptionInput } from '@stylist/domain/salons/exception-schema';
-import { Seat } from '@stylist/domain/salons/schema';
+import { Salon, SalonPatch, Seat } from '@stylist/domain/salons/schema';
 import { defineRoute, type Route } from '../../core/http/route';
 import { createBlock } from './create-block';
 import { getSchedule } from './get-schedule';
 import { listBookingsOutsideHours } from './list-bookings-outside-hours';
 import { removeBlock } from './remove-block';
 import { removeExceptions, setExceptions } from './set-exceptions';
+import { updateSalon } from './update-salon';
 import { updateSeat } from './update-seat';
 
 export const scheduleRoutes: Route[] = [
+  defineRoute({
+    method: 'PATCH',
+    path: '/salons/:id',
+    summary: 'Change a salon',
+    access: 'salon',
+    params: IdParams,
+    body: SalonPatch,
+    response: Salon,
+    handle: ({ deps, actor, params, body }) => updateSalon(deps, actor, params.id, body),
+  }),
   defineRoute({
     method: 'GET',
     path: '/salons/:id/schedule',

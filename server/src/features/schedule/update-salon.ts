@@ -3,12 +3,16 @@ import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { assertOwnSalon } from '../../core/http/access';
-import { getSalon } from './get-salon';
-import { lockSalon } from './lock-salon';
-import { publishSalonChange } from './publish-salon-change';
-import { assertSalonPrintable, resolvePhotoIds } from './salon-input';
+import { enqueueWatchCheck } from '../bookings/notify-watchers';
+import { getSalon } from '../salons/get-salon';
+import { lockSalon } from '../salons/lock-salon';
+import { publishSalonChange } from '../salons/publish-salon-change';
+import { assertSalonPrintable, resolvePhotoIds } from '../salons/salon-input';
 
-/** Existing bookings keep their price and cutoff, and stay valid outside the new hours. */
+/**
+ * Belongs to this feature because new hours can free watched time. Existing bookings keep their
+ * price and cutoff, and stay valid outside the new hours.
+ */
 export function updateSalon(
   deps: Deps,
   actor: SalonActor,
@@ -29,6 +33,7 @@ export function updateSalon(
       })
       .where('id', '=', salonId)
       .execute();
+    if (hours) await enqueueWatchCheck(tx, salonId);
     await publishSalonChange(tx, salonId);
     return getSalon(tx, actor, salonId, now);
   });
