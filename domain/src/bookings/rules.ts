@@ -31,6 +31,10 @@ export function getAllowedStartRange(now: EpochMs): TimeRange {
   };
 }
 
+export function getEarliestStaffStart(now: EpochMs): EpochMs {
+  return roundDownToDay(now) - MAX_DAYS_BACK_FOR_STAFF * DAY_MS;
+}
+
 export type BookingTimeViolation =
   'start_too_old' | 'start_too_soon' | 'start_too_far' | 'outside_opening_hours';
 
@@ -56,7 +60,7 @@ export function findBookingTimeViolation(
 ): BookingTimeViolation | null {
   const allowedStarts = getAllowedStartRange(now);
   if (side === 'hairdresser' && range.start < allowedStarts.start) return 'start_too_soon';
-  if (range.start < roundDownToDay(now) - MAX_DAYS_BACK_FOR_STAFF * DAY_MS) return 'start_too_old';
+  if (range.start < getEarliestStaffStart(now)) return 'start_too_old';
   if (range.start >= allowedStarts.end) return 'start_too_far';
   return findHoursViolation(calendar, range, now, side);
 }

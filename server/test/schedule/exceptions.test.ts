@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { requireSuccess } from '../support/api-client';
 import { fetchBooking, requestException } from '../support/booking-requests';
 import { createBooking, requestBooking, type TestSalon, type TestUser } from '../support/builders';
 import { interleaveRequests } from '../support/interleave-requests';
@@ -34,6 +35,15 @@ test('one request closes a range of dates, both ends included', async ({ salon, 
     '2027-01-17 20:45': CLOSED,
     '2027-01-18 09:00': 'success',
   });
+});
+
+test('staff get the exceptions of past dates to which they can still move a booking', async ({
+  salon,
+}) => {
+  const exception = { date: '2026-12-31', hours: { open: '09:00', close: '03:00' } };
+  await requireSuccess(requestException(salon, exception.date, { hours: exception.hours }));
+
+  expect((await salon.staff.get(`/salons/${salon.id}`)).body.exceptions).toEqual([exception]);
 });
 
 test('other hours replace both the weekly hours and an earlier exception', async ({

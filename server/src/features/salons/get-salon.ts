@@ -1,3 +1,4 @@
+import { getEarliestStaffStart } from '@stylist/domain/bookings/rules';
 import { requireFound } from '@stylist/domain/refusals';
 import type { OpeningCalendar } from '@stylist/domain/salons/opening-hours';
 import type { Salon } from '@stylist/domain/salons/schema';
@@ -31,6 +32,8 @@ async function listSalons(
   filter: Expression<boolean>,
   now: EpochMs,
 ): Promise<Salon[]> {
+  // Staff can move past bookings, whose price depends on the hours that applied then.
+  const earliestStart = actor.role === 'salon_staff' ? getEarliestStaffStart(now) : now;
   const rows = await db
     .selectFrom('salons')
     .select(SALON_SUMMARY_COLUMNS)
@@ -39,7 +42,7 @@ async function listSalons(
     .select([
       IS_SALON_LISTED.as('active'),
       selectSeats().as('seats'),
-      selectExceptions(toInstant(now), 'infinity').as('exceptions'),
+      selectExceptions(toInstant(earliestStart), 'infinity').as('exceptions'),
       selectOpenApplication(actor.userId).as('application'),
       sql<boolean>`id in ${selectRentedSalonIds(actor.userId, now)}`.as('isRenter'),
     ])
