@@ -116,6 +116,19 @@ test.for([
   },
 );
 
+test('the unbilled total during a correction includes its adjustments and its payment', async ({
+  salon,
+  renter,
+}) => {
+  await enterBooking(salon, renter, '2026-12-10 10:00');
+  const [invoice] = await issueInvoices(salon, buildAdjustments(renter, 800));
+  await setInvoicePaid(salon, invoice.id);
+  await cancelInvoice(salon, invoice.id);
+  await enterBooking(salon, renter, '2026-12-11 10:00', 1);
+
+  expect((await renter.get('/me/deletion-preview')).body).toMatchObject({ unbilledYen: 500 });
+});
+
 test('a payment carries through a second correction', async ({ salon, renter, invoice }) => {
   await setInvoicePaid(salon, invoice.id);
   await cancelInvoice(salon, invoice.id);
