@@ -9,24 +9,44 @@ import type { Job } from '../../core/jobs/job';
 import { MAIL_MAX_ATTEMPTS, sendMail, type MailContent } from '../../core/mail/send-mail';
 import { findUser } from '../auth/get-user';
 
+function describeBalance(invoice: StoredInvoice, language: Language): string {
+  const balanceYen = getBalanceYen(invoice);
+  const amount = formatYen(Math.abs(balanceYen));
+  const dueDate = formatFullDate(invoice.dueDate, language);
+  const sentences = {
+    ja: {
+      due: `${dueDate}までに ${amount} をお振り込みください。`,
+      settled: 'お振り込みは不要です。',
+      refund: `お振り込みは不要です。差額の ${amount} はサロンから返金されます。`,
+    },
+    en: {
+      due: `Please transfer ${amount} by ${dueDate}.`,
+      settled: 'There is nothing to transfer.',
+      refund: `There is nothing to transfer. The salon owes you a refund of ${amount}.`,
+    },
+  }[language];
+  if (balanceYen === 0) return sentences.settled;
+  return balanceYen > 0 ? sentences.due : sentences.refund;
+}
+
 function buildInvoiceMail(invoice: StoredInvoice, language: Language): MailContent {
   const { salonName } = invoice.issuer;
   const month = formatMonth(invoice.month, language);
   const total = formatYen(invoice.totalYen);
-  const dueDate = formatFullDate(invoice.dueDate, language);
   const replaced =
     invoice.replacesNumber === null ? null : formatInvoiceNumber(invoice.replacesNumber);
   const prepaid = invoice.prepaidYen > 0 ? formatYen(invoice.prepaidYen) : null;
-  const remainder = formatYen(Math.max(getBalanceYen(invoice), 0));
+  const balanceText = describeBalance(invoice, language);
   const path = `/invoices/${invoice.id}/pdf`;
   return {
     ja: {
       subject: `【ご請求】${salonName} ${month}分`,
       paragraphs: [
         `${salonName} から${month}分の請求書が届きました。`,
-        `ご請求金額は ${total}（税込）、お支払期限は${dueDate}です。`,
+        `ご請求金額は ${total}（税込）です。`,
         ...(replaced ? [`この請求書は ${replaced} を訂正するものです。`] : []),
-        ...(prepaid ? [`ご入金済みの ${prepaid} を差し引いたお振込額は ${remainder} です。`] : []),
+        ...(prepaid ? [`${prepaid} はご入金済みです。`] : []),
+        balanceText,
       ],
       link: { label: '請求書を開く', path },
     },
@@ -34,11 +54,10 @@ function buildInvoiceMail(invoice: StoredInvoice, language: Language): MailConte
       subject: `Invoice from ${salonName} for ${month}`,
       paragraphs: [
         `${salonName} has sent you an invoice for ${month}.`,
-        `The total is ${total} including tax, due on ${dueDate}.`,
+        `The total is ${total} including tax.`,
         ...(replaced ? [`It replaces invoice ${replaced}.`] : []),
-        ...(prepaid
-          ? [`After the ${prepaid} already paid, ${remainder} is left to transfer.`]
-          : []),
+        ...(prepaid ? [`You have already paid ${prepaid}.`] : []),
+        balanceText,
       ],
       link: { label: 'Open the invoice', path },
     },
