@@ -1,7 +1,9 @@
 import type { RepeatOption } from '@stylist/domain/bookings/change-schema';
+import type { Booking } from '@stylist/domain/bookings/schema';
 import { expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import {
+  fetchBooking,
   requestCancellation,
   requestChange,
   requestException,
@@ -83,6 +85,25 @@ test.for([
     expect(await listUpcomingStarts(renter)).toEqual(expected.map(toJst));
   },
 );
+
+test('cancelling the rest from a past week keeps the repeats that have started', async ({
+  server,
+  salon,
+  renter,
+}) => {
+  const booking = await createBooking(renter, salon.seatId, FIRST_START);
+  const { items } = await requireSuccess(requestRepeats(renter, booking, LATER_STARTS));
+  server.clock.setTime(toJst(STARTS[2]));
+
+  await requestCancellation(salon.staff, booking, { reason: '点検', includeLaterRepeats: true });
+
+  const repeats = await Promise.all(items.map((item: Booking) => fetchBooking(renter, item)));
+  expect(repeats.map(({ status }) => status)).toEqual([
+    'completed',
+    'confirmed',
+    'cancelled_by_salon',
+  ]);
+});
 
 test('cancelling the rest skips a repeat that is being cancelled concurrently', async ({
   server,

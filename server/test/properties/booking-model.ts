@@ -42,6 +42,7 @@ export function createBookingModel(initial: { week: Week; terms: Terms; nowSecon
   const listConfirmed = () => bookings.filter(({ isCancelled }) => !isCancelled);
   const countDaysAhead = (slot: number) => getDay(slot) - getDay(nowSeconds / SLOT_SECONDS);
   const isTooSoon = (slot: number) => slot * SLOT_SECONDS < nowSeconds + 15 * 60;
+  const hasStarted = (span: Span) => span.start * SLOT_SECONDS <= nowSeconds;
   const hasEnded = (span: Span) => getEnd(span) * SLOT_SECONDS <= nowSeconds;
   const isPastDeadline = (booking: ModelBooking) => nowSeconds > getDeadlineSeconds(booking);
   const getBusinessDay = (slot: number) => calendar.findOpeningDay(slot) ?? getDay(slot);
@@ -117,7 +118,7 @@ export function createBookingModel(initial: { week: Week; terms: Terms; nowSecon
     const { isCancelled, seriesIndex = -1, start } = bookings[bookingIndex];
     if (isCancelled) return 'booking_already_cancelled';
     const laterRepeats = listConfirmed().filter(
-      (other) => other.seriesIndex === seriesIndex && other.start > start,
+      (other) => other.seriesIndex === seriesIndex && other.start > start && !hasStarted(other),
     );
     const targets = [bookings[bookingIndex], ...(includeLaterRepeats ? laterRepeats : [])];
     if (!isStaff && targets.some(isPastDeadline)) return 'cancel_deadline_passed';

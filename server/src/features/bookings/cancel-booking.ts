@@ -1,6 +1,7 @@
 import { hasCancelDeadlinePassed } from '@stylist/domain/bookings/rules';
 import type { Booking, CancelInput } from '@stylist/domain/bookings/schema';
 import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
+import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { NotNull } from 'kysely';
 import type { PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
@@ -59,9 +60,11 @@ export async function cancelBookings(
     await enqueueWatchCheck(tx, salonId);
 }
 
+/** Omits repeats that have started, because cancelling them would remove used time from the bill. */
 async function lockLaterRepeats(
   tx: Transaction,
   { salonId, seriesId, startAt }: Booking,
+  now: EpochMs,
 ): Promise<BookingReference[]> {
   // A repeat can be on any seat, and must not be moved or cancelled after it is listed.
   await lockAllSeats(tx, salonId);
@@ -71,6 +74,7 @@ async function lockLaterRepeats(
     .where('seriesId', '=', seriesId)
     .where('status', '=', 'confirmed')
     .where('startAt', '>', startAt)
+    .where('startAt', '>', toInstant(now))
     .execute();
 }
 
@@ -84,7 +88,7 @@ export function cancelBooking(
     const first = await getBooking(tx, actor, bookingId, now);
     const bookings = [
       first,
-      ...(input.includeLaterRepeats ? await lockLaterRepeats(tx, first) : []),
+      ...(input.includeLaterRepeats ? await lockLaterRepeats(tx, first, now) : []),
     ];
 
     await lockSeats(
