@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { requireSuccess } from '@stylist/server/test/support/api-client';
+import { enterBooking } from '@stylist/server/test/support/billing-builders';
 import { createBooking } from '@stylist/server/test/support/builders';
 import { SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
@@ -53,6 +54,24 @@ test('a renter cancels a booking that staff entered in two taps, despite the cut
 
   expect(tapCount).toBe(2);
 });
+
+for (const [date, expected] of [
+  [TOMORROW, 'If you extend it, the usual cancellation deadline applies: Thu, Jan 7 15:00.'],
+  [TODAY, 'The usual deadline has passed. If you extend it, you can no longer cancel it.'],
+]) {
+  test(`a renter is warned that extending a staff entry on ${date} restores the cutoff`, async ({
+    salon,
+    renter,
+    openAppAs,
+  }) => {
+    const booking = await enterBooking(salon, renter, `${date} 15:00`);
+    const page = await openAppAs(renter, `/bookings/${booking.id}`);
+
+    await tapButton(page, 'Add 15 min');
+
+    await expect(page.getByText(expected)).toBeVisible();
+  });
+}
 
 test('staff add an overrun past closing in two taps, and the history lists it', async ({
   server,

@@ -150,6 +150,7 @@ function CutoffWarning({ booking }: { booking: Booking }): ReactNode {
   const now = useNow();
   if (!booking.isCutoffWaived || hasCancelDeadlinePassed(booking, now)) return null;
   const deadline = getCancelDeadline(Date.parse(booking.startAt), booking.cancelCutoffHours);
+  if (now > deadline) return <Notice tone="warn" message={t('extend.cutoffPassed')} />;
   const message = t('extend.cutoffApplies', { deadline: formatDateTime(deadline, language) });
   return <Notice tone="warn" message={message} />;
 }
