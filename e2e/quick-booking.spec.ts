@@ -115,6 +115,30 @@ test.describe('taken time', () => {
     expect([watchTapCount, removalTapCount]).toEqual([2, 2]);
   });
 
+  test('is watched for the searched time in three taps from the nearest free times', async ({
+    salon,
+    renter,
+    openAppAs,
+  }) => {
+    for (const seatId of salon.seatIds) {
+      await salon.staff.post('/blocks', { seatId, startAt: toJst(`${TOMORROW} 09:30`), slots: 12 });
+    }
+    const page = await openAppAs(renter, '/search');
+    await submitTimeFilter(page);
+
+    const tapCount = await countTaps(page, async () => {
+      await tapButton(page, 'Choose a seat to wait for');
+      await getCell(page, 'A', '9:30').click();
+      await tapButton(page, 'Tell me if this frees up');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    });
+
+    expect(tapCount).toBe(3);
+    expect((await renter.get('/seat-watches')).body.items).toMatchObject([
+      { startAt: toJst(`${TOMORROW} 10:00`), endAt: toJst(`${TOMORROW} 11:15`) },
+    ]);
+  });
+
   test('that becomes free opens in the picker on the watched seat and range', async ({
     server,
     salon,

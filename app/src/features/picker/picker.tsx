@@ -33,6 +33,7 @@ import {
   clampToBookableDate,
   findSearchedSelection,
   getInitialTime,
+  getSearchedRange,
   type SearchedTime,
 } from './searched-time';
 import { usePickerTranslation } from './translations';
@@ -178,7 +179,12 @@ export function Picker({
       <DateStrip firstDate={today} lastDate={lastDate} value={date} onChange={changeDate} />
       {renderGrid()}
       {day && timeToWatch && (
-        <WatchSheet day={day} takenTime={timeToWatch} onClose={() => setTimeToWatch(null)} />
+        <WatchSheet
+          day={day}
+          takenTime={timeToWatch}
+          searchedRange={getSearchedRange(preselectedTime)}
+          onClose={() => setTimeToWatch(null)}
+        />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   type EpochMs,
   type IsoDate,
 } from '@stylist/domain/time/jst';
+import type { TimeRange } from '@stylist/domain/time/ranges';
 import { createSlotRange } from '@stylist/domain/time/slots';
 import { IsoDateField, SlotCount, StartTimeField } from '@stylist/domain/validation/time-fields';
 import { type } from 'arktype';
@@ -20,6 +21,11 @@ export type SearchedTime = Partial<TimeFilter & { seatId: string }>;
 export function toSearchedTime({ seatId, startAt, slots }: SeatTimeInput): SearchedTime {
   const start = Date.parse(startAt);
   return { date: getJstDate(start), start: getJstTimeOfDay(start), slots, seatId };
+}
+
+/** Returns null unless the date, the start and the length were all searched for. */
+export function getSearchedRange({ date, start, slots }: SearchedTime): TimeRange | null {
+  return date && start && slots ? createSlotRange(combineDateAndTime(date, start), slots) : null;
 }
 
 function discardErrors<Value>(result: Value | type.errors): Value | undefined {

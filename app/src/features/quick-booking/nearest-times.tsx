@@ -1,6 +1,8 @@
 import type { TimeSuggestions } from '@stylist/domain/search/schema';
 import { formatDateTimeRange, formatYen } from '@stylist/domain/text/format';
 import { parseRange } from '@stylist/domain/time/ranges';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
@@ -10,15 +12,21 @@ import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/flex';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
+import { getPickerPath, type SearchedTimeParams } from '../salons/salon-paths';
 import type { SalonTime } from './quick-book-sheet';
 import { useQuickBookingTranslation } from './translations';
 
 interface NearestTimesProps {
   suggestions: TimeSuggestions[];
+  searchedTime: SearchedTimeParams;
   onSelect: (salonTime: SalonTime) => void;
 }
 
-export function NearestTimes({ suggestions, onSelect }: NearestTimesProps): ReactNode {
+export function NearestTimes({
+  suggestions,
+  searchedTime,
+  onSelect,
+}: NearestTimesProps): ReactNode {
   const t = useQuickBookingTranslation();
   const language = useLanguage();
   return (
@@ -39,6 +47,12 @@ export function NearestTimes({ suggestions, onSelect }: NearestTimesProps): Reac
               onPress={() => onSelect({ salon, time })}
             />
           ))}
+          <Button
+            variant="text"
+            icon={Bell}
+            label={t('suggestions.watch')}
+            onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
+          />
         </Card>
       ))}
     </Section>

@@ -7,6 +7,7 @@ const ja = {
   suggestions: {
     title: '近い時間の空き',
     description: '契約済みのサロンで、この時間なら予約できます。',
+    watch: '空きを待つ席を選ぶ',
   },
 } as const;
 
@@ -17,6 +18,7 @@ const en: EnglishTranslation<typeof ja> = {
   suggestions: {
     title: 'Nearest free times',
     description: 'Your contracted salons are free at these times instead.',
+    watch: 'Choose a seat to wait for',
   },
 };
 

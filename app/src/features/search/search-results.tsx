@@ -13,7 +13,7 @@ import { QuickBookButton } from '../quick-booking/quick-book-button';
 import { QuickBookSheet, type SalonTime } from '../quick-booking/quick-book-sheet';
 import { RelationshipBadge } from '../salons/relationship-badge';
 import { SalonCard, SalonCardSkeleton, type SalonCardProps } from '../salons/salon-card';
-import { hasFilters, type SearchFilters } from './filters';
+import { hasFilters, toTimeParams, type SearchFilters } from './filters';
 import { FreeTimeLine } from './free-time-line';
 import { useSalonSearch } from './queries';
 import { isSalonSelected, toggleSalon } from './salon-selection';
@@ -90,7 +90,11 @@ export function SearchResults({
 
   const header =
     suggestions.length > 0 ? (
-      <NearestTimes suggestions={suggestions} onSelect={setTimeToBook} />
+      <NearestTimes
+        suggestions={suggestions}
+        searchedTime={toTimeParams(filters.time)}
+        onSelect={setTimeToBook}
+      />
     ) : (
       nextStep && <NextStepCard {...nextStep} />
     );

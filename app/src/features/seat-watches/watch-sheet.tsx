@@ -1,6 +1,6 @@
 import { formatDate, formatTimeOnDate } from '@stylist/domain/text/format';
 import type { EpochMs } from '@stylist/domain/time/jst';
-import { overlapsRange, parseRange } from '@stylist/domain/time/ranges';
+import { overlapsRange, parseRange, type TimeRange } from '@stylist/domain/time/ranges';
 import { countSlots, SLOT_MS } from '@stylist/domain/time/slots';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
@@ -22,22 +22,24 @@ import { useSeatGridTranslation } from '../seat-grid/translations';
 import { useCreateSeatWatch, useSeatWatches } from './queries';
 import { useSeatWatchesTranslation } from './translations';
 import { WatchList } from './watch-list';
+import { getInitialWatchRange } from './watchable-range';
 
 interface WatchSheetProps {
   day: GridDay;
   takenTime: Selection;
+  searchedRange: TimeRange | null;
   onClose: () => void;
 }
 
 /** Asks for a notification when `takenTime`, or a part of it, becomes free. */
-export function WatchSheet({ day, takenTime, onClose }: WatchSheetProps): ReactNode {
+export function WatchSheet({ day, takenTime, searchedRange, onClose }: WatchSheetProps): ReactNode {
   const t = useSeatWatchesTranslation();
   const tGrid = useSeatGridTranslation();
   const tSchedule = useScheduleTranslation();
   const language = useLanguage();
   const creation = useCreateSeatWatch();
   const { seatId, range: bounds } = takenTime;
-  const [range, setRange] = useState(bounds);
+  const [range, setRange] = useState(getInitialWatchRange(bounds, searchedRange));
   const existingWatches = (useSeatWatches().data?.items ?? []).filter(
     (watch) => watch.seatId === seatId && overlapsRange(parseRange(watch), bounds),
   );

@@ -11,3 +11,12 @@ export function findWatchableRange(day: GridDay, taken: TimeRange): TimeRange | 
   const end = Math.min(upcoming.end, openWindow.end, createSlotRange(start, MAX_SLOTS).end);
   return start < end && start < day.allowedStarts.end ? { start, end } : null;
 }
+
+/** A watch fires only when all of its time is free, so it starts as narrow as the search allows. */
+export function getInitialWatchRange(watchable: TimeRange, searched: TimeRange | null): TimeRange {
+  if (!searched || !overlapsRange(watchable, searched)) return watchable;
+  return {
+    start: Math.max(watchable.start, searched.start),
+    end: Math.min(watchable.end, searched.end),
+  };
+}
