@@ -50,6 +50,19 @@ test("recording the notice clears the roster's warning", async ({ server, salon,
   await expect(card).toContainText('Jan 6, 2027');
 });
 
+test('an empty roster leads to Applicants without mounting the tabs again', async ({
+  salon,
+  openAppAs,
+}) => {
+  const page = await openAppAs(salon.staff, '/salon');
+
+  await page.getByRole('button', { name: 'Renter roster' }).click();
+  await page.getByRole('button', { name: 'View applicants' }).click();
+
+  await expect(page).toHaveURL(/\/applicants$/);
+  await expect(page.getByRole('tab', { name: 'Applicants', includeHidden: true })).toHaveCount(1);
+});
+
 test('the charts can be read as text', async ({ server, salon, openAppAs }) => {
   await enterBooking(salon, await createRenter(server, salon), '2026-12-10 10:00');
   const page = await openAppAs(salon.staff, '/salon/usage?month=2026-12');

@@ -28,7 +28,7 @@ export function RosterScreen(): ReactNode {
             icon={ClipboardList}
             title={t('empty.title')}
             body={t('empty.body')}
-            action={{ label: t('empty.action'), onPress: () => router.navigate('/applicants') }}
+            action={{ label: t('empty.action'), onPress: () => router.dismissTo('/applicants') }}
           />
         }
       />
