@@ -2,8 +2,8 @@ import type { Schedule } from '@stylist/domain/bookings/grid-schema';
 import { getLastBookableDate } from '@stylist/domain/bookings/rules';
 import {
   addDays,
-  addMonths,
   getJstDate,
+  getLastDateOfMonth,
   getMonth,
   getStartOfDay,
   type EpochMs,
@@ -87,5 +87,5 @@ export function getStripBounds(
   const lastDate = getLastBookableDate(now);
   if (firstDate <= date && date <= lastDate) return { firstDate, lastDate };
   const month = getMonth(date);
-  return { firstDate: `${month}-01`, lastDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+  return { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
 }

@@ -10,10 +10,10 @@ import { Column, Row } from '../../ui/layout/flex';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACE } from '../../ui/theme';
+import { DISPLAYED_WEEKDAYS } from '../salons/weekly-hours';
 import { calculateUsePercent } from './chart-scales';
 import { useUsageTranslation } from './translations';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 // No opacity between 0.35 and 0.75 is used, because neither text color has a contrast of 4.5 on it.
 const SHADE_OPACITIES = [0.04, 0.16, 0.35, 0.75, 1];
 
@@ -53,7 +53,7 @@ function HeatMap({ seatUse }: SeatUseProps): ReactNode {
     <View style={styles.map}>
       <Row aria-hidden style={styles.map}>
         <View style={styles.hourLabel} />
-        {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+        {DISPLAYED_WEEKDAYS.map((weekday) => (
           <Text
             key={weekday}
             variant="caption"
@@ -78,7 +78,7 @@ function HeatMap({ seatUse }: SeatUseProps): ReactNode {
           >
             {hour}:00
           </Text>
-          {WEEKDAYS_FROM_MONDAY.map((weekday) => {
+          {DISPLAYED_WEEKDAYS.map((weekday) => {
             const cell = seatUse.find((entry) => entry.weekday === weekday && entry.hour === hour);
             return cell ? (
               <HeatCell key={weekday} cell={cell} maxPercent={maxPercent} />

@@ -9,7 +9,7 @@ const HISTORY_MS = 90 * DAY_MS;
 const REFRESH_INTERVAL_SECONDS = 3600;
 
 /** Omits memos and entry instructions, because calendars are often shared. */
-async function listBookingEvents(
+async function listBookingCalendarEvents(
   { db, clock, config }: Deps,
   hairdresserId: string,
 ): Promise<ICalEventData[]> {
@@ -55,7 +55,7 @@ export async function renderCalendarFeed(deps: Deps, token: string): Promise<Buf
     .execute();
 
   const events = [
-    ...(await listBookingEvents(deps, hairdresserId)),
+    ...(await listBookingCalendarEvents(deps, hairdresserId)),
     ...interviews.map((interview) => toInterviewEvent(deps, interview, language)),
   ];
   return Buffer.from(

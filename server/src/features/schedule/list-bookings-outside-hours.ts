@@ -5,9 +5,9 @@ import { parseRange } from '@stylist/domain/time/ranges';
 import type { SalonActor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
 import { assertOwnSalon } from '../../core/http/access';
-import { endsAfter } from '../bookings/seat-time-filters';
-import { selectBookings, toBooking } from '../bookings/select-bookings';
+import { toBooking } from '../bookings/select-bookings';
 import { selectOpeningCalendar } from '../salons/salon-columns';
+import { listUpcomingBookings } from './upcoming-bookings';
 
 /** Lists the upcoming bookings that were left outside the opening hours when those changed. */
 export async function listBookingsOutsideHours(
@@ -22,11 +22,7 @@ export async function listBookingsOutsideHours(
     .select(selectOpeningCalendar(toInstant(now - DAY_MS), 'infinity').as('calendar'))
     .where('id', '=', salonId)
     .executeTakeFirstOrThrow();
-  const rows = await selectBookings(db)
-    .where((eb) => eb.and({ salonId, status: 'confirmed' }))
-    .where(endsAfter(toInstant(now)))
-    .orderBy('startAt')
-    .execute();
+  const rows = await listUpcomingBookings(db, { salonId }, now);
   return rows
     .filter((row) => !isInsideOpeningHours(calendar, parseRange(row)))
     .map((row) => toBooking(row, now));

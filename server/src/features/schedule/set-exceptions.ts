@@ -10,7 +10,6 @@ import {
   DAY_MS,
   getStartOfDay,
   listDates,
-  toInstant,
   type EpochMs,
   type IsoDate,
 } from '@stylist/domain/time/jst';
@@ -21,13 +20,13 @@ import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { assertOwnSalon } from '../../core/http/access';
 import { enqueueWatchCheck } from '../bookings/notify-watchers';
-import { endsAfter } from '../bookings/seat-time-filters';
-import { selectBookings, type BookingRow } from '../bookings/select-bookings';
+import type { BookingRow } from '../bookings/select-bookings';
 import { getOpeningCalendar } from '../salons/get-salon';
 import { lockSalon } from '../salons/lock-salon';
 import { publishSalonChange } from '../salons/publish-salon-change';
 import { lockAllSeats } from '../salons/seats';
 import { resolveConflicts } from './resolve-conflicts';
+import { listUpcomingBookings } from './upcoming-bookings';
 
 /** Lists the upcoming bookings that belong to one of `dates` or run into its opening hours. */
 async function listBookingsOnDates(
@@ -38,11 +37,7 @@ async function listBookingsOnDates(
   now: EpochMs,
 ): Promise<BookingRow[]> {
   const windows = dates.flatMap((date) => getDailyWindow(calendar, date) ?? []);
-  const upcoming = await selectBookings(tx)
-    .where((eb) => eb.and({ salonId, status: 'confirmed' }))
-    .where(endsAfter(toInstant(now)))
-    .orderBy('startAt')
-    .execute();
+  const upcoming = await listUpcomingBookings(tx, { salonId }, now);
   return upcoming.filter(
     (booking) =>
       dates.includes(booking.businessDate) ||
