@@ -1,4 +1,4 @@
-import { useId, type ReactNode, type RefObject } from 'react';
+import { use, useId, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Touchable } from '../../ui/controls/touchable';
@@ -7,6 +7,7 @@ import type { GridEntry } from './grid-day';
 import { getVerticalBounds, ROW_HEIGHT } from './grid-layout';
 import type { IndexSpan } from './grid-rows';
 import { GridText } from './grid-text';
+import { RowHeightContext } from './row-height-context';
 import { getFocusProps } from './use-roving-focus';
 
 // A long entry is drawn in sections of about a phone's viewport. Each repeats the text, so that
@@ -48,9 +49,9 @@ export function EntryBlock({
   onPress,
 }: EntryBlockProps): ReactNode {
   const styles = useStyles();
-  const bounds = getVerticalBounds(rowSpan);
+  const bounds = getVerticalBounds(rowSpan, use(RowHeightContext));
   const color = kind === 'booking' ? 'primary' : 'muted';
-  const lineCount = rowSpan.first === rowSpan.last ? 1 : 2;
+  const lineCount = bounds.height < 2 * ROW_HEIGHT ? 1 : 2;
   return (
     <Touchable
       {...getFocusProps(tabStopRef)}
@@ -65,7 +66,7 @@ export function EntryBlock({
             <GridText color={color} bold={kind !== 'taken'} numberOfLines={lineCount}>
               {title}
             </GridText>
-            {kind !== 'taken' && (
+            {kind !== 'taken' && bounds.height >= ROW_HEIGHT && (
               <GridText color={color} numberOfLines={lineCount}>
                 {rangeText}
               </GridText>

@@ -1,6 +1,6 @@
 import { formatTimeOnDate } from '@stylist/domain/text/format';
 import { HOUR_MS, type IsoDate } from '@stylist/domain/time/jst';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { createThemedStyles, SPACE } from '../../ui/theme';
@@ -8,6 +8,7 @@ import type { GridSeat } from './grid-day';
 import { HEADER_HEIGHT, ROW_HEIGHT, TIME_AXIS_WIDTH } from './grid-layout';
 import type { GridRow } from './grid-rows';
 import { GridText } from './grid-text';
+import { RowHeightContext } from './row-height-context';
 
 // Both axes are mounted whole, so that a fast scroll never outruns them. Screen readers skip
 // them, because the name of every cell includes its seat and time.
@@ -45,6 +46,8 @@ interface TimeAxisProps {
 export const TimeAxis = memo(function TimeAxis({ date, rows }: TimeAxisProps): ReactNode {
   const language = useLanguage();
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
+  const labelInterval = rowHeight < ROW_HEIGHT ? HOUR_MS / 2 : HOUR_MS / 4;
   const times = [...rows.map(({ start }) => start), ...rows.slice(-1).map(({ end }) => end)];
   return (
     <View aria-hidden style={styles.timeAxis}>
@@ -56,9 +59,10 @@ export const TimeAxis = memo(function TimeAxis({ date, rows }: TimeAxisProps): R
             color={isFullHour ? 'ink' : 'muted'}
             bold={isFullHour}
             align="right"
-            style={styles.time}
+            style={[styles.time, { height: rowHeight }]}
           >
-            {formatTimeOnDate(time, date, language).replace(' ', '\n')}
+            {time % labelInterval === 0 &&
+              formatTimeOnDate(time, date, language).replace(' ', '\n')}
           </GridText>
         );
       })}
@@ -77,5 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
   corner: { width: TIME_AXIS_WIDTH },
   seat: { justifyContent: 'center', paddingHorizontal: SPACE.xs },
   timeAxis: { backgroundColor: colors.surface, width: TIME_AXIS_WIDTH },
-  time: { height: ROW_HEIGHT, paddingRight: 6, paddingTop: 2 },
+  time: { paddingRight: 6, paddingTop: 2 },
 }));

@@ -1,25 +1,26 @@
 import { HOUR_MS, type IsoDate } from '@stylist/domain/time/jst';
 import { containsTime } from '@stylist/domain/time/ranges';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../core/clock/use-now';
 import { useLanguage } from '../../core/i18n/language';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { formatGridRange } from './format-grid-range';
-import { ROW_HEIGHT } from './grid-layout';
 import type { GridRow } from './grid-rows';
 import { GridText } from './grid-text';
+import { RowHeightContext } from './row-height-context';
 import { useSeatGridTranslation } from './translations';
 
 export const RowLines = memo(function RowLines({ rows }: { rows: GridRow[] }): ReactNode {
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
   return rows.map(({ index, end }) => (
     <View
       key={index}
       style={[
         styles.rowLine,
         end % HOUR_MS !== 0 && styles.minorLine,
-        { top: (index + 1) * ROW_HEIGHT - 1 },
+        { top: (index + 1) * rowHeight - 1 },
       ]}
     />
   ));
@@ -40,10 +41,14 @@ export const GapSeparators = memo(function GapSeparators({
   const t = useSeatGridTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
   return rows
     .filter(({ kind }) => kind === 'gap')
     .map((row) => (
-      <View key={row.start} style={[styles.gap, { top: row.index * ROW_HEIGHT }]}>
+      <View
+        key={row.start}
+        style={[styles.gap, { top: row.index * rowHeight, height: rowHeight - 1 }]}
+      >
         {Array.from({ length: labelCount }, (_label, index) => (
           <GridText key={index} aria-hidden={index > 0} color="muted" align="center" fill>
             {t('gap', { range: formatGridRange(row, date, language) })}
@@ -55,10 +60,11 @@ export const GapSeparators = memo(function GapSeparators({
 
 export const NowLine = memo(function NowLine({ rows }: { rows: GridRow[] }): ReactNode {
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
   const now = useNow();
   const row = rows.find((candidate) => containsTime(candidate, now));
   if (row?.kind !== 'slot') return null;
-  const top = (row.index + (now - row.start) / (row.end - row.start)) * ROW_HEIGHT;
+  const top = (row.index + (now - row.start) / (row.end - row.start)) * rowHeight;
   return (
     <View testID="now-line" style={[styles.nowLine, { top }]}>
       <View style={styles.nowDot} />
@@ -76,7 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     backgroundColor: colors.canvas,
     flexDirection: 'row',
-    height: ROW_HEIGHT - 1,
   },
   nowLine: { ...FULL_WIDTH, backgroundColor: colors.danger, height: 2, pointerEvents: 'none' },
   nowDot: {

@@ -6,13 +6,7 @@ import { useLanguage } from '../../core/i18n/language';
 import { formatGridRange } from './format-grid-range';
 import { GridCorner, SeatAxis, TimeAxis } from './grid-axes';
 import type { GridDay, GridEntry } from './grid-day';
-import {
-  BOTTOM_PADDING,
-  containsIndex,
-  getVerticalBounds,
-  ROW_HEIGHT,
-  type GridLayout,
-} from './grid-layout';
+import { BOTTOM_PADDING, containsIndex, getVerticalBounds, type GridLayout } from './grid-layout';
 import { GapSeparators, NowLine, RowLines } from './grid-lines';
 import { findRowIndex, getRowSpan, type GridRow } from './grid-rows';
 import { PinnedScrollView } from './pinned-scroll-view';
@@ -52,12 +46,12 @@ export function GridViewport({
 }: GridViewportProps): ReactNode {
   const t = useSeatGridTranslation();
   const language = useLanguage();
-  const { columnWidth, viewport } = layout;
+  const { columnWidth, rowHeight, viewport } = layout;
   const contentWidth = day.seats.length * columnWidth;
   const selectedColumn = day.seats.findIndex(({ id }) => id === selection?.seatId);
   const selectedRows = selection && getRowSpan(rows, selection.range);
   const selectionBounds = selectedRows && {
-    ...getVerticalBounds(selectedRows),
+    ...getVerticalBounds(selectedRows, rowHeight),
     left: selectedColumn * columnWidth,
     width: columnWidth,
   };
@@ -99,7 +93,7 @@ export function GridViewport({
         {...containerProps}
         role="group"
         aria-label={t('label')}
-        style={{ width: contentWidth, height: rows.length * ROW_HEIGHT + BOTTOM_PADDING }}
+        style={{ width: contentWidth, height: rows.length * rowHeight + BOTTOM_PADDING }}
       >
         <RowLines rows={rows} />
         {selectionBounds && (

@@ -1,13 +1,14 @@
 import { containsTime, overlapsRange, type TimeRange } from '@stylist/domain/time/ranges';
-import { memo, useCallback, type ReactNode, type RefObject } from 'react';
+import { memo, use, useCallback, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { createThemedStyles } from '../../ui/theme';
 import { EntryBlock } from './entry-block';
 import { formatGridRange } from './format-grid-range';
 import { findObstacle, type GridDay, type GridEntry, type GridSeat } from './grid-day';
-import { containsIndex, ROW_HEIGHT, type CellPosition } from './grid-layout';
+import { containsIndex, type CellPosition } from './grid-layout';
 import { getRowSpan, type GridRow } from './grid-rows';
+import { RowHeightContext } from './row-height-context';
 import type { SelectionAction } from './selection';
 import { SlotCell, type SlotState } from './slot-cell';
 import { useSeatGridTranslation } from './translations';
@@ -51,6 +52,7 @@ export const SeatColumn = memo(function SeatColumn({
   const t = useSeatGridTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
 
   const pressCell = useCallback(
     (row: GridRow) => {
@@ -117,10 +119,7 @@ export const SeatColumn = memo(function SeatColumn({
   );
   return (
     <View
-      style={[
-        styles.column,
-        { left: columnIndex * width, width, height: rows.length * ROW_HEIGHT },
-      ]}
+      style={[styles.column, { left: columnIndex * width, width, height: rows.length * rowHeight }]}
     >
       {[...elements].map((element) =>
         'id' in element ? renderEntry(element) : renderCell(element),

@@ -1,10 +1,19 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
-import { createThemedStyles, MAX_CONTENT_WIDTH, SPACE } from '../../ui/theme';
-import { createLayout, HEADER_HEIGHT, ROW_HEIGHT, TIME_AXIS_WIDTH, type Size } from './grid-layout';
+import { hasFinePointer } from '../../ui/pointer';
+import { createThemedStyles, MAX_CONTENT_WIDTH, SPACE, useIsWideLayout } from '../../ui/theme';
+import {
+  createLayout,
+  DENSE_ROW_HEIGHT,
+  HEADER_HEIGHT,
+  ROW_HEIGHT,
+  TIME_AXIS_WIDTH,
+  type Size,
+} from './grid-layout';
 import { buildRows } from './grid-rows';
 import { GridViewport, type GridContentProps } from './grid-viewport';
+import { RowHeightContext } from './row-height-context';
 
 const SKELETON_ROW_COUNT = 24;
 
@@ -19,6 +28,7 @@ interface SeatGridProps extends GridContentProps {
 export function SeatGrid({ closedState, notice, ...contentProps }: SeatGridProps): ReactNode {
   const { day, selection } = contentProps;
   const styles = useStyles();
+  const rowHeight = useIsWideLayout() && hasFinePointer() ? DENSE_ROW_HEIGHT : ROW_HEIGHT;
   const [size, setSize] = useState<Size | null>(null);
 
   // Rows that were added for a selection past midnight stay, so that shortening it never scrolls.
@@ -35,11 +45,14 @@ export function SeatGrid({ closedState, notice, ...contentProps }: SeatGridProps
   return (
     <View testID="seat-grid" style={styles.grid} onLayout={updateSize}>
       {size && (
-        <GridViewport
-          {...contentProps}
-          rows={rows}
-          layout={createLayout(size, day.seats.length, rows.length)}
-        />
+        <RowHeightContext value={rowHeight}>
+          <GridViewport
+            key={rowHeight}
+            {...contentProps}
+            rows={rows}
+            layout={createLayout(size, day.seats.length, rows.length, rowHeight)}
+          />
+        </RowHeightContext>
       )}
       <View style={styles.notice}>{notice}</View>
     </View>

@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
 import { ROW_HEIGHT } from './grid-layout';
 import { GridText } from './grid-text';
+import { RowHeightContext } from './row-height-context';
 
 const HANDLE_WIDTH = 64;
 // A finger that aims at the grip often lands just below the selection.
@@ -26,8 +27,8 @@ export function SelectionBlock({
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.frame, bounds]}>
-      <View style={styles.block}>
-        <GridText color="onPrimary" bold numberOfLines={bounds.height > ROW_HEIGHT ? 2 : 1}>
+      <View style={[styles.block, bounds.height < ROW_HEIGHT && styles.shortBlock]}>
+        <GridText color="onPrimary" bold numberOfLines={bounds.height < 2 * ROW_HEIGHT ? 1 : 2}>
           {rangeText}
         </GridText>
         <View style={styles.grip} />
@@ -53,6 +54,7 @@ export function ResizeHandle({
   onDraggingChange,
 }: ResizeHandleProps): ReactNode {
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
   const drag = useRef({ startY: 0, startSlots: 0, requestedSlots: 0 });
 
   function startDrag({ nativeEvent }: GestureResponderEvent): boolean {
@@ -64,7 +66,7 @@ export function ResizeHandle({
 
   function continueDrag({ nativeEvent }: GestureResponderEvent): void {
     const { startY, startSlots } = drag.current;
-    const requestedSlots = startSlots + Math.round((nativeEvent.pageY - startY) / ROW_HEIGHT);
+    const requestedSlots = startSlots + Math.round((nativeEvent.pageY - startY) / rowHeight);
     if (requestedSlots === drag.current.requestedSlots) return;
     drag.current.requestedSlots = requestedSlots;
     onResize(requestedSlots);
@@ -84,7 +86,8 @@ export function ResizeHandle({
         styles.handle,
         {
           left: bounds.left + (bounds.width - HANDLE_WIDTH) / 2,
-          top: bounds.top + bounds.height + HANDLE_OVERHANG - MIN_TOUCH_SIZE,
+          top: bounds.top + bounds.height + HANDLE_OVERHANG - rowHeight,
+          height: rowHeight,
         },
       ]}
     />
@@ -101,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 7,
     paddingVertical: 5,
   },
+  shortBlock: { paddingVertical: 0 },
   grip: {
     alignSelf: 'center',
     backgroundColor: colors.onPrimary,
@@ -109,7 +113,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: 32,
   },
   handle: {
-    height: MIN_TOUCH_SIZE,
     position: 'absolute',
     width: HANDLE_WIDTH,
     ...Platform.select<object>({ web: { cursor: 'ns-resize', touchAction: 'none' } }),

@@ -1,9 +1,9 @@
-import { memo, type ReactNode, type RefObject } from 'react';
+import { memo, use, type ReactNode, type RefObject } from 'react';
 import { Pressable, View } from 'react-native';
 import { createThemedStyles } from '../../ui/theme';
 import type { Obstacle } from './grid-day';
-import { ROW_HEIGHT } from './grid-layout';
 import type { GridRow } from './grid-rows';
+import { RowHeightContext } from './row-height-context';
 import { getFocusProps } from './use-roving-focus';
 
 export type SlotState = 'free' | 'selected' | Obstacle;
@@ -26,6 +26,7 @@ export const SlotCell = memo(function SlotCell({
   onPress,
 }: SlotCellProps): ReactNode {
   const styles = useStyles();
+  const rowHeight = use(RowHeightContext);
   const isFree = state === 'free' || state === 'selected';
   return (
     <Pressable
@@ -35,7 +36,7 @@ export const SlotCell = memo(function SlotCell({
       onPress={() => onPress(row)}
       style={({ pressed }) => [
         styles.cell,
-        { top: row.index * ROW_HEIGHT },
+        { top: row.index * rowHeight, height: rowHeight },
         !isFree && styles.unavailable,
         pressed && styles.pressed,
       ]}
@@ -46,7 +47,7 @@ export const SlotCell = memo(function SlotCell({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { height: ROW_HEIGHT, left: 0, position: 'absolute', right: 0 },
+  cell: { left: 0, position: 'absolute', right: 0 },
   unavailable: {
     alignItems: 'center',
     backgroundColor: colors.sunken,

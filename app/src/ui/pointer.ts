@@ -1,0 +1,3 @@
+export function hasFinePointer(): boolean {
+  return false;
+}
