@@ -49,7 +49,7 @@ export const NOTIFICATION_TYPES: Record<
   },
   interview_moved: {
     subject: 'application',
-    ja: 'ビデオ面談の日時が変わりました',
+    ja: 'ビデオ面談の日時が変更されました',
     en: 'Video interview moved',
   },
   interview_cancelled: {
@@ -78,7 +78,7 @@ export const NOTIFICATION_TYPES: Record<
   },
   seat_freed: {
     subject: 'seat',
-    ja: 'お待ちの時間に空きが出ました',
+    ja: '空き待ちの席が空きました',
     en: 'A time you wanted is free',
   },
   invoice_issued: { subject: 'invoice', ja: '請求書が届きました', en: 'New invoice' },

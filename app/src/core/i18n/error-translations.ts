@@ -5,7 +5,7 @@ import { registerTranslations } from './i18n';
 type ErrorTranslation = Record<RefusalCode | 'network_error', string>;
 
 const ja: ErrorTranslation = {
-  network_error: 'サーバーに接続できません。通信状況を確認して、もう一度お試しください。',
+  network_error: 'サーバーに接続できません。通信環境を確認して、もう一度お試しください。',
   malformed_request: '送信できませんでした。アプリを更新して、もう一度お試しください。',
   validation_failed: '入力内容を確認してください。',
   unauthenticated: 'もう一度ログインしてください。',
@@ -56,7 +56,7 @@ const ja: ErrorTranslation = {
   birth_date_required: '本人確認のため、登録した生年月日を入力してください。',
   salon_name_required: '本人確認のため、登録したサロン名を入力してください。',
   recovery_fact_mismatch: '登録されている内容と一致しません。',
-  account_suspended: 'このアカウントは利用停止中です。運営者にお問い合わせください。',
+  account_suspended: 'このアカウントは利用停止中です。運営にお問い合わせください。',
   party_unavailable: '相手のアカウントは現在利用できません。',
   owner_required: 'この操作は、サロンのオーナーのみ行えます。',
   handover_required: '先に、ほかのスタッフへオーナーを引き継いでください。',

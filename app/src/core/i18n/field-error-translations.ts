@@ -2,7 +2,7 @@ import type { FieldErrorCode } from '@stylist/domain/validation/field-errors';
 import { registerTranslations } from './i18n';
 
 const ja: Record<FieldErrorCode, string> = {
-  required: '入力してください',
+  required: '必須項目です',
   invalid: '入力内容を確認してください',
   too_long: '{{max}}文字以内で入力してください',
   too_short: '{{min}}文字以上で入力してください',

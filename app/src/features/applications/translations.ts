@@ -6,7 +6,7 @@ const ja = {
       sent: '送信済み',
       interview_scheduled: '面談予定',
       offered: '署名待ち',
-      contracted: '契約中',
+      contracted: '契約済み',
       ended: '契約終了',
       declined: '見送り',
       withdrawn: '取り下げ',
@@ -15,7 +15,7 @@ const ja = {
       sent: '未対応',
       interview_scheduled: '面談予定',
       offered: '署名待ち',
-      contracted: '契約中',
+      contracted: '契約済み',
       ended: '契約終了',
       declined: '見送り',
       withdrawn: '辞退',
@@ -49,7 +49,7 @@ const ja = {
   applicants: {
     title: '応募者',
     stageLabel: '応募の状況',
-    stages: { pending: '選考中', contracted: '契約中', closed: '終了' },
+    stages: { pending: '選考中', contracted: '契約済み', closed: '終了' },
     experience: '経験{{count}}年',
     deletedName: '退会したユーザー',
     deletedNote: '応募者が退会したため、履歴書は削除されました。',
@@ -59,7 +59,7 @@ const ja = {
         body: '美容師から応募が届くと、履歴書と一緒にここに表示されます。',
       },
       contracted: {
-        title: '契約中の美容師はいません',
+        title: '契約済みの美容師はいません',
         body: '応募者が契約書に署名すると、ここに表示されます。',
       },
       closed: {

@@ -46,7 +46,7 @@ const ja = {
   invoiced: {
     hairdresser: '請求済みのため、この予約は変更できません。誤りがあれば、サロンにご連絡ください。',
     salon_staff:
-      '請求済みのため、この予約は変更できません。変更するには、先に請求書を取り消してください。',
+      '請求済みのため、この予約は変更できません。変更するには、先に請求書を訂正してください。',
     open: '請求書を見る',
   },
   cancel: {
@@ -56,7 +56,7 @@ const ja = {
     title: 'この予約を取り消しますか？',
     reason: 'キャンセルの理由',
     reasonHint: '美容師に通知されます。',
-    includeLaterRepeats: '翌週以降のくり返しも取り消す',
+    includeLaterRepeats: '翌週以降の繰り返しも取り消す',
     confirm: '予約を取り消す',
     confirmSeries: 'この回以降をすべて取り消す',
     done: '予約を取り消しました',
@@ -114,7 +114,7 @@ const en: EnglishTranslation<typeof ja> = {
   invoiced: {
     hairdresser:
       'This booking has been invoiced and can’t be changed. Tell the salon if it’s wrong.',
-    salon_staff: 'This booking has been invoiced. To change it, cancel the invoice first.',
+    salon_staff: 'This booking has been invoiced. To change it, correct the invoice first.',
     open: 'View the invoice',
   },
   cancel: {

@@ -15,20 +15,20 @@ const ja = {
   },
   address: {
     title: '連携用URL',
-    description: 'このURLを知っている人は、予定を見られます。人には教えないでください。',
+    description: 'このURLを知っている人は、予定を見られます。ほかの人には教えないでください。',
     copy: 'URLをコピー',
     copied: 'URLをコピーしました',
   },
   replace: {
-    action: 'URLを作り直す',
-    title: 'URLを作り直しますか？',
-    body: '今のURLは使えなくなります。新しいURLをカレンダーに登録し直してください。',
+    action: 'URLを再発行する',
+    title: 'URLを再発行しますか？',
+    body: '現在のURLは使えなくなります。新しいURLをカレンダーに登録し直してください。',
     confirm: '新しいURLにする',
   },
   disable: {
-    action: '連携をやめる',
-    title: '連携をやめますか？',
-    body: '今のURLは使えなくなり、カレンダーは更新されなくなります。',
+    action: '連携を解除する',
+    title: '連携を解除しますか？',
+    body: '現在のURLは使えなくなり、カレンダーは更新されなくなります。',
     confirm: 'URLを無効にする',
   },
 } as const;

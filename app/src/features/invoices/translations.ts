@@ -44,7 +44,7 @@ const ja = {
     refund: '入金額が請求額を上回っています。差額の{{amount}}はサロンから返金します。',
   },
   openReplacement: '新しい請求書を見る',
-  pdf: { open: 'PDFを開く', title: '請求書PDF', cancelledTitle: '請求書PDF（取消済み）' },
+  pdf: { open: 'PDFを開く', title: '請求書（PDF）', cancelledTitle: '請求書（PDF・取消済み）' },
   payment: {
     markPaid: '入金済みにする',
     markUnpaid: '未入金に戻す',

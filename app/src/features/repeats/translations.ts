@@ -1,7 +1,7 @@
 import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i18n';
 
 const ja = {
-  title: '毎週くり返す',
+  title: '毎週繰り返す',
   description: '同じ席・同じ時間（{{range}}）を、60日先まで予約できます。',
   statuses: { booked: '自分の予約あり', taken: '空きなし', closed: '営業時間外' },
   notCancellable: '{{date}}（キャンセル不可）',

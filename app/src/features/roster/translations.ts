@@ -14,11 +14,11 @@ const ja = {
   licenceSeenOn: '免許証の確認日',
   noticeFiledOn: '保健所への届出日',
   notRecorded: '未記録',
-  clearDate: '{{label}}を消す',
+  clearDate: '{{label}}を削除',
   datesOnly: '記録するのは日付だけです。診断書などの内容は保存しません。未記録でも予約はできます。',
   empty: {
     title: '契約した美容師はまだいません',
-    body: '契約が結ばれると、名簿に自動で載ります。',
+    body: '契約が結ばれると、自動で名簿に追加されます。',
     action: '応募者を見る',
   },
 } as const;

@@ -49,7 +49,7 @@ const ja = {
     rules: '利用ルール',
     rulesPlaceholder: '例：薬剤の持ち込み可。タオルは無料で使えます。',
     contractTerms: '契約条項',
-    contractTermsHint: '契約を提示するときに、相手ごとに調整できます。',
+    contractTermsHint: '契約書を送るときに、相手ごとに調整できます。',
     sampleNotice:
       'この契約条項はサンプルです。サロンの実情に合わせて書き換え、必要に応じて専門家に確認してください。',
   },

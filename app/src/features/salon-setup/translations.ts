@@ -50,7 +50,7 @@ const ja = {
     inactive: '停止中',
     limit: '席は、停止中のものを含めて{{max}}席までです',
     empty: { title: '席がまだありません', body: '貸し出すセット面を、1席ずつ追加してください。' },
-    cancelAndDeactivate: '予約を取り消して受付を停止',
+    cancelAndDeactivate: '予約をキャンセルして受付を停止',
   },
 } as const;
 

@@ -35,7 +35,7 @@ const ja = {
     apply: '応募する',
     signContract: '契約書に署名する',
     book: '席を予約する',
-    viewApplication: '応募状況を見る',
+    viewApplication: '応募の状況を見る',
   },
   hints: {
     apply: '応募して契約すると、席を予約できます',
