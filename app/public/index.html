@@ -12,7 +12,7 @@
     <meta name="theme-color" content="#121316" media="(prefers-color-scheme: dark)" />
     <meta
       name="description"
-      content="フリーランス美容師のための面貸し予約。応募から面接、契約、15分単位の予約まで。"
+      content="フリーランス美容師のための面貸し予約。応募から面談、契約、15分単位の予約まで。"
     />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
@@ -23,6 +23,7 @@
       }
       body {
         background: #f7f5f1;
+        line-break: strict;
         overflow: hidden;
       }
       #root {

@@ -1,6 +1,21 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { TEXT_STYLES, useColors, type ColorName } from './theme';
+
+export const MAX_FONT_SCALE = 2;
+const MAX_PINNED_FONT_SCALE = 1.4;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the font scale in a part that does not scroll, so that it leaves room for the content. */
+export function PinnedTextScope({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -21,13 +36,17 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       {...props}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        align === 'center' && styles.balanced,
         bold && { fontWeight: '700' },
         fill && { flex: 1 },
         style,
@@ -35,3 +54,10 @@ export function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Japanese has no spaces, so a browser otherwise breaks centered lines inside words.
+  balanced: {
+    ...Platform.select<object>({ web: { textWrap: 'balance', wordBreak: 'auto-phrase' } }),
+  },
+});

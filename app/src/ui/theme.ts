@@ -25,6 +25,8 @@ const LIGHT_COLORS = {
   danger: '#B3261E',
   dangerSoft: '#FBE9E7',
   scrim: '#1C1B1F73',
+  thumb: '#FFFFFF',
+  track: '#22407A',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -48,6 +50,8 @@ const DARK_COLORS: Colors = {
   danger: '#F4A9A3',
   dangerSoft: '#41201D',
   scrim: '#000000A6',
+  thumb: '#FFFFFF',
+  track: '#5580DB',
 };
 
 /** Pairs of a text color and the background on which it has sufficient contrast. */

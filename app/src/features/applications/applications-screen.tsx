@@ -37,7 +37,6 @@ export function ApplicationsScreen(): ReactNode {
                 body={t('list.emptyBody')}
                 action={{
                   label: t('list.findSalons'),
-                  variant: 'filled',
                   onPress: () => router.navigate('/search'),
                 }}
               />

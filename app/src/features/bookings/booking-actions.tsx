@@ -37,7 +37,7 @@ export function HairdresserActions({ booking, now, children }: BookingActionsPro
   return (
     <>
       {isUpcoming && (
-        <Row gap="sm" align="flex-start">
+        <Row gap="sm" align="flex-start" wrap>
           <ExtendButton fill booking={booking} />
           <HairdresserChangeButton booking={booking} now={now} />
         </Row>
@@ -63,7 +63,7 @@ export function StaffActions({ booking, children }: BookingActionsProps): ReactN
   return (
     <>
       {isChangeable && (
-        <Row gap="sm" align="flex-start">
+        <Row gap="sm" align="flex-start" wrap>
           <ExtendButton fill booking={booking} />
           <StaffChangeButton booking={booking} />
         </Row>

@@ -62,7 +62,7 @@ export function InProgressCard({ booking, now, onPress }: BookingCardProps): Rea
           </Row>
         </Column>
       </Touchable>
-      <Row gap="sm" style={styles.actions}>
+      <Row gap="sm" wrap style={styles.actions}>
         {/* The list recycles cards, and an open sheet must not pass to another booking. */}
         <ExtendButton key={booking.id} fill booking={booking} />
         <ChatButton fill parties={booking} />

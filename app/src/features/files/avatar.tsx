@@ -28,7 +28,12 @@ function ResumePhoto({ photoUrl }: { photoUrl: string }): ReactNode {
   // The device never stores other people's résumés, so the disk cache is bypassed.
   return (
     uri !== undefined && (
-      <Image source={{ uri }} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
     )
   );
 }

@@ -19,7 +19,7 @@ export function SalonPhoto({
     <Image
       source={{ uri: apiOrigin + photoUrl }}
       recyclingKey={photoUrl}
-      alt=""
+      accessibilityLabel=""
       style={{ backgroundColor: colors.sunken, height }}
     />
   );

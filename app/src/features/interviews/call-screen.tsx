@@ -18,6 +18,7 @@ import type { VideoRoom } from '../../core/video/video-room';
 import { Row } from '../../ui/layout/flex';
 import { goBack } from '../../ui/layout/screen-header';
 import { ScrollArea } from '../../ui/layout/scroll-area';
+import { useDocumentTitle } from '../../ui/layout/use-document-title';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACE, useIsWideLayout } from '../../ui/theme';
 import { ResumeSnapshot } from '../applications/resume-snapshot';
@@ -54,6 +55,7 @@ export function CallScreen({
   const peerName = isStaff
     ? (application.resumeSnapshot?.name ?? t('applicant'))
     : application.salon.name;
+  useDocumentTitle(peerName);
 
   return (
     <SafeAreaView style={styles.screen}>

@@ -11,6 +11,8 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE, useColors, useIsWideLayout } from '../../ui/theme';
 import { useRoomTranslation } from './room-translations';
 
+const LOCAL_TILE_HEIGHT = 144;
+
 interface VideoTilesProps {
   state: VideoRoomState;
   peerName: string;
@@ -46,7 +48,10 @@ export function VideoTiles({ state, peerName, isCompact }: VideoTilesProps): Rea
         />
       )}
       {!hasRemoteVideo && (
-        <Column gap="lg" padding="xl" style={[StyleSheet.absoluteFill, styles.cover]}>
+        <Column
+          gap="lg"
+          style={[StyleSheet.absoluteFill, styles.cover, !isCompact && styles.aboveLocalTile]}
+        >
           {!isCompact && (
             <View style={styles.avatar}>
               <Icon icon={User} color="primary" size={48} />
@@ -101,7 +106,13 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: SPACE.sm,
     overflow: 'hidden',
   },
-  cover: { alignItems: 'center', backgroundColor: colors.surface, justifyContent: 'center' },
+  cover: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    justifyContent: 'center',
+    padding: SPACE.xl,
+  },
+  aboveLocalTile: { paddingBottom: LOCAL_TILE_HEIGHT },
   avatar: { backgroundColor: colors.primarySoft, borderRadius: RADIUS.pill, padding: SPACE.xl },
   badge: {
     backgroundColor: colors.scrim,
@@ -118,7 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     borderWidth: 1,
     bottom: SPACE.md,
-    height: 144,
+    height: LOCAL_TILE_HEIGHT,
     justifyContent: 'center',
     overflow: 'hidden',
     position: 'absolute',

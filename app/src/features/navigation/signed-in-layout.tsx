@@ -8,6 +8,8 @@ import { usePushNotifications } from '../notifications/use-push-notifications';
 import { OfflinePrefetcher } from '../offline/offline-prefetcher';
 import { useLanguageSync } from '../settings/queries';
 import { useMembershipEndRedirect } from '../teams/use-membership-end-redirect';
+import { ScreenErrorFallback } from './fallback-screens';
+import { RoleGuard } from './role-guard';
 
 export function SignedInLayout(): ReactNode {
   const { session } = useRuntime();
@@ -32,7 +34,13 @@ function SignedInStack(): ReactNode {
   usePushNotifications();
   return (
     <ChatProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        unstable_screenErrorBoundary={ScreenErrorFallback}
+        screenLayout={({ route, children }) => (
+          <RoleGuard routeName={route.name}>{children}</RoleGuard>
+        )}
+      />
       <OfflinePrefetcher />
     </ChatProvider>
   );

@@ -17,6 +17,12 @@ const ja = {
     body: 'リンクが古いか、アドレスが間違っている可能性があります。',
     goHome: 'ホームへ戻る',
   },
+  otherRole: {
+    title: 'このページは開けません',
+    hairdresser: '美容師向けのページです',
+    salon_staff: 'サロンスタッフ向けのページです',
+    body: '別のアカウントをお持ちの場合は、設定からログアウトして、ログインし直してください。',
+  },
   crash: {
     title: '画面を表示できませんでした',
     body: '予約や契約など、保存済みの内容には影響ありません。',
@@ -39,6 +45,12 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Page not found',
     body: 'The link may be out of date, or the address mistyped.',
     goHome: 'Go to the home screen',
+  },
+  otherRole: {
+    title: 'You can’t open this page',
+    hairdresser: 'This page is for hairdressers',
+    salon_staff: 'This page is for salon staff',
+    body: 'If you have another account, sign out in Settings and sign in with that one.',
   },
   crash: {
     title: 'This screen couldn’t be shown',

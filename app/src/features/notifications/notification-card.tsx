@@ -12,6 +12,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,6 +30,7 @@ const SUBJECT_ICONS: Partial<Record<SubjectType, LucideIcon>> = {
   contract: FilePenLine,
   booking: CalendarCheck,
   message: MessageCircle,
+  invoice: ReceiptText,
 };
 
 interface NotificationCardProps {
@@ -51,15 +53,13 @@ export function NotificationCard({ notification, now, onOpen }: NotificationCard
           <Icon icon={icon} color={isUnread ? 'primary' : 'muted'} />
           {isUnread && <View role="img" aria-label={t('unread')} style={styles.unreadDot} />}
         </View>
-        <Column fill>
-          <Row justify="space-between" wrap>
-            <Text bold={isUnread}>{title}</Text>
-            <Text variant="caption" color="muted">
-              {formatRecentTime(Date.parse(notification.createdAt), now, language)}
-            </Text>
-          </Row>
+        <Column fill gap="xs">
+          <Text bold={isUnread}>{title}</Text>
           <Text variant="support" color="muted" numberOfLines={3}>
             {body}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatRecentTime(Date.parse(notification.createdAt), now, language)}
           </Text>
         </Column>
       </Row>

@@ -1,7 +1,7 @@
 import { formatArea } from '@stylist/domain/salons/address';
 import type { SalonSummary } from '@stylist/domain/salons/schema';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { CheckboxMark } from '../../ui/controls/checkbox';
 import { Touchable } from '../../ui/controls/touchable';
@@ -14,6 +14,7 @@ import { SalonPhoto } from '../files/salon-photo';
 import { SlotPrice } from './slot-price';
 
 const PHOTO_HEIGHT = 132;
+const MIN_TEXT_WIDTH = 110;
 
 export interface SalonCardProps {
   salon: SalonSummary;
@@ -40,6 +41,8 @@ export function SalonCard({
 }: SalonCardProps): ReactNode {
   const language = useLanguage();
   const styles = useStyles();
+  // With large text, the badge and the price wrap below the text instead of narrowing it.
+  const textStyle = { flexBasis: MIN_TEXT_WIDTH * useWindowDimensions().fontScale, flexGrow: 1 };
   const content = (
     <>
       <SalonPhoto photoUrl={salon.photos[0]} height={PHOTO_HEIGHT} />
@@ -49,14 +52,14 @@ export function SalonCard({
         </View>
       )}
       <Column style={styles.summary}>
-        <Row gap="sm">
-          <Text variant="heading" numberOfLines={2} fill>
+        <Row gap="xs" wrap>
+          <Text variant="heading" numberOfLines={2} style={textStyle}>
             {salon.name}
           </Text>
           <Row style={styles.badge}>{badge}</Row>
         </Row>
-        <Row gap="sm" align="baseline">
-          <Text variant="support" color="muted" fill>
+        <Row gap="xs" align="baseline" wrap>
+          <Text variant="support" color="muted" style={textStyle}>
             {formatArea(salon, language)}
           </Text>
           <SlotPrice priceYen={salon.pricePerSlotYen} variant="heading" />

@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNow } from '../../core/clock/use-now';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -32,6 +33,9 @@ import { suggestBlockRange } from './seat-time-form';
 import { useScheduleTranslation } from './translations';
 import { useScheduleHeading } from './use-schedule-heading';
 
+// In a narrower window, the rail and the booking pane leave the header no room for dates.
+const HEADER_STRIP_MIN_WINDOW_WIDTH = 1180;
+
 interface DayScheduleProps {
   salonId: string;
   date: IsoDate;
@@ -53,6 +57,7 @@ export function DaySchedule({
   const tChanges = useBookingChangesTranslation();
   const salon = useSalon(salonId).data;
   const now = useNow();
+  const isStripInHeader = useWindowDimensions().width >= HEADER_STRIP_MIN_WINDOW_WIDTH;
   const query = useSchedule(salonId, date);
   const schedule = query.data;
   const heading = useScheduleHeading(date, schedule);
@@ -123,11 +128,16 @@ export function DaySchedule({
     );
   }
 
+  const dateStrip = (
+    <DateStrip {...getStripBounds(date, now)} value={date} onChange={onDateChange} />
+  );
+
   return (
     <Screen
       {...heading}
       isRoot
       layout="full"
+      toolbar={isStripInHeader && dateStrip}
       actions={
         <Row>
           <CalendarButton value={date} onSelect={onDateChange} />
@@ -150,7 +160,7 @@ export function DaySchedule({
               selection={selection}
               onSelectionAction={dispatch}
             />
-            <Row gap="sm">
+            <Row gap="sm" wrap>
               <IconButton
                 icon={X}
                 tone="neutral"
@@ -166,7 +176,7 @@ export function DaySchedule({
         )
       }
     >
-      <DateStrip {...getStripBounds(date, now)} value={date} onChange={onDateChange} />
+      {!isStripInHeader && dateStrip}
       {renderGrid()}
       {timeToBlock && (
         <BlockSheet

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useIsOnline } from '../../core/query/use-is-online';
 import { Icon } from '../icon';
@@ -8,6 +8,8 @@ import { Column } from '../layout/flex';
 import { Text } from '../text';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACE, TONES, useColors } from '../theme';
 import { Touchable } from './touchable';
+
+const MIN_FILL_WIDTH = 120;
 
 const VARIANT_COLORS = {
   filled: { foreground: 'onPrimary', background: 'primary' },
@@ -28,7 +30,7 @@ export interface ButtonProps {
   disabledReason?: string;
   /** Disables the button while the device is offline. Set it on every write. */
   requiresConnection?: boolean;
-  /** Shares the width of a `Row` with its siblings. */
+  /** Shares the width of a `Row` with its siblings. In a wrapping `Row`, large text stacks them. */
   fill?: boolean;
 }
 
@@ -44,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const t = useCommonTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const reason =
     disabledReason ?? (requiresConnection && !isOnline ? t('offline.action') : undefined);
@@ -51,7 +54,7 @@ export function Button({
   const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
 
   return (
-    <Column gap="xs" fill={fill}>
+    <Column gap="xs" style={fill && [styles.fill, { flexBasis: MIN_FILL_WIDTH * fontScale }]}>
       <Touchable
         aria-label={label}
         aria-busy={isLoading}
@@ -94,5 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  filled: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACE.xl },
+  filled: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACE.lg },
+  fill: { flexGrow: 1, flexShrink: 1 },
 });

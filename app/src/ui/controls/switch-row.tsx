@@ -1,35 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 import { ListRow } from '../layout/list-row';
-import { useColors } from '../theme';
+import { Switch } from './switch';
+import type { SwitchProps } from './switch-props';
 
-interface SwitchRowProps {
-  label: string;
+interface SwitchRowProps extends SwitchProps {
   description?: string;
   icon?: LucideIcon;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactNode {
-  const colors = useColors();
-  // `activeThumbColor` is react-native-web's name for the thumb color of a switch that is on.
-  const thumbColors = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+export function SwitchRow({ description, icon, ...switchProps }: SwitchRowProps): ReactNode {
   return (
     <ListRow
-      {...rowProps}
-      accessory={
-        <Switch
-          {...thumbColors}
-          aria-label={rowProps.label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.edge, true: colors.primary }}
-        />
-      }
+      label={switchProps.label}
+      description={description}
+      icon={icon}
+      accessory={<Switch {...switchProps} />}
     />
   );
 }

@@ -16,7 +16,14 @@ import { Text } from '../text';
 import { createThemedStyles, RADIUS, SPACE } from '../theme';
 import { getDayColor, isPublicHoliday } from './day-color';
 
-const DAY_WIDTH = 52;
+const TARGET_DAY_WIDTH = 52;
+
+/** Returns the width at which a whole number of days fills the strip. */
+function fitDayWidth(stripWidth: number): number {
+  const availableWidth = stripWidth - 2 * SPACE.md;
+  const dayCount = Math.round(availableWidth / TARGET_DAY_WIDTH);
+  return dayCount > 0 ? availableWidth / dayCount : TARGET_DAY_WIDTH;
+}
 
 interface DateStripProps {
   firstDate: IsoDate;
@@ -39,16 +46,20 @@ export const DateStrip = memo(function DateStrip({
   const today = getJstDate(useNow());
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const alignedWidth = useRef(0);
   const [width, setWidth] = useState(0);
   const dates = listDates(firstDate, lastDate);
-  const selectedOffset = dates.indexOf(value) * DAY_WIDTH;
+  const dayWidth = fitDayWidth(width);
+  const selectedOffset = dates.indexOf(value) * dayWidth;
 
   useEffect(() => {
     const distance = selectedOffset - scrollOffset.current;
-    if (width === 0 || (distance >= 0 && distance + DAY_WIDTH <= width)) return;
-    scrollOffset.current = Math.max(0, selectedOffset - DAY_WIDTH);
+    const isSelectionVisible = distance >= 0 && distance + dayWidth <= width;
+    if (width === 0 || (isSelectionVisible && width === alignedWidth.current)) return;
+    alignedWidth.current = width;
+    scrollOffset.current = Math.max(0, selectedOffset - dayWidth);
     scrollView.current?.scrollTo({ x: scrollOffset.current, animated: false });
-  }, [selectedOffset, width]);
+  }, [selectedOffset, dayWidth, width]);
 
   function getCaption(date: IsoDate): string {
     if (date === today) return t('today');
@@ -79,7 +90,7 @@ export const DateStrip = memo(function DateStrip({
             aria-checked={isSelected}
             tabIndex={isSelected ? 0 : -1}
             onPress={() => onChange(date)}
-            style={[styles.day, isSelected && styles.selected]}
+            style={[styles.day, { width: dayWidth }, isSelected && styles.selected]}
           >
             <Text variant="caption" color={color ?? 'muted'} maxFontSizeMultiplier={1.3}>
               {getCaption(date)}
@@ -102,7 +113,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     paddingBottom: 2,
     paddingTop: 6,
-    width: DAY_WIDTH,
   },
   selected: { backgroundColor: colors.primary },
 }));

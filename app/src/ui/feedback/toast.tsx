@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '../../core/store';
 import { Text } from '../text';
 import { createThemedStyles, RADIUS, SPACE } from '../theme';
@@ -8,6 +8,7 @@ import { createThemedStyles, RADIUS, SPACE } from '../theme';
 const TOAST_DURATION_MS = 4000;
 
 const toastStore = createStore<{ message: string } | null>(null);
+const clearanceStore = createStore(0);
 
 /** Confirms a completed action. Errors belong beside their control, where they do not disappear. */
 export function showToast(message: string): void {
@@ -15,9 +16,14 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Keeps toasts above the bottom `height` points of the window while the screen is focused. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(useCallback(() => clearanceStore.setState(height), [height]));
+}
+
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const clearance = useStore(clearanceStore);
   const toast = useStore(toastStore);
   useEffect(() => {
     if (!toast) return undefined;
@@ -26,7 +32,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { top: insets.top + SPACE.sm }]}>
+    <View role="status" style={[styles.host, { bottom: clearance + SPACE.xl }]}>
       {toast && (
         <View style={styles.toast}>
           <Text variant="support" color="canvas" bold>

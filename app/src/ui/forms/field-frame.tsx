@@ -1,6 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { Icon } from '../icon';
 import { Row } from '../layout/flex';
@@ -40,8 +48,18 @@ export function FieldFrame({
   const t = useCommonTranslation();
   const scrollArea = use(ScrollAreaContext);
   const frame = useRef<View>(null);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+
+  // VoiceOver and TalkBack ignore the alert role. Only the first invalid field of a submission gets
+  // a focus request, so several errors are not announced at once.
+  useEffect(() => {
+    if (focusRequestCount === 0 || error === undefined) return;
+    AccessibilityInfo.announceForAccessibility(label === undefined ? error : `${label}: ${error}`);
+  }, [focusRequestCount, label, error]);
+
   useImperativeHandle(ref, () => ({
     focus() {
+      setFocusRequestCount((count) => count + 1);
       onFocusRequest?.();
       scrollArea?.revealView(frame.current);
     },

@@ -46,7 +46,10 @@ export function PickerBox({
     <FieldFrame {...frameProps} label={isLabelHidden ? undefined : label}>
       <Touchable
         aria-label={`${label}: ${shownText}`}
-        style={[boxStyle, { gap: SPACE.xs, paddingHorizontal: SPACE.md }]}
+        style={[
+          boxStyle,
+          { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+        ]}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   useWindowDimensions,
   View,
@@ -21,6 +22,13 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'maxLength' |
   ref?: Ref<NativeTextInput>;
 }
 
+type AutoComplete = NativeTextInputProps['autoComplete'];
+
+/** react-native-web passes the token through, although HTML has another name for a birth date. */
+function toPlatformAutoComplete(token: AutoComplete): AutoComplete {
+  return Platform.OS === 'web' && token === 'birthdate-full' ? ('bday' as AutoComplete) : token;
+}
+
 /**
  * The native input is uncontrolled, because setting its value interrupts Japanese composition on
  * iOS. It is remounted when `value` is changed by something other than typing.
@@ -31,6 +39,7 @@ export function TextInput({
   onChangeText,
   hasError = false,
   suffix,
+  autoComplete,
   onFocus,
   onBlur,
   style,
@@ -69,6 +78,7 @@ export function TextInput({
         autoFocus={isFocused}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
+        autoComplete={toPlatformAutoComplete(autoComplete)}
         {...props}
         defaultValue={mount.initialText}
         onChangeText={(text) => {

@@ -2,12 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { SalonIllustration } from '../salon-illustration';
 import { Text } from '../text';
 import { createThemedStyles, useIsWideLayout } from '../theme';
+import { Card } from './card';
 import { Column } from './flex';
 import { ClosePaneContext } from './screen-header';
 
-const NARROW_PANE_WIDTH = 380;
+const LIST_WIDTH = 380;
+const SIDE_PANE_WIDTH = 320;
 
 export interface ListDetailControls {
   /** The item shown in the detail pane; always undefined in a narrow layout. */
@@ -53,10 +56,13 @@ export function ListDetail({
         {children({ selectedId, openItem })}
       </View>
       {hasPane && (
-        <View key={selectedId} style={[styles.pane, isListPrimary ? styles.narrow : styles.wide]}>
+        <View key={selectedId} style={[styles.pane, isListPrimary ? styles.side : styles.wide]}>
           {selectedId === undefined ? (
-            <Column fill justify="center" padding="xl">
-              <Text color="muted" align="center">
+            <Column fill justify="center" gap="lg" style={styles.placeholder}>
+              <Card flush>
+                <SalonIllustration height={120} />
+              </Card>
+              <Text variant="support" color="muted" align="center">
                 {t('selectItem')}
               </Text>
             </Column>
@@ -71,7 +77,9 @@ export function ListDetail({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
-  narrow: { width: NARROW_PANE_WIDTH },
+  narrow: { width: LIST_WIDTH },
+  side: { width: SIDE_PANE_WIDTH },
+  placeholder: { alignSelf: 'center', width: SIDE_PANE_WIDTH },
   wide: { flex: 1 },
   pane: { borderLeftColor: colors.line, borderLeftWidth: 1 },
 }));

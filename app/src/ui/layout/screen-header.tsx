@@ -26,16 +26,27 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Marks a tab or other first screen, which has a large title and no back button. */
   isRoot?: boolean;
+  /** Takes the width between the title and the actions. For wide layouts. */
+  toolbar?: ReactNode;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  isRoot,
+  toolbar,
+  actions,
+}: ScreenHeaderProps): ReactNode {
   const t = useCommonTranslation();
   const closePane = use(ClosePaneContext);
   const rootActions = use(RootActionsContext);
   const hasBackButton = !isRoot && !closePane;
+  const hasToolbar = Boolean(toolbar);
+  // A root screen has several actions, which leave a phone no room for a subtitle beside them.
+  const isSubtitleBelowRow = isRoot && !hasToolbar;
   const subtitleText = subtitle !== undefined && (
-    <Text variant="support" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+    <Text variant="support" color="muted" numberOfLines={2}>
       {subtitle}
     </Text>
   );
@@ -43,23 +54,18 @@ export function ScreenHeader({ title, subtitle, isRoot, actions }: ScreenHeaderP
     <Column justify="center" style={[styles.header, hasBackButton && styles.withBackButton]}>
       <Row>
         {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
-        <Column fill>
-          <Text
-            variant={isRoot ? 'title' : 'heading'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+        <Column fill={!hasToolbar} style={hasToolbar && styles.titleBeforeToolbar}>
+          <Text variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
             {title}
           </Text>
-          {!isRoot && subtitleText}
+          {!isSubtitleBelowRow && subtitleText}
         </Column>
+        {hasToolbar && <Column fill>{toolbar}</Column>}
         {actions}
         {isRoot && rootActions}
         {closePane && <IconButton icon={X} label={t('close')} onPress={closePane} />}
       </Row>
-      {/* A root screen has several actions, which leave no room for a subtitle beside them. */}
-      {isRoot && subtitleText}
+      {isSubtitleBelowRow && subtitleText}
     </Column>
   );
 }
@@ -71,5 +77,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     paddingVertical: SPACE.sm,
   },
+  // Keeps the toolbar from moving under the pointer when the title changes.
+  titleBeforeToolbar: { minWidth: 172 },
   withBackButton: { paddingLeft: SPACE.xs },
 });

@@ -1,13 +1,16 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../feedback/connection-banner';
+import { useToastClearance } from '../feedback/toast';
 import { useRefreshControl } from '../feedback/use-refresh-control';
+import { PinnedTextScope } from '../text';
 import { createThemedStyles, MAX_CONTENT_WIDTH, SPACE, useIsWideLayout } from '../theme';
 import { KeyboardInsetView } from './keyboard';
 import { ClosePaneContext, ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollArea } from './scroll-area';
+import { useDocumentTitle } from './use-document-title';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /**
@@ -36,10 +39,14 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const isWide = useIsWideLayout();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const isAboveTabBar = tabBarHeight !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const isPane = use(ClosePaneContext) !== null;
   const widthStyle = layout !== 'full' && styles.limitedWidth;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footerHeight + (isAboveTabBar ? tabBarHeight : 0));
+  useDocumentTitle(isPane ? null : headerProps.title);
 
   return (
     <KeyboardInsetView
@@ -49,18 +56,25 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={widthStyle}>
-        <ScreenHeader {...headerProps} />
-      </View>
-      {!isPane && <ConnectionBanner offlineMessage={offlineMessage} />}
+      <PinnedTextScope>
+        <View style={widthStyle}>
+          <ScreenHeader {...headerProps} />
+        </View>
+        {!isPane && <ConnectionBanner offlineMessage={offlineMessage} />}
+      </PinnedTextScope>
       {layout === 'scroll' ? (
         <ScrollArea refreshControl={refreshControl}>{children}</ScrollArea>
       ) : (
         <View style={[styles.body, widthStyle]}>{children}</View>
       )}
-      <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}>
+      <View
+        style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         {Boolean(footer) && (
-          <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>
+          <View style={[styles.footerContent, styles.limitedWidth]}>
+            <PinnedTextScope>{footer}</PinnedTextScope>
+          </View>
         )}
       </View>
     </KeyboardInsetView>

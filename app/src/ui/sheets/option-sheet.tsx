@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
   },
 });

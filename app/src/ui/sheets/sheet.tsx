@@ -7,8 +7,9 @@ import { IconButton } from '../controls/icon-button';
 import { Column, Row } from '../layout/flex';
 import { KeyboardInsetView } from '../layout/keyboard';
 import { ScrollArea } from '../layout/scroll-area';
-import { Text } from '../text';
+import { MAX_FONT_SCALE, MaxFontScaleContext, PinnedTextScope, Text } from '../text';
 import { createThemedStyles, RADIUS, SPACE, useIsWideLayout } from '../theme';
+import { useModalAccessibility } from './use-modal-accessibility';
 
 const MAX_SHEET_WIDTH = 520;
 const MAX_LIST_HEIGHT = 720;
@@ -40,8 +41,10 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const accessibilityProps = useModalAccessibility();
   return (
     <Modal
+      {...accessibilityProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -53,13 +56,6 @@ export function Sheet({
         bottomInset={isWide ? 0 : insets.bottom}
         style={[styles.overlay, { paddingTop: insets.top + SPACE.xl }, isWide && styles.centered]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={hasUnsavedInput}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
         <View
           style={[
             styles.sheet,
@@ -68,18 +64,31 @@ export function Sheet({
           ]}
         >
           <Row style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} fill>
-              {title}
-            </Text>
+            <PinnedTextScope>
+              <Text variant="heading" role="heading" aria-level={2} fill>
+                {title}
+              </Text>
+            </PinnedTextScope>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          {isList ? children : <ScrollArea style={styles.scrollArea}>{children}</ScrollArea>}
+          {/* A sheet that opens from a header or footer must not inherit its font scale limit. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            {isList ? children : <ScrollArea style={styles.scrollArea}>{children}</ScrollArea>}
+          </MaxFontScaleContext>
           {Boolean(footer) && (
             <Column gap="sm" style={styles.footer}>
-              {footer}
+              <PinnedTextScope>{footer}</PinnedTextScope>
             </Column>
           )}
         </View>
+        {/* The backdrop is last, because a browser focuses the first element of a modal. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={hasUnsavedInput}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardInsetView>
     </Modal>
   );
@@ -101,6 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_SHEET_WIDTH,
     overflow: 'hidden',
     width: '100%',
+    zIndex: 1,
   },
   list: { height: MAX_LIST_HEIGHT },
   dialog: { borderRadius: RADIUS.sheet, marginBottom: SPACE.xl },

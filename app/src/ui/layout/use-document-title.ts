@@ -1,0 +1,2 @@
+/** Only a browser has a document title. */
+export function useDocumentTitle(_screenTitle: string | null): void {}
