@@ -5,9 +5,12 @@ import type {
   IssueInput,
 } from '@stylist/domain/billing/invoice-schema';
 import { adjustDraft } from '@stylist/domain/billing/rules';
+import { formatMonth } from '@stylist/domain/text/format';
+import type { YearMonth } from '@stylist/domain/time/jst';
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
+import { useLanguage } from '../../core/i18n/language';
 import { NextStepCard } from '../../ui/feedback/next-step-card';
 import { QueryView } from '../../ui/feedback/query-view';
 import { showToast } from '../../ui/feedback/toast';
@@ -24,8 +27,11 @@ interface DraftsScreenProps extends ScreenHeaderProps {
   /** Shown above the drafts. */
   children: ReactNode;
   emptyState: ReactNode;
-  onIssued?: () => void;
+  /** `editedMonth` is another month whose adjustments have not been issued, if there is one. */
+  onIssued?: (editedMonth: YearMonth | undefined) => void;
 }
+
+type AdjustmentsByHairdresserId = Record<string, Adjustment[]>;
 
 /** Previews, adjusts and issues the drafts in `scope`. */
 export function DraftsScreen({
@@ -36,38 +42,51 @@ export function DraftsScreen({
   ...headerProps
 }: DraftsScreenProps): ReactNode {
   const t = useIssuingTranslation();
+  const language = useLanguage();
   const draftsQuery = useInvoiceDrafts(scope);
   const detailsQuery = useBillingDetails();
   const issue = useIssueInvoices();
-  // The key includes the month, so that switching months neither loses nor misplaces a line.
-  const [edits, setEdits] = useState<Record<string, Adjustment[]>>({});
-  const getEditKey = (draft: InvoiceDraft): string => `${scope.month}:${draft.hairdresserId}`;
+  // Keyed by month, so that switching months neither loses nor misplaces a line.
+  const [edits, setEdits] = useState(new Map<YearMonth, AdjustmentsByHairdresserId>());
+  const monthEdits = edits.get(scope.month);
 
   const drafts = (draftsQuery.data?.items ?? []).map((draft) =>
-    adjustDraft(draft, edits[getEditKey(draft)] ?? draft.previousAdjustments),
+    adjustDraft(draft, monthEdits?.[draft.hairdresserId] ?? draft.previousAdjustments),
   );
+  // Issuing removes only that month's edits, so the guard must stay active for the other months.
   const formState = {
-    isDirty: Object.keys(edits).length > 0,
+    isDirty: edits.size > 0,
     isSubmitting: issue.isPending,
-    isSubmitSuccessful: issue.isSuccess,
+    isSubmitSuccessful: false,
   };
+
+  function setAdjustments({ hairdresserId }: InvoiceDraft, adjustments: Adjustment[]): void {
+    setEdits(new Map(edits).set(scope.month, { ...monthEdits, [hairdresserId]: adjustments }));
+  }
 
   async function issueDrafts(input: IssueInput): Promise<void> {
     const { items } = await issue.mutateAsync(input);
-    showToast(t('issued', { count: items.length }));
-    onIssued?.();
+    const remainingEdits = new Map(edits);
+    remainingEdits.delete(input.month);
+    setEdits(remainingEdits);
+
+    const [editedMonth] = remainingEdits.keys();
+    showToast(
+      editedMonth
+        ? t('issuedWithEditsLeft', { month: formatMonth(editedMonth, language) })
+        : t('issued', { count: items.length }),
+    );
+    onIssued?.(editedMonth);
   }
 
   function renderDrafts(): ReactNode {
     if (drafts.length === 0) return emptyState;
     return drafts.map((draft) => (
       <DraftCard
-        key={getEditKey(draft)}
+        key={`${scope.month}:${draft.hairdresserId}`}
         draft={draft}
         month={scope.month}
-        onChangeAdjustments={(adjustments) =>
-          setEdits({ ...edits, [getEditKey(draft)]: adjustments })
-        }
+        onChangeAdjustments={(adjustments) => setAdjustments(draft, adjustments)}
       />
     ));
   }

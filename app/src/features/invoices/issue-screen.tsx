@@ -15,7 +15,9 @@ export function IssueScreen(): ReactNode {
       title={t('title')}
       scope={{ month: selection.month }}
       emptyState={<EmptyState icon={CircleCheck} title={t('empty.title')} body={t('empty.body')} />}
-      onIssued={() => router.dismissTo('/invoices')}
+      onIssued={(editedMonth) =>
+        editedMonth ? selection.onChange(editedMonth) : router.dismissTo('/invoices')
+      }
     >
       <MonthSwitcher {...selection} />
     </DraftsScreen>

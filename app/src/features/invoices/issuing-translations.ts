@@ -4,6 +4,7 @@ const ja = {
   title: '請求書を発行',
   submit: '{{count}}件の請求書を発行する',
   issued: '{{count}}件の請求書を発行しました',
+  issuedWithEditsLeft: '発行しました。{{month}}分の調整はまだ発行されていません',
   total: '合計（税込）',
   confirm: {
     title: '{{month}}分を発行しますか？',
@@ -73,6 +74,7 @@ const en: EnglishTranslation<typeof ja> = {
   submit_one: 'Issue 1 invoice',
   issued: '{{count}} invoices issued',
   issued_one: 'Invoice issued',
+  issuedWithEditsLeft: 'Issued. Your adjustments for {{month}} are still to be issued',
   total: 'Total to invoice',
   confirm: {
     title: 'Issue for {{month}}?',
