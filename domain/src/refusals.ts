@@ -42,6 +42,7 @@ export const REFUSALS = {
   start_too_far: [422, 'The start is more than 60 days ahead'],
   slot_taken: [409, 'That time was just taken'],
   price_changed: [409, 'expectedPriceYen differs from the current total'],
+  cancel_deadline_changed: [409, 'The current deadline is earlier than expectedCancelDeadlineAt'],
   cancel_deadline_passed: [409, 'The cancellation deadline has passed'],
   booking_already_cancelled: [409, 'The booking is already cancelled'],
   conflicting_bookings: [409, 'The change conflicts with confirmed bookings'],
@@ -91,8 +92,9 @@ export const Problem = type({
   'bookings?': Booking.array(),
   /** Present with `rate_limited`, if the remaining time is known. */
   'retryAfterSeconds?': 'number.integer',
-  /** Present with `price_changed`. */
+  /** Both are present with `price_changed` and `cancel_deadline_changed`. */
   'currentPriceYen?': 'number.integer',
+  'currentCancelDeadlineAt?': 'string',
 });
 export type Problem = typeof Problem.infer;
 

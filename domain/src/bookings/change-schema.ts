@@ -2,13 +2,13 @@ import { type } from 'arktype';
 import { Side } from '../parties';
 import { defineText } from '../validation/text-fields';
 import { SlotInstantField } from '../validation/time-fields';
-import { ExpectedPrice, SeatTimeInput } from './schema';
+import { ExpectedTerms, SeatTimeInput } from './schema';
 
 export const MEMO_MAX_LENGTH = 500;
 
 /** Omitted fields keep their value. A `version` other than the booking's is refused. */
 export const BookingPatch = SeatTimeInput.partial()
-  .merge(ExpectedPrice)
+  .merge(ExpectedTerms)
   .merge({ 'version?': 'number.integer' });
 export type BookingPatch = typeof BookingPatch.infer;
 
@@ -40,8 +40,8 @@ export const RepeatOption = type({
 });
 export type RepeatOption = typeof RepeatOption.infer;
 
-/** Books all of `startAts` or none. `expectedPriceYen` is their total. */
-export const RepeatInput = ExpectedPrice.merge({
+/** Books all of `startAts` or none. The expected terms are their total and earliest deadline. */
+export const RepeatInput = ExpectedTerms.merge({
   startAts: SlotInstantField.array().atLeastLength(1).atMostLength(10),
 });
 export type RepeatInput = typeof RepeatInput.infer;

@@ -12,11 +12,17 @@ export type BookingStatus = typeof BookingStatus.infer;
 export const SeatTimeInput = type({ seatId: Id, startAt: SlotInstantField, slots: SlotCount });
 export type SeatTimeInput = typeof SeatTimeInput.infer;
 
-/** `expectedPriceYen` is the total that the user saw; a different current total is refused. */
-export const ExpectedPrice = type({ 'expectedPriceYen?': 'number.integer >= 0' });
+/** The terms that the user saw before confirming. */
+export const ExpectedTerms = type({
+  /** A different current total is refused. */
+  'expectedPriceYen?': 'number.integer >= 0',
+  /** An earlier current deadline is refused. */
+  'expectedCancelDeadlineAt?': SlotInstantField,
+});
+export type ExpectedTerms = typeof ExpectedTerms.infer;
 
 /** Staff name the renter in `hairdresserId`. A hairdresser always books for themselves. */
-export const BookingInput = SeatTimeInput.merge(ExpectedPrice).merge({ 'hairdresserId?': Id });
+export const BookingInput = SeatTimeInput.merge(ExpectedTerms).merge({ 'hairdresserId?': Id });
 export type BookingInput = typeof BookingInput.infer;
 
 export const CancelReason = defineText({ maxLength: 500, multiline: true });

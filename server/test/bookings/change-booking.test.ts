@@ -128,6 +128,10 @@ test.for([
   [{ start: '2027-01-15 11:30' }, 'slot_taken'],
   [{ start: '2027-01-15 08:45' }, 'outside_opening_hours'],
   [{ start: '2027-01-16 10:00', expectedPriceYen: 1999 }, 'price_changed'],
+  [
+    { start: '2027-01-16 10:00', expectedCancelDeadlineAt: toJst('2027-01-16 09:00') },
+    'cancel_deadline_changed',
+  ],
   [{ slots: 2, version: 0 }, 'booking_changed'],
 ] as const)(
   '%j is refused with %s and keeps the original',

@@ -83,3 +83,28 @@ describe('after a change of conditions', () => {
     },
   );
 });
+
+test.for([
+  [
+    48,
+    matchRefusal(409, 'cancel_deadline_changed', {
+      currentCancelDeadlineAt: toJst('2027-01-13 10:00'),
+    }),
+  ],
+  [24, { status: 201, body: { cancelDeadlineAt: toJst('2027-01-14 10:00') } }],
+  [12, { status: 201, body: { cancelDeadlineAt: toJst('2027-01-14 22:00') } }],
+] as const)(
+  'an expected deadline 24 hours before the start is compared with a cutoff of %i hours',
+  async ([cancelCutoffHours, expected], { salon, renter }) => {
+    await updateSalon(salon, { cancelCutoffHours });
+
+    const response = await renter.post('/bookings', {
+      seatId: salon.seatId,
+      startAt: toJst('2027-01-15 10:00'),
+      slots: 4,
+      expectedCancelDeadlineAt: toJst('2027-01-14 10:00'),
+    });
+
+    expect(response).toMatchObject(expected);
+  },
+);

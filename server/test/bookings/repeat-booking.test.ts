@@ -137,3 +137,20 @@ test('a booking that is being moved is not repeated on its previous seat', async
 
   expect(outcomes).toEqual(['success', 'booking_changed']);
 });
+
+test.for([
+  { cancelCutoffHours: 24, expected: 'success' },
+  { cancelCutoffHours: 48, expected: 'cancel_deadline_changed' },
+])(
+  'repeats previewed with a 24-hour cutoff give $expected at $cancelCutoffHours hours',
+  async ({ cancelCutoffHours, expected }, { salon, renter }) => {
+    const booking = await createBooking(renter, salon.seatId, FIRST_START);
+    await updateSalon(salon, { cancelCutoffHours });
+
+    const response = await requestRepeats(renter, booking, LATER_STARTS, {
+      expectedCancelDeadlineAt: toJst('2027-01-21 10:00'),
+    });
+
+    expect(getOutcome(response)).toBe(expected);
+  },
+);

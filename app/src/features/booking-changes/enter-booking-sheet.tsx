@@ -42,7 +42,7 @@ export function EnterBookingSheet({
   const renters = roster.data?.filter(({ contractEndedAt }) => !contractEndedAt) ?? [];
   const [hairdresserId, setHairdresserId] = useState('');
   const [selection, setSelection] = useState(initialSelection);
-  const { input } = createQuote(selection, { ...salon, calendar: salon }, 'salon');
+  const input = createQuote(selection, { ...salon, calendar: salon }, 'salon');
 
   function findDisabledReason(): string | undefined {
     const violation = findBookingTimeViolation(salon, selection.range, now, 'salon');

@@ -37,7 +37,7 @@ export function StaffChangeSheet({ booking, salon, onClose }: StaffChangeSheetPr
     calendar: salon,
     now,
   });
-  const { input } = createQuote(target, { ...salon, calendar: salon }, 'salon', original);
+  const input = createQuote(target, { ...salon, calendar: salon }, 'salon', original);
   const isOccupied = isRefusal(mutation.error, 'slot_taken');
 
   function changeTarget(selection: Selection): void {

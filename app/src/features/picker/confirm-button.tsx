@@ -37,15 +37,13 @@ export function ConfirmButton({
       <Button
         variant="filled"
         label={
-          quote
-            ? t(`${action}Total`, { total: formatYen(quote.input.expectedPriceYen) })
-            : t(action)
+          quote ? t(`${action}Total`, { total: formatYen(quote.expectedPriceYen) }) : t(action)
         }
         disabledReason={quote ? disabledReason : t('noSelection')}
         isLoading={isLoading}
         requiresConnection
         onPress={() => {
-          if (quote) onConfirm(quote.input);
+          if (quote) onConfirm(quote);
         }}
       />
       {quote && isOnline && disabledReason === undefined && <DeadlineText quote={quote} />}
@@ -56,8 +54,9 @@ export function ConfirmButton({
 function DeadlineText({ quote }: { quote: Quote }): ReactNode {
   const t = usePickerTranslation();
   const language = useLanguage();
-  const hasPassed = hasCancelDeadlinePassed(quote, useNow());
-  const deadline = formatDateTime(Date.parse(quote.cancelDeadlineAt), language);
+  const cancelDeadlineAt = quote.expectedCancelDeadlineAt;
+  const hasPassed = hasCancelDeadlinePassed({ cancelDeadlineAt }, useNow());
+  const deadline = formatDateTime(Date.parse(cancelDeadlineAt), language);
   return (
     <Text
       variant="support"

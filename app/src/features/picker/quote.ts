@@ -4,16 +4,14 @@ import {
   type SalonConditions,
 } from '@stylist/domain/bookings/changes';
 import { calculatePriceYen, getBookingCancelDeadline } from '@stylist/domain/bookings/rules';
-import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
+import type { Booking, BookingInput, ExpectedTerms } from '@stylist/domain/bookings/schema';
 import type { Side } from '@stylist/domain/parties';
-import { toInstant, type Instant } from '@stylist/domain/time/jst';
+import { toInstant } from '@stylist/domain/time/jst';
+import { getProblem } from '../../core/api/errors';
 import { toSeatTimeInput, type Selection } from '../seat-grid/selection';
 
-/** What confirming a selection sends, and until when the booking could be cancelled. */
-export interface Quote {
-  input: BookingInput & { expectedPriceYen: number };
-  cancelDeadlineAt: Instant;
-}
+/** What confirming a selection sends, including the total and the deadline that are displayed. */
+export type Quote = BookingInput & Required<ExpectedTerms>;
 
 /** Quotes `selection` as the new time of `movedBooking`, or without one, as a new booking. */
 export function createQuote(
@@ -27,7 +25,18 @@ export function createQuote(
     : getNewBookingTerms(conditions, selection.range, side);
   const time = toSeatTimeInput(selection);
   return {
-    input: { ...time, expectedPriceYen: calculatePriceYen(time.slots, terms.pricePerSlotYen) },
-    cancelDeadlineAt: toInstant(getBookingCancelDeadline(selection.range.start, terms)),
+    ...time,
+    expectedPriceYen: calculatePriceYen(time.slots, terms.pricePerSlotYen),
+    expectedCancelDeadlineAt: toInstant(getBookingCancelDeadline(selection.range.start, terms)),
+  };
+}
+
+/** Returns `quote` with the current terms that `error` reports, if it reports any. */
+export function applyCurrentTerms(quote: Quote, error: unknown): Quote {
+  const problem = getProblem(error);
+  return {
+    ...quote,
+    expectedPriceYen: problem?.currentPriceYen ?? quote.expectedPriceYen,
+    expectedCancelDeadlineAt: problem?.currentCancelDeadlineAt ?? quote.expectedCancelDeadlineAt,
   };
 }

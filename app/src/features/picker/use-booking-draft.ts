@@ -1,13 +1,13 @@
 import type { SalonConditions } from '@stylist/domain/bookings/changes';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
 import { useCallback } from 'react';
-import { getProblem, isTransientError } from '../../core/api/errors';
+import { isTransientError } from '../../core/api/errors';
 import type { ApiMutation } from '../../core/query/use-api-mutation';
 import type { GridDay } from '../seat-grid/grid-day';
 import type { Selection, SelectionAction } from '../seat-grid/selection';
 import type { SelectionControls } from '../seat-grid/use-selection';
 import { listOwnBookings } from './picker-day';
-import { createQuote, type Quote } from './quote';
+import { applyCurrentTerms, createQuote, type Quote } from './quote';
 
 export interface BookingDraft extends SelectionControls {
   /** Null without a selection. */
@@ -45,14 +45,11 @@ export function useBookingDraft({
   const ownOverlap = day && controls.selection ? findOwnOverlap(day, controls.selection) : null;
 
   // A refetch can show the new booking before its response arrives, or after the response was
-  // lost. The selection and its total stay, so that a retry repeats the idempotent request.
+  // lost. The selection and its terms stay, so that a retry repeats the idempotent request.
   const isSubmitted =
     isPending || isSuccess || (isTransientError(error) && ownOverlap === 'same_seat');
   const obstacle = isSubmitted ? null : controls.obstacle;
   const selection = obstacle ? null : controls.selection;
-  const fixedPriceYen = isSubmitted
-    ? variables?.expectedPriceYen
-    : getProblem(error)?.currentPriceYen;
 
   const movedSlots = movedBooking?.slots;
   const dispatch = useCallback(
@@ -69,8 +66,7 @@ export function useBookingDraft({
   function getQuote(): Quote | null {
     if (!selection) return null;
     const quote = createQuote(selection, conditions, 'hairdresser', movedBooking);
-    const expectedPriceYen = fixedPriceYen ?? quote.input.expectedPriceYen;
-    return { ...quote, input: { ...quote.input, expectedPriceYen } };
+    return isSubmitted ? { ...quote, ...variables } : applyCurrentTerms(quote, error);
   }
 
   return { selection, obstacle, limit: controls.limit, dispatch, quote: getQuote(), ownOverlap };

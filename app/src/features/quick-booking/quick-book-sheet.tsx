@@ -8,7 +8,6 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import Clock from 'lucide-react-native/icons/clock';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
-import { getProblem } from '../../core/api/errors';
 import { useLanguage } from '../../core/i18n/language';
 import { Button } from '../../ui/controls/button';
 import { ErrorNotice } from '../../ui/feedback/notice';
@@ -18,6 +17,7 @@ import { ListRow } from '../../ui/layout/list-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { ConfirmButton } from '../picker/confirm-button';
 import { useCreateBooking } from '../picker/queries';
+import { applyCurrentTerms, type Quote } from '../picker/quote';
 import { toSearchedTime } from '../picker/searched-time';
 import { usePickerTranslation } from '../picker/translations';
 import { getPickerPath } from '../salons/salon-paths';
@@ -38,8 +38,13 @@ export function QuickBookSheet({
   const tPicker = usePickerTranslation();
   const language = useLanguage();
   const creation = useCreateBooking();
-  const [expectedPriceYen, setExpectedPriceYen] = useState(time.priceYen);
-  const { seatId, startAt, slots, cancelDeadlineAt } = time;
+  const [quote, setQuote] = useState<Quote>({
+    seatId: time.seatId,
+    startAt: time.startAt,
+    slots: time.slots,
+    expectedPriceYen: time.priceYen,
+    expectedCancelDeadlineAt: time.cancelDeadlineAt,
+  });
 
   function openPath(path: string): void {
     onClose();
@@ -51,8 +56,8 @@ export function QuickBookSheet({
     openPath(`/bookings/${id}`);
   }
 
-  function showCurrentPrice(error: unknown): void {
-    setExpectedPriceYen(getProblem(error)?.currentPriceYen ?? expectedPriceYen);
+  function showCurrentTerms(error: unknown): void {
+    setQuote(applyCurrentTerms(quote, error));
   }
 
   return (
@@ -63,10 +68,10 @@ export function QuickBookSheet({
         <>
           <ErrorNotice error={creation.error} />
           <ConfirmButton
-            quote={{ input: { seatId, startAt, slots, expectedPriceYen }, cancelDeadlineAt }}
+            quote={quote}
             isLoading={creation.isPending}
             onConfirm={(input) =>
-              creation.mutate(input, { onSuccess: showBooking, onError: showCurrentPrice })
+              creation.mutate(input, { onSuccess: showBooking, onError: showCurrentTerms })
             }
           />
           <Button

@@ -14,7 +14,7 @@ export function useRepeatOptions(bookingId: string): ApiQuery<Page<RepeatOption>
 
 export function useRepeatBooking(
   bookingId: string,
-): ApiMutation<Required<RepeatInput>, Page<Booking>> {
+): ApiMutation<RepeatInput & { expectedPriceYen: number }, Page<Booking>> {
   const params = { path: { id: bookingId } };
   return useApiMutation(['bookings'], (api, body, headers) =>
     api.POST('/bookings/{id}/repeats', { params, body, headers }),

@@ -1,7 +1,12 @@
 import type { RepeatOption } from '@stylist/domain/bookings/change-schema';
 import { hasCancelDeadlinePassed } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
-import { formatDate, formatTimeRange, formatYen } from '@stylist/domain/text/format';
+import {
+  formatDate,
+  formatDateTime,
+  formatTimeRange,
+  formatYen,
+} from '@stylist/domain/text/format';
 import { getJstDate, type Instant } from '@stylist/domain/time/jst';
 import { parseRange } from '@stylist/domain/time/ranges';
 import Minus from 'lucide-react-native/icons/minus';
@@ -51,6 +56,7 @@ function RepeatSheet({ booking, onClose }: { booking: Booking; onClose: () => vo
     : {
         startAts: chosenOptions.map(({ startAt }) => startAt),
         expectedPriceYen: chosenOptions.reduce((sum, { priceYen }) => sum + priceYen, 0),
+        expectedCancelDeadlineAt: chosenOptions[0]?.cancelDeadlineAt,
       };
   const count = input.startAts.length;
 
@@ -75,6 +81,13 @@ function RepeatSheet({ booking, onClose }: { booking: Booking; onClose: () => vo
         requiresConnection
         onPress={() => repetition.mutate(input, { onSuccess: finishRepetition })}
       />
+      {input.expectedCancelDeadlineAt !== undefined && (
+        <Text variant="support" color="muted" align="center">
+          {t('firstDeadline', {
+            deadline: formatDateTime(Date.parse(input.expectedCancelDeadlineAt), language),
+          })}
+        </Text>
+      )}
     </>
   );
 

@@ -4,7 +4,6 @@ import {
   findChangeViolation,
   getChangedBookingTerms,
 } from '@stylist/domain/bookings/changes';
-import { calculatePriceYen } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
 import { Refusal } from '@stylist/domain/refusals';
 import type { EpochMs } from '@stylist/domain/time/jst';
@@ -16,9 +15,9 @@ import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
+import { assertExpectedTerms } from './assert-expected-terms';
 import { recordBookingEvents, toChangeAuthor } from './booking-history';
 import { updateSeatTime } from './claim-seat-time';
-import { assertExpectedPrice } from './create-booking';
 import { lockChangeableBooking } from './lock-booking';
 import { assertCanTakeTime, lockRental } from './lock-rental';
 import { enqueueWatchCheck } from './notify-watchers';
@@ -52,7 +51,7 @@ async function applyPatch(
   const violation = findChangeViolation(booking, target, { side, calendar: rental.calendar, now });
   if (violation) throw new Refusal(violation);
   const terms = getChangedBookingTerms(booking, target, rental, side);
-  assertExpectedPrice(patch.expectedPriceYen, calculatePriceYen(slots, terms.pricePerSlotYen));
+  assertExpectedTerms(patch, terms, { start: target.range.start, slots });
 
   const instants = serializeRange(target.range);
   const remindAt = getReminderTime(target.range.start, terms, now);

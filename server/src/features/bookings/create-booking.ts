@@ -1,5 +1,5 @@
 import { getNewBookingTerms } from '@stylist/domain/bookings/changes';
-import { calculatePriceYen, findBookingTimeViolation } from '@stylist/domain/bookings/rules';
+import { findBookingTimeViolation } from '@stylist/domain/bookings/rules';
 import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
 import { Refusal } from '@stylist/domain/refusals';
 import { toInstant } from '@stylist/domain/time/jst';
@@ -11,20 +11,12 @@ import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
+import { assertExpectedTerms } from './assert-expected-terms';
 import { recordBookingEvents, toChangeAuthor, type ChangeAuthor } from './booking-history';
 import { claimSeatTime } from './claim-seat-time';
 import { assertCanTakeTime, lockRental, type Rental } from './lock-rental';
 import { getReminderTime } from './remind-of-deadlines';
 import { getBooking } from './select-bookings';
-
-export function assertExpectedPrice(
-  expectedPriceYen: number | undefined,
-  currentPriceYen: number,
-): void {
-  if (expectedPriceYen !== undefined && expectedPriceYen !== currentPriceYen) {
-    throw new Refusal('price_changed', { currentPriceYen });
-  }
-}
 
 /** Checks the rules for a new booking, stores it and returns its id. */
 export async function insertBooking(
@@ -77,8 +69,10 @@ export function createBooking(
     const [bookingId] = await createOnce(tx, idempotencyKey, async () => {
       const hairdresserId = getRenterId(actor, input);
       const rental = await lockRental(tx, actor, { hairdresserId, seatId, range });
-      const id = await insertBooking(tx, rental, range, toChangeAuthor(actor, now));
-      assertExpectedPrice(input.expectedPriceYen, calculatePriceYen(slots, rental.pricePerSlotYen));
+      const author = toChangeAuthor(actor, now);
+      const id = await insertBooking(tx, rental, range, author);
+      const terms = getNewBookingTerms(rental, range, author.side);
+      assertExpectedTerms(input, terms, { start: range.start, slots });
       await notify(tx, {
         kind: actor.role === 'hairdresser' ? 'booking_created' : 'booking_entered_by_salon',
         subject: { ...rental, ...serializeRange(range), id },

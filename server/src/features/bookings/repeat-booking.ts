@@ -17,8 +17,9 @@ import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
+import { assertExpectedTerms } from './assert-expected-terms';
 import { toChangeAuthor } from './booking-history';
-import { assertExpectedPrice, insertBooking } from './create-booking';
+import { insertBooking } from './create-booking';
 import { assertCanTakeTime, lockRental, type Rental } from './lock-rental';
 import { occupiesRange } from './seat-time-filters';
 import { getBooking, selectBookings, toBooking } from './select-bookings';
@@ -112,9 +113,10 @@ async function insertRepeats(
     }
     ids.push(id);
   }
-  assertExpectedPrice(
-    input.expectedPriceYen,
-    calculatePriceYen(booking.slots * ids.length, rental.pricePerSlotYen),
+  assertExpectedTerms(
+    input,
+    { ...rental, isCutoffWaived: false },
+    { start: Math.min(...starts), slots: booking.slots * ids.length },
   );
   return ids;
 }
