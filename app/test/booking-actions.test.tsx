@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { voidContract } from '@stylist/server/test/support/booking-requests';
 import { createBooking, createRenter, createSalon } from '@stylist/server/test/support/builders';
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -43,4 +44,17 @@ test('a device without a dialer says that it cannot call the salon', async () =>
 
   expect(await screen.findByText('No app on this device can open that.')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith('tel:03-0000-0000');
+});
+
+test.each(['renter', 'staff'])('after a void, the %s is offered only shortening', async (role) => {
+  const salon = await createSalon(server);
+  const renter = await createRenter(server, salon);
+  const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
+  await voidContract(salon, renter);
+
+  await launchAppAs(server, role === 'renter' ? renter : salon.staff, `/bookings/${booking.id}`);
+
+  expect(await screen.findByText(/has ended, so this booking can’t be extended/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add 15 min' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Shorten booking' })).toBeEnabled();
 });

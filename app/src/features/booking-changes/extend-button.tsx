@@ -34,7 +34,13 @@ import { useBookingChange } from './queries';
 import { StaffNote } from './staff-note';
 import { useBookingChangesTranslation } from './translations';
 
-export function ExtendButton({ booking, fill }: { booking: Booking; fill?: boolean }): ReactNode {
+interface ExtendButtonProps {
+  booking: Booking;
+  isContractEnded: boolean;
+  fill?: boolean;
+}
+
+export function ExtendButton({ booking, isContractEnded, fill }: ExtendButtonProps): ReactNode {
   const t = useBookingChangesTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -43,6 +49,7 @@ export function ExtendButton({ booking, fill }: { booking: Booking; fill?: boole
         icon={Plus}
         label={t('extend.action')}
         fill={fill}
+        disabledReason={isContractEnded ? t('contractEnded.cannotExtend') : undefined}
         requiresConnection
         onPress={() => setIsOpen(true)}
       />

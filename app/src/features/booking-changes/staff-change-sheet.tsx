@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { BookingSummaryList } from '../bookings/booking-summary-list';
 import { createQuote } from '../picker/quote';
 import { usePickerTranslation } from '../picker/translations';
+import { useIsRenterContractEnded } from '../roster/queries';
 import { SeatTimeFields } from '../schedule/seat-time-fields';
 import type { Selection } from '../seat-grid/selection';
 import { useBookingChange } from './queries';
@@ -32,10 +33,12 @@ export function StaffChangeSheet({ booking, salon, onClose }: StaffChangeSheetPr
   const now = useNow();
   const { original, mutation } = useBookingChange(booking);
   const [target, setTarget] = useState({ seatId: booking.seatId, range: parseRange(booking) });
+  const isContractEnded = useIsRenterContractEnded(booking.hairdresserId);
   const disabledReason = useChangeDisabledReason(original, target, {
     side: 'salon',
     calendar: salon,
     now,
+    isContractEnded,
   });
   const input = createQuote(target, { ...salon, calendar: salon }, 'salon', original);
   const isOccupied = isRefusal(mutation.error, 'slot_taken');

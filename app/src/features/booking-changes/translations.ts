@@ -26,6 +26,16 @@ const ja = {
     confirm: '{{total}} で登録する',
     done: '予約を登録しました',
   },
+  contractEnded: {
+    upcoming:
+      'このサロンとの契約が終了しているため、延長・日時や席の変更・毎週の予約はできません。短縮とキャンセルは期限まで可能です。',
+    past: 'このサロンとの契約は終了しています。もう一度予約するには、新しい契約が必要です。',
+    staff:
+      'この美容師との契約が終了しているため、延長や日時・席の変更はできません。短縮とキャンセルは可能です。',
+    cannotExtend: '契約が終了しています',
+    cannotMove: '契約が終了しているため、短縮のみ可能です',
+    shorten: '時間を短縮',
+  },
   staffNote: '美容師に通知されます。開始前であれば、美容師は期限に関係なくキャンセルできます。',
   occupied: 'ほかの予約かブロックと重なっています。',
   history: {
@@ -66,6 +76,16 @@ const en: EnglishTranslation<typeof ja> = {
     noRenters: 'No hairdresser with a contract was found.',
     confirm: 'Add for {{total}}',
     done: 'Booking added',
+  },
+  contractEnded: {
+    upcoming:
+      'Your contract with this salon has ended, so this booking can’t be extended, moved or repeated. You can shorten or cancel it until the deadline.',
+    past: 'Your contract with this salon has ended. Booking again needs a new contract.',
+    staff:
+      'The contract with this hairdresser has ended, so this booking can’t be extended or moved. You can shorten or cancel it.',
+    cannotExtend: 'The contract has ended',
+    cannotMove: 'The contract has ended, so it can only be shortened',
+    shorten: 'Shorten booking',
   },
   staffNote: 'The hairdresser is notified, and can cancel until the start, whatever the cutoff.',
   occupied: 'That overlaps another booking or a block.',

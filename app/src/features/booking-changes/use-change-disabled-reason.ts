@@ -13,12 +13,15 @@ import { useBookingChangesTranslation } from './translations';
 export function useChangeDisabledReason(
   booking: Booking | undefined,
   target: SeatRange | null,
-  context: ChangeContext,
+  context: ChangeContext & { isContractEnded: boolean },
 ): string | undefined {
   const t = useBookingChangesTranslation();
   const formatError = useErrorFormatter();
   if (!booking || !target) return undefined;
+  const change = classifyChange(booking, target);
+  const takesNewTime = change === 'extended' || change === 'moved';
+  if (context.isContractEnded && takesNewTime) return t('contractEnded.cannotMove');
   const violation = findChangeViolation(booking, target, context);
   if (violation) return formatError(new Refusal(violation));
-  return classifyChange(booking, target) === 'unchanged' ? t('change.unchanged') : undefined;
+  return change === 'unchanged' ? t('change.unchanged') : undefined;
 }

@@ -12,12 +12,14 @@ import { Column, Row } from '../../ui/layout/flex';
 import { HairdresserChangeButton, StaffChangeButton } from '../booking-changes/change-buttons';
 import { ExtendButton } from '../booking-changes/extend-button';
 import { HistoryRow } from '../booking-changes/history-row';
+import { useBookingChangesTranslation } from '../booking-changes/translations';
 import { CalendarFeedRow } from '../calendar-feed/calendar-feed-row';
 import { ChatRow } from '../chat/chat-links';
 import { BookAgainButton } from '../repeats/book-again-button';
 import { RepeatRow } from '../repeats/repeat-row';
+import { useIsRenterContractEnded } from '../roster/queries';
 import { AccessSection } from '../salons/access-section';
-import { useRentedSalons } from '../salons/queries';
+import { useIsSalonContractEnded, useRentedSalons } from '../salons/queries';
 import { HairdresserCancelButton } from './hairdresser-cancel-button';
 import { ShareRow } from './share-row';
 import { StaffCancelButton } from './staff-cancel-button';
@@ -31,14 +33,22 @@ interface BookingActionsProps {
 }
 
 export function HairdresserActions({ booking, now, children }: BookingActionsProps): ReactNode {
+  const tChanges = useBookingChangesTranslation();
   const salon = useRentedSalons().data?.items.find(({ id }) => id === booking.salonId);
   const isUpcoming = getBookingStatus(booking, now) === 'confirmed';
-  const hasContract = salon?.application?.status === 'contracted';
+  const isContractEnded = useIsSalonContractEnded(booking.salonId);
+  const hasContract = salon !== undefined && !isContractEnded;
   return (
     <>
+      {isContractEnded && (
+        <Notice
+          tone="neutral"
+          message={tChanges(isUpcoming ? 'contractEnded.upcoming' : 'contractEnded.past')}
+        />
+      )}
       {isUpcoming && (
         <Row gap="sm" align="flex-start" wrap>
-          <ExtendButton fill booking={booking} />
+          <ExtendButton fill booking={booking} isContractEnded={isContractEnded} />
           <HairdresserChangeButton booking={booking} now={now} />
         </Row>
       )}
@@ -59,12 +69,17 @@ export function HairdresserActions({ booking, now, children }: BookingActionsPro
 }
 
 export function StaffActions({ booking, children }: BookingActionsProps): ReactNode {
+  const tChanges = useBookingChangesTranslation();
+  const isContractEnded = useIsRenterContractEnded(booking.hairdresserId);
   const isChangeable = !isCancelledStatus(booking.status) && booking.invoiceId === null;
   return (
     <>
+      {isChangeable && isContractEnded && (
+        <Notice tone="neutral" message={tChanges('contractEnded.staff')} />
+      )}
       {isChangeable && (
         <Row gap="sm" align="flex-start" wrap>
-          <ExtendButton fill booking={booking} />
+          <ExtendButton fill booking={booking} isContractEnded={isContractEnded} />
           <StaffChangeButton booking={booking} />
         </Row>
       )}

@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { ExtendButton } from '../booking-changes/extend-button';
 import { ChatButton } from '../chat/chat-links';
+import { useIsSalonContractEnded } from '../salons/queries';
 import { BookingBadge } from './booking-badge';
 import { BookingMarks } from './booking-marks';
 import { useBookingsTranslation } from './translations';
@@ -45,6 +46,7 @@ function DetailLines({ booking }: { booking: Booking }): ReactNode {
 
 export function InProgressCard({ booking, now, onPress }: BookingCardProps): ReactNode {
   const language = useLanguage();
+  const isContractEnded = useIsSalonContractEnded(booking.salonId);
   return (
     <Card highlighted flush>
       <Touchable onPress={onPress}>
@@ -64,7 +66,7 @@ export function InProgressCard({ booking, now, onPress }: BookingCardProps): Rea
       </Touchable>
       <Row gap="sm" wrap style={styles.actions}>
         {/* The list recycles cards, and an open sheet must not pass to another booking. */}
-        <ExtendButton key={booking.id} fill booking={booking} />
+        <ExtendButton key={booking.id} fill booking={booking} isContractEnded={isContractEnded} />
         <ChatButton fill parties={booking} />
       </Row>
     </Card>

@@ -88,6 +88,7 @@ export function Picker({
     side: 'hairdresser',
     calendar: salon,
     now,
+    isContractEnded: salon.application?.status !== 'contracted',
   });
   const { isPending } = mutation;
 

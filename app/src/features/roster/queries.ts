@@ -11,3 +11,8 @@ export function useSaveRosterRecord(id: string): ApiMutation<RosterRecordInput, 
     api.PUT('/roster/{id}', { params: { path: { id } }, body }),
   );
 }
+
+/** False while the roster loads; the server checks again. */
+export function useIsRenterContractEnded(hairdresserId: string): boolean {
+  return Boolean(useRoster().data?.find(({ id }) => id === hairdresserId)?.contractEndedAt);
+}

@@ -22,3 +22,10 @@ export function useSalon(salonId: string): ApiQuery<Salon> {
         ?.items.find(({ id }) => id === salonId),
   });
 }
+
+/** For a salon at which the hairdresser has booked. False while it loads; the server checks again. */
+export function useIsSalonContractEnded(salonId: string): boolean {
+  const salons = useRentedSalons().data?.items;
+  if (!salons) return false;
+  return salons.find(({ id }) => id === salonId)?.application?.status !== 'contracted';
+}
