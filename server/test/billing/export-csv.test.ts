@@ -65,3 +65,9 @@ test('a range of more than 12 months is refused', async ({ renter }) => {
 
   expect(response).toMatchObject(matchFieldError('lastMonth', 'range_too_long'));
 });
+
+test('the month of an invoice is written as text, not as a date', async ({ renter, invoice }) => {
+  expect(await fetchCsvRows(renter, 'invoices', invoice.month)).toMatchObject([
+    { 対象月: '2026年12月分' },
+  ]);
+});

@@ -2,8 +2,14 @@ import { formatInvoiceNumber, INVOICE_STATUS_NAMES } from '@stylist/domain/billi
 import { getInvoiceStatus } from '@stylist/domain/billing/rules';
 import type { MonthRange } from '@stylist/domain/billing/statement-schema';
 import { calculatePriceYen } from '@stylist/domain/bookings/rules';
+import { formatMonth } from '@stylist/domain/text/format';
 import type { Language } from '@stylist/domain/text/language';
-import { getJstDate, getJstTimeOfDay, type Instant } from '@stylist/domain/time/jst';
+import {
+  getJstDate,
+  getJstTimeOfDay,
+  type Instant,
+  type YearMonth,
+} from '@stylist/domain/time/jst';
 import { SLOT_MINUTES } from '@stylist/domain/time/slots';
 import { stringify } from 'csv-stringify/sync';
 import type { PartyActor } from '../../core/actor';
@@ -19,6 +25,12 @@ interface CsvColumn<Row> extends Record<Language, string> {
 function formatCsvDateTime(instant: Instant): string {
   const time = Date.parse(instant);
   return `${getJstDate(time)} ${getJstTimeOfDay(time)}`;
+}
+
+/** Excel parses a bare month as a date and displays `Dec-26`. The affix keeps the cell as text. */
+function formatCsvMonth(month: YearMonth, language: Language): string {
+  const monthName = formatMonth(month, language);
+  return language === 'ja' ? `${monthName}分` : `For ${monthName}`;
 }
 
 function renderCsv<Row>(rows: Row[], language: Language, columns: CsvColumn<Row>[]): Buffer {
@@ -77,7 +89,7 @@ export async function exportInvoicesCsv(
     .execute();
   return renderCsv(invoices, language, [
     { ja: '請求番号', en: 'Number', getValue: (row) => formatInvoiceNumber(row.number) },
-    { ja: '対象月', en: 'Month', getValue: (row) => row.month },
+    { ja: '対象月', en: 'Month', getValue: (row) => formatCsvMonth(row.month, language) },
     { ja: '発行日', en: 'Issued', getValue: (row) => getJstDate(Date.parse(row.issuedAt)) },
     { ja: '支払期限', en: 'Due date', getValue: (row) => row.dueDate },
     { ja: 'サロン', en: 'Salon', getValue: (row) => row.issuer.salonName },
