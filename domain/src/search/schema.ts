@@ -47,5 +47,10 @@ export const SuggestionQuery = type({
 });
 export type SuggestionQuery = typeof SuggestionQuery.infer;
 
-export const TimeSuggestions = type({ salon: SalonListing, times: BookableTime.array() });
+export const TimeSuggestions = type({
+  salon: SalonListing,
+  times: BookableTime.array(),
+  /** Whether the requested time is open and inside the booking window, so only a seat is missing. */
+  isWatchable: 'boolean',
+});
 export type TimeSuggestions = typeof TimeSuggestions.infer;

@@ -79,6 +79,20 @@ describe('the nearest free times', () => {
     );
   });
 
+  test.for([
+    { state: 'taken', start: '10:00', isWatchable: true },
+    { state: 'closed', start: '22:00', isWatchable: false },
+  ])(
+    'have isWatchable $isWatchable for a $state time',
+    async ({ start, isWatchable }, { salon, renter }) => {
+      await requestBlock(salon, '2027-01-15 10:00');
+
+      const { body } = await renter.get(`/time-suggestions?date=2027-01-15&start=${start}&slots=4`);
+
+      expect(body.items).toMatchObject([{ isWatchable }]);
+    },
+  );
+
   test('stay inside the 60 days', async ({ renter }) => {
     expect(await listSuggestedStarts(renter, '2027-03-08', '22:00')).toEqual(
       ['2027-03-07 20:00', '2027-03-08 20:00'].map(toJst),

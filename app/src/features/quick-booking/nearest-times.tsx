@@ -31,7 +31,7 @@ export function NearestTimes({
   const language = useLanguage();
   return (
     <Section title={t('suggestions.title')} description={t('suggestions.description')}>
-      {suggestions.map(({ salon, times }) => (
+      {suggestions.map(({ salon, times, isWatchable }) => (
         <Card key={salon.id}>
           <Row gap="sm">
             <Icon icon={Store} color="primary" />
@@ -47,12 +47,14 @@ export function NearestTimes({
               onPress={() => onSelect({ salon, time })}
             />
           ))}
-          <Button
-            variant="text"
-            icon={Bell}
-            label={t('suggestions.watch')}
-            onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
-          />
+          {isWatchable && (
+            <Button
+              variant="text"
+              icon={Bell}
+              label={t('suggestions.watch')}
+              onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
+            />
+          )}
         </Card>
       ))}
     </Section>

@@ -1,3 +1,4 @@
+import { findBookingTimeViolation } from '@stylist/domain/bookings/rules';
 import type { SuggestionQuery, TimeSuggestions } from '@stylist/domain/search/schema';
 import { addDays, combineDateAndTime, DAY_MS, getStartOfDay } from '@stylist/domain/time/jst';
 import { serializeRange } from '@stylist/domain/time/ranges';
@@ -33,6 +34,12 @@ export async function suggestTimes(
   });
   return candidates
     .filter((salon) => !findBookableTime(salon, query, now))
-    .map((salon) => ({ salon, times: findNearestTimes(salon, { target, bounds }, now) }))
+    .map((salon) => ({
+      salon,
+      times: findNearestTimes(salon, { target, bounds }, now),
+      isWatchable:
+        salon.occupancy !== null &&
+        !findBookingTimeViolation(salon.occupancy.calendar, target, now, 'hairdresser'),
+    }))
     .filter(({ times }) => times.length > 0);
 }
