@@ -6,7 +6,7 @@ import { FieldError } from './validation/field-errors';
  * The closed list of error codes, each with its HTTP status and a description for API clients.
  * The app translates the code and never shows the description.
  */
-export const REFUSALS = {
+const REFUSALS = {
   malformed_request: [400, 'The request could not be parsed'],
   validation_failed: [422, 'One or more fields are invalid'],
   unauthenticated: [401, 'The token is missing, expired or revoked'],

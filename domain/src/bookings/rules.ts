@@ -15,7 +15,7 @@ import { createSlotRange, roundUpToSlot } from '../time/slots';
 import type { Booking, BookingStatus } from './schema';
 
 const LEAD_TIME_MS = 15 * MINUTE_MS;
-export const MAX_DAYS_AHEAD = 60;
+const MAX_DAYS_AHEAD = 60;
 const MAX_DAYS_BACK_FOR_STAFF = 60;
 const WEEK_MS = 7 * DAY_MS;
 

@@ -25,7 +25,7 @@ export type ExpectedTerms = typeof ExpectedTerms.infer;
 export const BookingInput = SeatTimeInput.merge(ExpectedTerms).merge({ 'hairdresserId?': Id });
 export type BookingInput = typeof BookingInput.infer;
 
-export const CancelReason = defineText({ maxLength: 500, multiline: true });
+const CancelReason = defineText({ maxLength: 500, multiline: true });
 
 export const CancelInput = type({
   /** Required from staff. */

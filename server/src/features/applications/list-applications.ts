@@ -23,7 +23,7 @@ const STAGE = sql<ApplicationStage>`
     else 'pending'
   end`;
 
-export function selectApplications(
+function selectApplications(
   db: Database,
   actor: PartyActor,
 ): SelectQueryBuilder<DB, 'applications', Application> {
