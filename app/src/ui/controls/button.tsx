@@ -9,7 +9,7 @@ import { Text } from '../text';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACE, TONES, useColors } from '../theme';
 import { Touchable } from './touchable';
 
-const MIN_FILL_WIDTH = 120;
+const MIN_FILL_WIDTH = 142;
 
 const VARIANT_COLORS = {
   filled: { foreground: 'onPrimary', background: 'primary' },

@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string | number>({
               color={isSelected ? 'ink' : 'muted'}
               bold={isSelected}
               align="center"
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </Text>

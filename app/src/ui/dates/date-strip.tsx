@@ -20,9 +20,8 @@ const TARGET_DAY_WIDTH = 52;
 
 /** Returns the width at which a whole number of days fills the strip. */
 function fitDayWidth(stripWidth: number): number {
-  const availableWidth = stripWidth - 2 * SPACE.md;
-  const dayCount = Math.round(availableWidth / TARGET_DAY_WIDTH);
-  return dayCount > 0 ? availableWidth / dayCount : TARGET_DAY_WIDTH;
+  const dayCount = Math.round(stripWidth / TARGET_DAY_WIDTH);
+  return dayCount > 0 ? stripWidth / dayCount : TARGET_DAY_WIDTH;
 }
 
 interface DateStripProps {
@@ -54,10 +53,11 @@ export const DateStrip = memo(function DateStrip({
 
   useEffect(() => {
     const distance = selectedOffset - scrollOffset.current;
-    const isSelectionVisible = distance >= 0 && distance + dayWidth <= width;
+    const isSelectionVisible =
+      Math.round(distance) >= 0 && Math.floor(distance + dayWidth) <= width;
     if (width === 0 || (isSelectionVisible && width === alignedWidth.current)) return;
     alignedWidth.current = width;
-    scrollOffset.current = Math.max(0, selectedOffset - dayWidth);
+    scrollOffset.current = selectedOffset + dayWidth / 2 < width ? 0 : selectedOffset - dayWidth;
     scrollView.current?.scrollTo({ x: scrollOffset.current, animated: false });
   }, [selectedOffset, dayWidth, width]);
 
@@ -106,8 +106,8 @@ export const DateStrip = memo(function DateStrip({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingBottom: SPACE.sm, paddingHorizontal: SPACE.md },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACE.md },
+  content: { paddingBottom: SPACE.sm },
   day: {
     alignItems: 'center',
     borderRadius: RADIUS.control,

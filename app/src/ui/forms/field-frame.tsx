@@ -16,6 +16,9 @@ import { ScrollAreaContext } from '../layout/scroll-area';
 import { Text } from '../text';
 import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACE } from '../theme';
 
+// react-hook-form requests the focus twice per submission.
+const ANNOUNCEMENT_DEBOUNCE_MS = 300;
+
 export interface FieldLabelProps {
   label: string;
   hint?: string;
@@ -53,8 +56,13 @@ export function FieldFrame({
   // VoiceOver and TalkBack ignore the alert role. Only the first invalid field of a submission gets
   // a focus request, so several errors are not announced at once.
   useEffect(() => {
-    if (focusRequestCount === 0 || error === undefined) return;
-    AccessibilityInfo.announceForAccessibility(label === undefined ? error : `${label}: ${error}`);
+    if (focusRequestCount === 0 || error === undefined) return undefined;
+    const message = label === undefined ? error : `${label}: ${error}`;
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(message),
+      ANNOUNCEMENT_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
   }, [focusRequestCount, label, error]);
 
   useImperativeHandle(ref, () => ({

@@ -55,7 +55,7 @@ export function PickerBox({
           setIsOpen(true);
         }}
       >
-        <Text color={valueText ? 'ink' : 'muted'} fill>
+        <Text color={valueText ? 'ink' : 'muted'} numberOfLines={2} fill>
           {shownText}
         </Text>
         <Icon icon={icon} color="muted" size={18} />

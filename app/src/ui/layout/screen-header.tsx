@@ -54,7 +54,10 @@ export function ScreenHeader({
     <Column justify="center" style={[styles.header, hasBackButton && styles.withBackButton]}>
       <Row>
         {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
-        <Column fill={!hasToolbar} style={hasToolbar && styles.titleBeforeToolbar}>
+        <Column
+          fill={!hasToolbar}
+          style={[hasToolbar && styles.titleBeforeToolbar, !actions && styles.titleAtEdge]}
+        >
           <Text variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
             {title}
           </Text>
@@ -79,5 +82,6 @@ const styles = StyleSheet.create({
   },
   // Keeps the toolbar from moving under the pointer when the title changes.
   titleBeforeToolbar: { minWidth: 172 },
+  titleAtEdge: { paddingRight: SPACE.md },
   withBackButton: { paddingLeft: SPACE.xs },
 });

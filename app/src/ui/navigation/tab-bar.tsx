@@ -11,7 +11,7 @@ import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACE, useIsWideLayout } fr
 
 const RAIL_WIDTH = 210;
 
-export interface TabItem {
+interface TabItem {
   routeName: string;
   label: string;
   icon: LucideIcon;
@@ -114,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRightWidth: 1,
     width: RAIL_WIDTH,
   },
-  railTitle: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg },
+  railTitle: { marginHorizontal: SPACE.xl, marginVertical: SPACE.lg },
   railTabs: { gap: SPACE.xs, paddingHorizontal: SPACE.md },
   railTab: {
     alignItems: 'center',
