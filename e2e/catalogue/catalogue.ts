@@ -1,0 +1,38 @@
+import type { CatalogueEntry, CatalogueSection } from './entry';
+import { HAIRDRESSER_SCREENS, NEW_HAIRDRESSER_SCREENS } from './hairdresser-screens';
+import { NEW_OWNER_SCREENS, NEW_STAFF_SCREENS, OWNER_SCREENS } from './salon-screens';
+
+const SIGNED_OUT_SCREENS: CatalogueEntry[] = [
+  { name: 'sign-in', route: '/sign-in' },
+  { name: 'sign-up', route: '/sign-up', states: { invalid: ['auth:signUp.submit'] } },
+  {
+    name: 'reset-password',
+    route: '/reset-password?email=sample@example.com',
+    states: { code: ['auth:code.send'] },
+  },
+  { name: 'not-found', route: '/no-such-route' },
+];
+
+const SETTINGS_SCREENS: CatalogueEntry[] = [
+  { name: 'menu', route: '/settings', states: { 'sign-out': ['settings:signOut.action'] } },
+  { name: 'email', route: '/settings/email' },
+  { name: 'password', route: '/settings/password' },
+  { name: 'devices', route: '/settings/devices' },
+  { name: 'blocked', route: '/settings/blocked' },
+  {
+    name: 'delete-account',
+    route: '/settings/delete-account',
+    states: { confirm: ['accountDeletion:proceed'] },
+  },
+];
+
+/** Every screen of the app, for the accessibility tests and the screenshots. */
+export const CATALOGUE: CatalogueSection[] = [
+  { name: 'hairdresser', user: 'hairdresser', entries: HAIRDRESSER_SCREENS },
+  { name: 'salon', user: 'owner', entries: OWNER_SCREENS },
+  { name: 'new-hairdresser', user: 'newHairdresser', entries: NEW_HAIRDRESSER_SCREENS },
+  { name: 'new-staff', user: 'newStaff', entries: NEW_STAFF_SCREENS },
+  { name: 'new-salon', user: 'newOwner', entries: NEW_OWNER_SCREENS },
+  { name: 'settings', user: 'hairdresser', entries: SETTINGS_SCREENS },
+  { name: 'signed-out', entries: SIGNED_OUT_SCREENS },
+];

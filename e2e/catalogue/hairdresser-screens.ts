@@ -1,0 +1,111 @@
+import type { CatalogueEntry } from './entry';
+
+export const NEW_HAIRDRESSER_SCREENS: CatalogueEntry[] = [
+  { name: 'profile', route: '/profile', states: { invalid: ['common:save'] } },
+  { name: 'search', route: '/search' },
+  {
+    name: 'salon',
+    route: '/salons/[id]',
+    getId: ({ salon }) => salon.id,
+    states: { apply: ['salons:actions.apply'] },
+  },
+  { name: 'picker', route: '/salons/[id]/book', getId: ({ salon }) => salon.id },
+  { name: 'bookings', route: '/bookings' },
+  { name: 'applications', route: '/applications' },
+  { name: 'chat', route: '/chat' },
+  { name: 'statements', route: '/statements' },
+  { name: 'loading', route: '/search', network: 'stalled' },
+  { name: 'error', route: '/search', network: 'failing' },
+  { name: 'other-role', route: '/salon/seats' },
+];
+
+export const HAIRDRESSER_SCREENS: CatalogueEntry[] = [
+  {
+    name: 'search',
+    route: '/search',
+    states: {
+      area: ['search:area.title'],
+      prefectures: ['search:area.title', 'search:area.prefecture'],
+      time: ['search:time.title'],
+      selection: ['search:multiSelect.start', /新宿/, /横浜/],
+      apply: ['search:multiSelect.submit'],
+    },
+  },
+  { name: 'salon', route: '/salons/[id]', getId: ({ unappliedSalon }) => unappliedSalon.id },
+  {
+    name: 'picker',
+    route: '/salons/[id]/book?date=2027-01-09&start=10:00&slots=5',
+    getId: ({ salon }) => salon.id,
+    states: { calendar: ['common:chooseDate'], watch: [/^個室.*, 10:45–/] },
+  },
+  { name: 'bookings', route: '/bookings', states: { past: ['bookings:past.label'] } },
+  {
+    name: 'booking',
+    route: '/bookings/[id]',
+    getId: ({ booking }) => booking.id,
+    states: {
+      extend: ['bookingChanges:extend.action'],
+      memo: ['bookings:memo.add'],
+      repeat: ['repeats:title'],
+      history: ['bookingChanges:history.title'],
+      cancel: ['bookings:cancel.action'],
+    },
+  },
+  {
+    name: 'booking-offline',
+    route: '/bookings/[id]',
+    getId: ({ booking }) => booking.id,
+    network: 'offline',
+  },
+  {
+    name: 'booking-invoiced',
+    route: '/bookings/[id]',
+    getId: ({ invoicedBooking }) => invoicedBooking.id,
+  },
+  { name: 'booking-change', route: '/bookings/[id]/change', getId: ({ booking }) => booking.id },
+  { name: 'watches', route: '/seat-watches' },
+  { name: 'applications', route: '/applications' },
+  {
+    name: 'application',
+    route: '/applications/[id]',
+    getId: ({ offer }) => offer.applicationId,
+    states: { withdraw: ['applications:withdraw.action'] },
+  },
+  {
+    name: 'sent-resume',
+    route: '/applications/[id]/resume',
+    getId: ({ offer }) => offer.applicationId,
+  },
+  {
+    name: 'room-not-open',
+    route: '/interviews/[id]',
+    getId: ({ hairdresserInterview }) => hairdresserInterview.id,
+  },
+  {
+    name: 'offer',
+    route: '/contracts/[id]',
+    getId: ({ offer }) => offer.id,
+    states: { invalid: ['contracts:sign.submit'] },
+  },
+  { name: 'contract', route: '/contracts/[id]', getId: ({ contract }) => contract.id },
+  { name: 'contract-pdf', route: '/contracts/[id]/pdf', getId: ({ contract }) => contract.id },
+  { name: 'statements', route: '/statements', states: { csv: ['statements:csv.open'] } },
+  { name: 'statement', route: '/statements/[id]?month=2026-12', getId: ({ pairId }) => pairId },
+  { name: 'invoice', route: '/invoices/[id]', getId: ({ invoice }) => invoice.id },
+  { name: 'invoice-pdf', route: '/invoices/[id]/pdf', getId: ({ invoice }) => invoice.id },
+  { name: 'notifications', route: '/notifications' },
+  { name: 'chat', route: '/chat' },
+  {
+    name: 'thread',
+    route: '/threads/[id]',
+    getId: ({ pairId }) => pairId,
+    states: { report: ['moderation:menu', 'moderation:report.action', 'moderation:report.submit'] },
+  },
+  { name: 'profile', route: '/profile' },
+  { name: 'profile-editor', route: '/profile/edit' },
+  {
+    name: 'calendar-feed',
+    route: '/settings/calendar',
+    states: { enabled: ['calendarFeed:off.action'] },
+  },
+];

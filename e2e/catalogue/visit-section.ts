@@ -1,0 +1,51 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import { submitSignIn } from '../support/fixtures';
+import type { CatalogueEntry, CatalogueSection } from './entry';
+import type { Scenario } from './scenario';
+import {
+  closeSheets,
+  countPendingRequests,
+  findControl,
+  openEntry,
+  waitUntilSettled,
+} from './screen-driver';
+
+interface Visitor {
+  /** Called in each state, with a name such as `hairdresser-booking-cancel`. */
+  onState: (name: string, entry: CatalogueEntry) => Promise<void>;
+  onSheetClose?: (opener: Locator) => Promise<void>;
+}
+
+/** Signs in once, and shows each screen of `section` in each of its states. */
+export async function visitSection(
+  page: Page,
+  section: CatalogueSection,
+  scenario: Scenario,
+  visitor: Visitor,
+) {
+  await page.context().grantPermissions(['camera', 'microphone']);
+  await page.addInitScript(countPendingRequests);
+  if (section.user) {
+    await page.goto('/sign-in');
+    await submitSignIn(page, scenario.users[section.user].email);
+    await expect(page).not.toHaveURL(/sign-in/);
+  }
+
+  for (const entry of section.entries) {
+    const entryName = `${section.name}-${entry.name}`;
+    await test.step(entryName, async () => {
+      await openEntry(page, entry, scenario);
+      await visitor.onState(entryName, entry);
+
+      for (const [stateName, controls] of Object.entries(entry.states ?? {})) {
+        for (const control of controls) {
+          await (await findControl(page, control)).click();
+          await waitUntilSettled(page, entry);
+        }
+        await visitor.onState(`${entryName}-${stateName}`, entry);
+        const hadSheet = await closeSheets(page);
+        if (hadSheet) await visitor.onSheetClose?.(await findControl(page, controls[0]));
+      }
+    });
+  }
+}
