@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { createPool } from './core/db/database';
+import { createQueuePool } from './core/db/database';
 import type { Deps } from './core/deps';
 import { listenOnPort } from './core/http/listen-on-port';
 import { startWorker } from './core/jobs/worker';
@@ -11,8 +11,6 @@ interface StartOptions {
   port: number;
 }
 
-const JOB_QUEUE_POOL_SIZE = 5;
-
 /** Starts listening and working on jobs. The returned function finishes work in progress and stops. */
 export async function startServer(
   app: FastifyInstance,
@@ -20,8 +18,7 @@ export async function startServer(
   { databaseUrl, host, port }: StartOptions,
 ): Promise<() => Promise<void>> {
   await listenOnPort(app, { host, port }, 'PORT');
-  // The queue has its own pool, because it holds one connection permanently for LISTEN.
-  const queuePool = createPool(databaseUrl, deps.log, JOB_QUEUE_POOL_SIZE);
+  const queuePool = createQueuePool(databaseUrl, deps.log);
   const worker = startWorker(deps, queuePool, JOBS);
 
   return async () => {

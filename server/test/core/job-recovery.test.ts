@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { expect, vi } from 'vitest';
+import { createQueuePool } from '../../src/core/db/database';
 import { enqueueJob } from '../../src/core/jobs/job';
 import { runDueJobs, startWorker } from '../../src/core/jobs/worker';
 import { sendEmailCodeJob } from '../../src/features/auth/send-email-code';
@@ -30,6 +32,25 @@ test('a runner that fails to record a result is replaced, even if it never stops
 
   await expect.poll(() => job.run).toHaveBeenCalledTimes(2);
   await worker.stop();
+});
+
+test('a starting worker enqueues a scheduled run that was missed', async ({ isolatedServer }) => {
+  const { deps, databaseUrl } = isolatedServer;
+  const pool = createQueuePool(databaseUrl, deps.log);
+  const missedMinute = new Date(Date.now() - 2 * MINUTE_MS).getUTCMinutes();
+  const job = { ...createJob('hourly'), cron: `${missedMinute} * * * *` };
+  await pool.query(`
+    insert into graphile_worker._private_known_crontabs (identifier, known_since)
+    values ('hourly', now() - interval '1 day')`);
+
+  const worker = startWorker(deps, pool, [job]);
+
+  try {
+    await expect.poll(() => job.run).toHaveBeenCalledOnce();
+  } finally {
+    await worker.stop();
+    await pool.end();
+  }
 });
 
 test.for([

@@ -15,6 +15,7 @@ export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 export const CONNECTION_TIMEOUT_MS = 3000;
+const QUEUE_POOL_SIZE = 5;
 const STATEMENT_TIMEOUT_MS = 15_000;
 /** Measured by the client, for a server that is frozen or cut off and so enforces no timeout. */
 const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
@@ -36,14 +37,19 @@ typeParsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
 typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => `${text.replace(' ', 'T')}:00`);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(databaseUrl: string, log: Logger, size = 10): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  log: Logger,
+  size = 10,
+  types = typeParsers,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
-    types: typeParsers,
+    types,
     options: Object.entries(SESSION_SETTINGS)
       .map(([name, value]) => `-c ${name}=${value}`)
       .join(' '),
@@ -54,6 +60,14 @@ export function createPool(databaseUrl: string, log: Logger, size = 10): pg.Pool
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   return pool;
+}
+
+/**
+ * The job queue has its own pool, because it holds one connection permanently for LISTEN, and its
+ * cron backfill compares timestamps as the `Date` objects of the default parsers.
+ */
+export function createQueuePool(databaseUrl: string, log: Logger): pg.Pool {
+  return createPool(databaseUrl, log, QUEUE_POOL_SIZE, new pg.TypeOverrides());
 }
 
 const statementNames = new Map<string, string>();

@@ -15,6 +15,8 @@ import type { Job } from './job';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+/** A starting runner makes up for a scheduled run that no process was alive to enqueue. */
+const CRON_BACKFILL_MS = 10 * 60_000;
 
 function getRunnerOptions(deps: Deps, pool: pg.Pool, jobs: Job[]): RunnerOptions {
   const taskList: TaskList = {};
@@ -33,10 +35,11 @@ function getRunnerOptions(deps: Deps, pool: pg.Pool, jobs: Job[]): RunnerOptions
 }
 
 function startRunner(deps: Deps, pool: pg.Pool, jobs: Job[]): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, cron }) =>
+  const cronItems = jobs.flatMap(({ name, cron }) => {
     // The next scheduled run replaces a retry.
-    cron ? [{ task: name, match: cron, options: { maxAttempts: 1, jobKey: name } }] : [],
-  );
+    const options = { maxAttempts: 1, jobKey: name, backfillPeriod: CRON_BACKFILL_MS };
+    return cron ? [{ task: name, match: cron, options }] : [];
+  });
   return run({
     ...getRunnerOptions(deps, pool, jobs),
     concurrency: WORKER_CONCURRENCY,
