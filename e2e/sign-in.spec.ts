@@ -147,3 +147,18 @@ test('an unknown route leads back to the home screen', async ({ page }) => {
 
   await expect(page).toHaveURL('/sign-in');
 });
+
+test('a link opened with an expired session is shown after signing in again', async ({
+  server,
+  hairdresser,
+  openAppAs,
+}) => {
+  const page = await openAppAs(hairdresser);
+  await page.goto('about:blank');
+  await server.pool.query('delete from sessions');
+
+  await page.goto('/settings');
+  await submitSignIn(page, hairdresser.email);
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

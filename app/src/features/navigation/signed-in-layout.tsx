@@ -16,12 +16,17 @@ export function SignedInLayout(): ReactNode {
   const user = useStore(session.user);
   const wipeCount = useStore(session.wipeCount);
   const href = useUnstableGlobalHref();
-  // Set only for a link that was opened while signed out. After a sign-out, the next person to
-  // sign in must not be sent to the previous user's screen.
-  const [requestedHref] = useState(user || href === '/' ? undefined : href);
+  const wasEndedRemotely = useStore(session.wasEndedRemotely);
+  const [entry] = useState({ href, wasSignedIn: user !== null });
   useMembershipEndRedirect(user);
 
-  if (!user) return <Redirect href={{ pathname: '/sign-in', params: { next: requestedHref } }} />;
+  if (!user) {
+    // Sign-in returns only to a link that was opened without a valid session. After a sign-out,
+    // the next person to sign in must not be sent to the previous user's screen.
+    const isEntryPending = !entry.wasSignedIn || (wasEndedRemotely && href === entry.href);
+    const next = isEntryPending && entry.href !== '/' ? entry.href : undefined;
+    return <Redirect href={{ pathname: '/sign-in', params: { next } }} />;
+  }
   return (
     <UserScopeProvider key={wipeCount} initialUser={user}>
       <SignedInStack />
