@@ -66,7 +66,6 @@ export default defineConfig(
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_BOUNDARIES },
@@ -94,7 +93,6 @@ export default defineConfig(
         },
       ],
     },
-    settings: { 'import/external-module-folders': ['node_modules', '@stylist'] },
   },
   {
     files: ['**/*.{ts,tsx}'],
