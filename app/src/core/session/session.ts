@@ -16,6 +16,8 @@ export interface Session {
   wipeCount: ReadonlyStore<number>;
   /** True from when the server refuses the refresh token until the next `start` or `end`. */
   wasEndedRemotely: ReadonlyStore<boolean>;
+  /** False from the app's start until the server first accepts a sign-in or the stored session. */
+  hasReceivedGrant: () => boolean;
   /** The value to send when signing in or up on this platform. */
   refreshTokenDelivery: RefreshTokenDelivery;
   start: (grant: SessionGrant) => Promise<void>;
@@ -33,6 +35,7 @@ export function createSession(
   const user = createStore(readStoredJson(storage, USER_STORAGE_KEY, User));
   const wipeCount = createStore(0);
   const wasEndedRemotely = createStore(false);
+  let hasReceivedGrant = false;
   // A promise, so that concurrent requests share one refresh. It is kept in memory only.
   let accessToken: Promise<string> | null = null;
 
@@ -67,6 +70,7 @@ export function createSession(
       const grant = await readData(publicApi.POST('/auth/refresh', { body: { refreshToken } }));
       // Another browser tab may have replaced the cookie by signing in as someone else.
       if (grant.user.id !== userId) throw new Refusal('unauthenticated');
+      hasReceivedGrant = true;
       return grant.accessToken;
     } catch (error) {
       if (user.getState()?.id !== userId) throw error;
@@ -81,10 +85,12 @@ export function createSession(
     user,
     wipeCount,
     wasEndedRemotely,
+    hasReceivedGrant: () => hasReceivedGrant,
     refreshTokenDelivery: refreshTokenStore ? 'body' : 'cookie',
     async start(grant) {
       if (grant.refreshToken) await refreshTokenStore?.write(grant.refreshToken);
       accessToken = Promise.resolve(grant.accessToken);
+      hasReceivedGrant = true;
       wasEndedRemotely.setState(false);
       wipeUserData();
       saveUser(grant.user);

@@ -16,14 +16,13 @@ export function SignedInLayout(): ReactNode {
   const user = useStore(session.user);
   const wipeCount = useStore(session.wipeCount);
   const href = useUnstableGlobalHref();
-  const wasEndedRemotely = useStore(session.wasEndedRemotely);
   const [entry] = useState({ href, wasSignedIn: user !== null });
   useMembershipEndRedirect(user);
 
   if (!user) {
     // Sign-in returns only to a link that was opened without a valid session. After a sign-out,
     // the next person to sign in must not be sent to the previous user's screen.
-    const isEntryPending = !entry.wasSignedIn || (wasEndedRemotely && href === entry.href);
+    const isEntryPending = !entry.wasSignedIn || !session.hasReceivedGrant();
     const next = isEntryPending && entry.href !== '/' ? entry.href : undefined;
     return <Redirect href={{ pathname: '/sign-in', params: { next } }} />;
   }
