@@ -88,7 +88,7 @@ test('contract details are normalized and saved', async ({ editor, hairdresser }
   await editor.getByLabel('Legal name').fill(SAMPLE_CONTRACT_DETAILS.legalName);
   await fillContractDetails(editor, { accountNo: '７６５-４３２１' });
   await editor.getByRole('radio', { name: 'Checking' }).click();
-  await editor.getByLabel('Invoice number').fill('t1234-5678-9012-3');
+  await editor.getByLabel('Invoice registration number').fill('t1234-5678-9012-3');
 
   await saveProfile(editor);
 

@@ -107,9 +107,9 @@ test.describe('taken time', () => {
     });
     await page.goto('/bookings');
     const removalTapCount = await countTaps(page, async () => {
-      await tapButton(page, 'Waiting for 1 time');
+      await tapButton(page, 'Waiting list (1)');
       await tapButton(page, 'Stop waiting for Fri, Jan 8 10:00–11:00');
-      await expect(page.getByText('You aren’t waiting for any time')).toBeVisible();
+      await expect(page.getByText('Your waiting list is empty')).toBeVisible();
     });
 
     expect([watchTapCount, removalTapCount]).toEqual([2, 2]);

@@ -90,7 +90,7 @@ test.describe('salon form', () => {
     await expect(error).toBeInViewport();
     // Opening an earlier weekday changes the index of Friday's entry.
     await setDayMode(page, 'Mon', 'Set hours');
-    await expect(error).toHaveText('These hours run into the next day’s');
+    await expect(error).toHaveText('Choose hours that don’t overlap the day before or after');
     await setDayMode(page, 'Sat', 'Closed');
     await expect(page.getByRole('alert')).toHaveCount(0);
   });

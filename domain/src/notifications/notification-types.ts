@@ -21,7 +21,7 @@ export const NOTIFICATION_TYPES: Record<
   },
   application_withdrawn: {
     subject: 'application',
-    ja: '応募が取り下げられました',
+    ja: '応募者が辞退しました',
     en: 'Application withdrawn',
   },
   contract_offered: {
@@ -78,7 +78,7 @@ export const NOTIFICATION_TYPES: Record<
   },
   seat_freed: {
     subject: 'seat',
-    ja: '空き待ちの席が空きました',
+    ja: 'ご希望の時間に空きが出ました',
     en: 'A time you wanted is free',
   },
   invoice_issued: { subject: 'invoice', ja: '請求書が届きました', en: 'New invoice' },

@@ -9,7 +9,7 @@ const ja = {
   passwordHint: '{{min}}文字以上',
   showPassword: 'パスワードを表示',
   hidePassword: 'パスワードを隠す',
-  unreachable: 'ログインサーバーに接続できません。もう一度お試しください',
+  unreachable: 'サーバーに接続できません。もう一度お試しください。',
   offline: 'オフラインです。',
   signIn: {
     title: 'ログイン',
@@ -33,7 +33,7 @@ const ja = {
     label: '確認コード',
     hint: '{{length}}桁の数字・{{minutes}}分間有効',
     send: '確認コードを送信',
-    missing: '届かない場合は、迷惑メールもご確認ください。',
+    missing: '届かない場合は、迷惑メールフォルダもご確認ください。',
     resend: 'コードを再送信',
     resent: '再送信しました。最新のメールのコードを入力してください。',
   },
@@ -73,7 +73,7 @@ const en: EnglishTranslation<typeof ja> = {
     toSignUp: 'Create an account',
     toReset: 'Forgot your password?',
     endedRemotely:
-      'You were signed out. This usually means that your sign-in was ended from another device or tab, your password changed, or the sign-in expired. Please sign in again.',
+      'You were signed out. This usually means that your sign-in was ended from another device or tab, your password changed, or the sign-in expired. Sign in again.',
   },
   signUp: { title: 'Create an account', submit: 'Sign up', role: 'I am joining as' },
   roles: {

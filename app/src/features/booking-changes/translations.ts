@@ -28,16 +28,16 @@ const ja = {
   },
   contractEnded: {
     upcoming:
-      'このサロンとの契約が終了しているため、延長・日時や席の変更・毎週の予約はできません。短縮とキャンセルは期限まで可能です。',
+      'このサロンとの契約が終了しているため、延長、時間・席の変更、毎週の繰り返しはできません。短縮とキャンセルは期限まで可能です。',
     past: 'このサロンとの契約は終了しています。もう一度予約するには、新しい契約が必要です。',
     staff:
-      'この美容師との契約が終了しているため、延長や日時・席の変更はできません。短縮とキャンセルは可能です。',
+      'この美容師との契約が終了しているため、延長や時間・席の変更はできません。短縮とキャンセルは可能です。',
     cannotExtend: '契約が終了しています',
     cannotMove: '契約が終了しているため、短縮のみ可能です',
     shorten: '時間を短縮',
   },
   staffNote: '美容師に通知されます。開始前であれば、美容師は期限に関係なくキャンセルできます。',
-  occupied: 'ほかの予約かブロックと重なっています。',
+  occupied: 'ほかの予約やブロックと重なっています。別の時間か席を選んでください。',
   history: {
     title: '変更履歴',
     salon: 'サロン',
@@ -87,8 +87,9 @@ const en: EnglishTranslation<typeof ja> = {
     cannotMove: 'The contract has ended, so it can only be shortened',
     shorten: 'Shorten booking',
   },
-  staffNote: 'The hairdresser is notified, and can cancel until the start, whatever the cutoff.',
-  occupied: 'That overlaps another booking or a block.',
+  staffNote:
+    'The hairdresser is notified, and can cancel until the start, whatever the usual deadline.',
+  occupied: 'That overlaps another booking or a block. Choose another time or seat.',
   history: {
     title: 'History',
     salon: 'the salon',

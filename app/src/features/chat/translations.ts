@@ -57,7 +57,7 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'No chats yet',
     hairdresser: {
       body: 'You can ask a salon anything from its page, even before you apply.',
-      action: 'Find a salon',
+      action: 'Find salons',
     },
     salon_staff: {
       body: 'Messages from hairdressers arrive here. You can also write to anyone who has applied.',

@@ -4,7 +4,7 @@ const ja = {
   applicant: '応募者',
   localVideo: '自分の映像',
   remoteVideo: '相手の映像',
-  rejoin: 'もう一度試す',
+  rejoin: '再試行',
   joinHere: 'この端末で参加する',
   joinAudioOnly: '音声のみで参加する',
   openSettings: '設定を開く',
@@ -68,7 +68,7 @@ const en: EnglishTranslation<typeof ja> = {
   joinHere: 'Join on this device',
   joinAudioOnly: 'Join with audio only',
   openSettings: 'Open settings',
-  allowOnPhone: 'In your phone’s settings, allow this app to use the camera and microphone.',
+  allowOnPhone: 'In your device’s settings, allow this app to use the camera and microphone.',
   allowInBrowser:
     'Open the site settings from the icon at the left of the address bar, and set Camera and Microphone to Allow.',
   controls: {

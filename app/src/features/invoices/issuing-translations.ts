@@ -9,7 +9,7 @@ const ja = {
   confirm: {
     title: '{{month}}分を発行しますか？',
     message:
-      '合計{{total}}、支払期限は{{dueDate}}です。通知とメールでPDFが届きます。発行後に内容を変えるには、訂正が必要です。',
+      '合計{{total}}、支払期限は{{dueDate}}です。美容師には通知とメールでお知らせします。発行後に内容を変えるには、訂正が必要です。',
     submit: '発行して送る',
   },
   empty: {
@@ -62,7 +62,7 @@ const ja = {
     accountHolder: '口座名義',
     accountHolderPlaceholder: '例：カ）ミホンビヨウ',
     dueDay: '支払期限',
-    dueDayHint: '発行日の後、最初に来るこの日が期限になります。',
+    dueDayHint: '発行日の翌日以降で、最も近い指定日が期限になります。',
     dayOfMonth: '毎月{{day}}日',
     endOfMonth: '毎月末日',
   },
@@ -79,7 +79,7 @@ const en: EnglishTranslation<typeof ja> = {
   confirm: {
     title: 'Issue for {{month}}?',
     message:
-      'The total is {{total}}, due on {{dueDate}}. The PDF is sent by notification and email. After that, any change takes a correction.',
+      'The total is {{total}}, due on {{dueDate}}. Each hairdresser gets a notification and an email. After that, any change needs a correction.',
     submit: 'Issue and send',
   },
   empty: {
@@ -100,7 +100,7 @@ const en: EnglishTranslation<typeof ja> = {
     charge: 'Charge',
     deduction: 'Deduction',
     description: 'Description',
-    placeholder: { charge: 'e.g. Hair colour', deduction: 'e.g. Waived no-show' },
+    placeholder: { charge: 'For example: Hair colour', deduction: 'For example: Waived no-show' },
     amount: 'Amount, tax included',
     unit: 'yen',
     submit: 'Put on the invoice',
@@ -131,7 +131,7 @@ const en: EnglishTranslation<typeof ja> = {
     registrationNoHint: 'T and 13 digits. With it, your invoices are qualified invoices.',
     bankAccount: 'Bank account',
     accountHolder: 'Account holder',
-    accountHolderPlaceholder: 'e.g. カ）ミホンビヨウ',
+    accountHolderPlaceholder: 'For example: カ）ミホンビヨウ',
     dueDay: 'Due day',
     dueDayHint: 'An invoice is due on the first such day after it is issued.',
     dayOfMonth: 'Day {{day}} of the month',

@@ -80,7 +80,7 @@ const en: EnglishTranslation<typeof ja> = {
     add: 'Add a photo',
     change: 'Change photo',
     remove: 'Remove photo',
-    uploading: 'A photo is being added',
+    uploading: 'Adding the photo',
   },
   name: 'Name',
   nameKana: 'Name in katakana',
@@ -130,7 +130,7 @@ const en: EnglishTranslation<typeof ja> = {
     branch: 'Branch',
     accountType: 'Account type',
     accountNo: 'Account number',
-    invoiceNo: 'Invoice number',
+    invoiceNo: 'Invoice registration number',
   },
 };
 

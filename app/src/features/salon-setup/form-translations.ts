@@ -69,7 +69,7 @@ const en: EnglishTranslation<typeof ja> = {
     makeCover: 'Make photo {{number}} the cover',
     remove: 'Remove photo {{number}}',
     limit: 'You can have up to {{max}} photos',
-    uploading: 'A photo is being added',
+    uploading: 'Adding the photo',
   },
   hours: {
     title: 'Opening hours',
@@ -88,7 +88,7 @@ const en: EnglishTranslation<typeof ja> = {
     price: 'Price per 15 minutes',
     priceUnit: 'yen',
     priceHint: 'Include tax.',
-    cutoff: 'Cancellation cutoff',
+    cutoff: 'Cancellation deadline',
     cutoffUnit: 'hours before',
     cutoffHint: 'With 0, a booking can be cancelled until it starts.',
   },

@@ -92,7 +92,7 @@ const en: EnglishTranslation<typeof ja> = {
     apply: 'Seats can be booked once you have a contract',
     awaitReply: 'You’ve applied. The salon’s offer comes next',
     blocked: 'Unblock this salon to apply',
-    unavailable: 'This salon isn’t taking applications at the moment',
+    unavailable: 'This salon isn’t taking applications right now',
   },
 };
 

@@ -5,7 +5,7 @@ const ja = {
   totals: '予約 {{count}}件・{{total}}',
   datedTotals: '{{date}}・{{count}}件・{{total}}',
   inactiveSeat: '{{seat}}（停止中）',
-  closed: { title: '休業日です', body: 'この日は営業時間がなく、予約もありません。' },
+  closed: { title: '休業日です', body: 'この日の予約はありません。' },
   noSeats: {
     title: '席がまだありません',
     body: '席を追加すると、予約がここに表示されます。',
@@ -22,7 +22,7 @@ const ja = {
     noteHint: '清掃、修理など。美容師には表示されません。',
     submit: 'ブロックする',
     cancelAndSubmit: '予約をキャンセルしてブロック',
-    overlapsBlock: 'すでにブロックした時間と重なっています。',
+    overlapsBlock: 'すでにブロックした時間と重なっています。時間を変更してください。',
     created: 'ブロックしました',
     state: 'ブロック中',
     remove: 'ブロックを解除',
@@ -42,8 +42,8 @@ const en: EnglishTranslation<typeof ja> = {
   totals_one: '1 booking · {{total}}',
   datedTotals: '{{date}} · {{count}} bookings · {{total}}',
   datedTotals_one: '{{date}} · 1 booking · {{total}}',
-  inactiveSeat: '{{seat}} (inactive)',
-  closed: { title: 'Closed on this day', body: 'There are no opening hours and no bookings.' },
+  inactiveSeat: '{{seat}} (deactivated)',
+  closed: { title: 'Closed on this day', body: 'There are no bookings.' },
   noSeats: {
     title: 'No seats yet',
     body: 'Add a seat, and its bookings will appear here.',

@@ -96,7 +96,7 @@ const en: EnglishTranslation<typeof ja> = {
     resume: { title: 'Start with your résumé', body: 'Write it once and send it to any salon.' },
     apply: {
       title: 'Next, apply to a salon',
-      body: 'With a contract, you can book its seats from 15 minutes.',
+      body: 'With a contract, you can book its seats in 15-minute slots.',
     },
     sign: { title: 'A contract is ready to sign' },
   },

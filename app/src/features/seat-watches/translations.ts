@@ -17,9 +17,8 @@ const ja = {
 } as const;
 
 const en: EnglishTranslation<typeof ja> = {
-  title: 'Times you’re waiting for',
-  count: 'Waiting for {{count}} times',
-  count_one: 'Waiting for 1 time',
+  title: 'Waiting list',
+  count: 'Waiting list ({{count}})',
   sheet: {
     title: 'That time is taken',
     hint: 'You get one notification when all of this time is free. Narrow it to what you need for a better chance.',
@@ -28,8 +27,8 @@ const en: EnglishTranslation<typeof ja> = {
   },
   remove: 'Stop waiting for {{range}}',
   empty: {
-    title: 'You aren’t waiting for any time',
-    body: 'Tap taken time while booking, and we’ll tell you if it frees up.',
+    title: 'Your waiting list is empty',
+    body: 'Tap a taken time while booking, and we’ll tell you if it frees up.',
   },
 };
 

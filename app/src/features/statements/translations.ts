@@ -11,7 +11,7 @@ const ja = {
   openInvoice: '請求書を見る',
   openOtherInvoice: '残りの予約の請求書を見る',
   completedOnly:
-    '利用が終わった予約を、営業日の月で集計しています。材料費などの調整は請求書に記載されます。',
+    '利用が終わった予約の集計です。深夜営業の利用は、開店した日の分に含めます。材料費などの調整は請求書に記載されます。',
   empty: { title: 'この月の利用はありません', body: '利用が終わった予約が、ここに集計されます。' },
   csv: {
     open: 'CSVを書き出す',
@@ -42,7 +42,7 @@ const en: EnglishTranslation<typeof ja> = {
   openInvoice: 'View the invoice',
   openOtherInvoice: 'View the invoice for the rest',
   completedOnly:
-    'Completed bookings count in the month of their business date. Adjustments such as materials appear on the invoice.',
+    'Only completed bookings count. Overnight hours belong to the day the salon opened. Adjustments such as materials appear on the invoice.',
   empty: {
     title: 'Nothing in this month',
     body: 'Bookings are added up here once they have ended.',

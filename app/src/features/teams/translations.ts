@@ -145,7 +145,8 @@ const en: EnglishTranslation<typeof ja> = {
   leave: {
     action: 'Leave the salon',
     title: 'Leave the salon?',
-    message: 'You lose access to its bookings, applicants and chat. Returning takes a new code.',
+    message:
+      'You lose access to its bookings, applicants and chat. To return, you need a new code.',
     confirm: 'Leave this salon',
     ownerHint: 'To leave the salon, first choose another member and hand over ownership.',
   },
