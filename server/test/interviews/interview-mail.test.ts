@@ -25,7 +25,7 @@ function parseCalendarEntry(mail) {
 test('the invitation states the time in JST', async ({ server, hairdresser, interview }) => {
   const mail = await deliverLatestMail(server, hairdresser);
 
-  expect(mail.text).toContain('9:05–9:35 (JST)');
+  expect(mail.text).toContain('9:05–9:35（日本時間）');
   expect(mail.text).toContain(`/applications/${interview.applicationId}`);
 });
 

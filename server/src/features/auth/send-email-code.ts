@@ -14,14 +14,14 @@ const TEXTS: Record<Language, Record<EmailChallengePurpose | 'instruction' | 'wa
   ja: {
     password_reset: 'パスワード再設定の確認コード',
     email_confirmation: 'メールアドレスの確認コード',
-    instruction: `次のコードをアプリに入力してください。有効期限は${EMAIL_CODE_LIFETIME_MINUTES}分です。`,
+    instruction: `次のコードをStylist Bookingに入力してください。有効期限は${EMAIL_CODE_LIFETIME_MINUTES}分です。`,
     warning:
       'コードは誰にも教えないでください。お心当たりがない場合は、このメールを破棄してください。',
   },
   en: {
     password_reset: 'Your password reset code',
     email_confirmation: 'Your email confirmation code',
-    instruction: `Enter this code in the app within ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
+    instruction: `Enter this code in Stylist Booking within ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
     warning: 'Never share this code. If you didn’t ask for it, you can ignore this email.',
   },
 };

@@ -2,19 +2,42 @@ import type { Language } from '@stylist/domain/text/language';
 import type { Transaction } from '../../core/db/database';
 import type { SecurityAlertKind } from '../../core/db/db-types.gen';
 import { enqueueJob, type Job } from '../../core/jobs/job';
-import { MAIL_MAX_ATTEMPTS, sendMail } from '../../core/mail/send-mail';
+import { MAIL_MAX_ATTEMPTS, sendMail, type MailContent } from '../../core/mail/send-mail';
 import { getUser } from './get-user';
 
-const TEXTS: Record<Language, Record<SecurityAlertKind | 'advice', string>> = {
+// An email change is reported to the previous address, which can no longer reset the password.
+const ALERT_MAILS: Record<Language, Record<SecurityAlertKind, MailContent>> = {
   ja: {
-    password_changed: 'パスワードが変更されました',
-    email_changed: 'メールアドレスが変更されました',
-    advice: 'お心当たりがない場合は、すぐにパスワードを再設定するか、運営者にご連絡ください。',
+    password_changed: {
+      subject: 'パスワードが変更されました',
+      paragraphs: [
+        'Stylist Bookingのパスワードが変更されました。',
+        'お心当たりがない場合は、すぐにログイン画面からパスワードを再設定してください。',
+      ],
+    },
+    email_changed: {
+      subject: 'メールアドレスが変更されました',
+      paragraphs: [
+        'Stylist Bookingのメールアドレスが変更されました。このアドレスではログインできなくなります。',
+        'お心当たりがない場合は、すぐに運営にお問い合わせください。',
+      ],
+    },
   },
   en: {
-    password_changed: 'Your password was changed',
-    email_changed: 'Your email address was changed',
-    advice: 'If this wasn’t you, reset your password or contact the service’s operator right away.',
+    password_changed: {
+      subject: 'Your password was changed',
+      paragraphs: [
+        'Your Stylist Booking password was changed.',
+        'If this wasn’t you, reset it on the sign-in screen right away.',
+      ],
+    },
+    email_changed: {
+      subject: 'Your email address was changed',
+      paragraphs: [
+        'Your Stylist Booking email was changed. You can no longer sign in with this address.',
+        'If this wasn’t you, contact the service’s operator right away.',
+      ],
+    },
   },
 };
 
@@ -29,8 +52,7 @@ export const sendSecurityAlertJob: Job<{ alertId: string }> = {
       .where('securityAlerts.id', '=', alertId)
       .executeTakeFirst();
     if (!alert) return;
-    const { [alert.kind]: subject, advice } = TEXTS[alert.language];
-    await sendMail(deps, alert, { subject, paragraphs: [subject, advice] });
+    await sendMail(deps, alert, ALERT_MAILS[alert.language][alert.kind]);
     await deps.db.deleteFrom('securityAlerts').where('id', '=', alertId).execute();
   },
 };

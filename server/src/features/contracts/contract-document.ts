@@ -38,7 +38,7 @@ export function buildContractDocument(
         ['氏名 / Legal name', details.legalName],
         ['住所 / Address', details.address],
         ['精算口座 / Bank account', formatBankAccount(details, 'ja')],
-        ['登録番号 / Invoice number', details.invoiceNo ?? 'なし / None'],
+        ['登録番号 / Reg. number', details.invoiceNo ?? 'なし / None'],
       ]),
       { type: 'heading', text: '契約条項 / Terms' },
       ...buildTermsBlocks(contract.termsSnapshot),

@@ -11,14 +11,6 @@ import { findUser } from '../auth/get-user';
 import type { InterviewRow } from './get-interview';
 import { toInterviewEvent } from './interview-event';
 
-const TEXTS: Record<Language, { roomOpens: string; linkLabel: string }> = {
-  ja: { roomOpens: '開始10分前から、アプリで入室できます。', linkLabel: '応募の状況を開く' },
-  en: {
-    roomOpens: 'The room opens in the app 10 minutes before the start.',
-    linkLabel: 'Open the application',
-  },
-};
-
 function buildInterviewMail(
   interview: InterviewRow & { salonName: string },
   language: Language,
@@ -26,13 +18,31 @@ function buildInterviewMail(
   const isCancelled = interview.status === 'cancelled';
   const change = interview.revision === 0 ? 'scheduled' : 'moved';
   const title = NOTIFICATION_TYPES[`interview_${isCancelled ? 'cancelled' : change}`][language];
-  const timeText = `${formatDateTimeRange(getInterviewRange(interview), language)} (JST)`;
-  const { roomOpens, linkLabel } = TEXTS[language];
+  const { salonName } = interview;
+  const timeText = formatDateTimeRange(getInterviewRange(interview), language);
+  const path = `/applications/${interview.applicationId}`;
   return {
-    subject: `${title}: ${interview.salonName}`,
-    paragraphs: [title, interview.salonName, timeText, ...(isCancelled ? [] : [roomOpens])],
-    link: { label: linkLabel, path: `/applications/${interview.applicationId}` },
-  };
+    ja: {
+      subject: `${title}（${salonName}）`,
+      paragraphs: [
+        `${title}。`,
+        `サロン：${salonName}`,
+        `日時：${timeText}（日本時間）`,
+        ...(isCancelled ? [] : ['開始10分前から、アプリで入室できます。']),
+      ],
+      link: { label: '応募の状況を開く', path },
+    },
+    en: {
+      subject: `${title}: ${salonName}`,
+      paragraphs: [
+        `${title}.`,
+        `Salon: ${salonName}`,
+        `Time: ${timeText} (JST)`,
+        ...(isCancelled ? [] : ['The room opens in the app 10 minutes before the start.']),
+      ],
+      link: { label: 'Open the application', path },
+    },
+  }[language];
 }
 
 /** Mails the interview as it is when the job runs, so a delayed job never sends an outdated time. */
