@@ -1,3 +1,4 @@
+import { postgresFileStore } from './adapters/postgres-file-store';
 import { createDatabase, createPool } from './core/db/database';
 import { rethrowWithSetupAdvice } from './core/db/errors';
 import { createLogger } from './core/logger';
@@ -9,7 +10,7 @@ await runCommand(async () => {
   if (!databaseUrl) throw new SetupError('Set DATABASE_URL to a postgres:// URL.');
   const db = createDatabase(createPool(databaseUrl, createLogger('error')));
   const output = await runOperatorCommand(
-    { db, clock: { now: Date.now } },
+    { db, clock: { now: Date.now }, files: postgresFileStore },
     process.argv.slice(2),
   ).catch(rethrowWithSetupAdvice);
   process.stdout.write(`${output}\n`);

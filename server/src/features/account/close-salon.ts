@@ -8,7 +8,7 @@ import { publishSalonChange } from '../salons/publish-salon-change';
 
 /** The name and address stay, because hairdressers' past bookings show them. */
 export async function closeSalon(
-  deps: Deps,
+  deps: Pick<Deps, 'files'>,
   tx: Transaction,
   salonId: string,
   now: EpochMs,

@@ -52,27 +52,32 @@ async function closeOpenApplications(
   }
 }
 
+/** Ends the user's applications, contracts and future bookings, then erases the account. */
+export async function deleteUser(
+  deps: Pick<Deps, 'files'>,
+  tx: Transaction,
+  { userId, salonId }: Pick<Actor, 'userId' | 'salonId'>,
+  now: EpochMs,
+): Promise<void> {
+  // Waits for the user's writes in progress, and refuses any later ones.
+  await endUserSessions(tx, userId);
+  if (salonId) await lockSalon(tx, salonId);
+  const { requiresHandover, party } = await getDeletionScope(tx, userId);
+  if (requiresHandover) throw new Refusal('handover_required');
+
+  if (party) {
+    await closeOpenApplications(tx, party, now);
+    await cancelFutureBookings(tx, party, now);
+  }
+  if (party?.column === 'salonId') await closeSalon(deps, tx, party.id, now);
+  await eraseUser(deps, tx, userId, now);
+  // A sign-in may have committed before the user's row was updated.
+  await endUserSessions(tx, userId);
+  if (salonId) await publishEvents(tx, createChangeEvent([`staff:${salonId}`], 'account'));
+}
+
 export async function deleteAccount(deps: Deps, actor: Actor, password: string): Promise<void> {
   await confirmPassword(deps, actor, password);
-  await deps.db.transaction().execute(async (tx) => {
-    const now = deps.clock.now();
-    // Waits for the user's writes in progress, and refuses any later ones.
-    await endUserSessions(tx, actor.userId);
-    if (actor.salonId) await lockSalon(tx, actor.salonId);
-    const { requiresHandover, party } = await getDeletionScope(tx, actor.userId);
-    if (requiresHandover) throw new Refusal('handover_required');
-
-    if (party) {
-      await closeOpenApplications(tx, party, now);
-      await cancelFutureBookings(tx, party, now);
-    }
-    if (party?.column === 'salonId') await closeSalon(deps, tx, party.id, now);
-    await eraseUser(deps, tx, actor.userId, now);
-    // A sign-in may have committed before the user's row was updated.
-    await endUserSessions(tx, actor.userId);
-    if (actor.salonId) {
-      await publishEvents(tx, createChangeEvent([`staff:${actor.salonId}`], 'account'));
-    }
-  });
+  await deps.db.transaction().execute((tx) => deleteUser(deps, tx, actor, deps.clock.now()));
   logSecurityEvent(deps.log, 'account_deleted', { userId: actor.userId });
 }

@@ -17,7 +17,7 @@ const PRIVATE_TABLES = [
 
 /** Leaves a tombstone. Signed contracts, bookings, invoices and messages stay with the other party. */
 export async function eraseUser(
-  deps: Deps,
+  deps: Pick<Deps, 'files'>,
   tx: Transaction,
   userId: string,
   now: EpochMs,

@@ -26,7 +26,7 @@ export async function getDeletionScope(db: Database, userId: string): Promise<De
 
 export async function previewDeletion(
   db: Database,
-  actor: Actor,
+  actor: Pick<Actor, 'userId'>,
   now: EpochMs,
 ): Promise<DeletionPreview> {
   const { requiresHandover, party } = await getDeletionScope(db, actor.userId);

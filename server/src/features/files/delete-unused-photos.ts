@@ -11,7 +11,7 @@ const IS_UNUSED_PHOTO = sql<boolean>`files.kind <> 'pdf'
 
 /** Deletes the photos that match `filter` and that no profile, application or salon shows. */
 export async function deleteUnusedPhotos(
-  deps: Deps,
+  deps: Pick<Deps, 'files'>,
   tx: Transaction,
   filter: Expression<SqlBool>,
 ): Promise<void> {

@@ -4,7 +4,10 @@ import { sql, type NotNull } from 'kysely';
 import type { SalonActor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
 
-export async function getTeam({ db, clock }: Deps, { salonId }: SalonActor): Promise<Team> {
+export async function getTeam(
+  { db, clock }: Pick<Deps, 'db' | 'clock'>,
+  { salonId }: Pick<SalonActor, 'salonId'>,
+): Promise<Team> {
   const members = await db
     .selectFrom('users')
     .innerJoin('salons', 'salons.id', 'users.salonId')
