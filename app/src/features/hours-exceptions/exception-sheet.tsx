@@ -1,9 +1,7 @@
-import type { Booking } from '@stylist/domain/bookings/schema';
 import { ExceptionInput } from '@stylist/domain/salons/exception-schema';
 import type { IsoDate } from '@stylist/domain/time/jst';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { getProblem } from '../../core/api/errors';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { DateSelect } from '../../ui/dates/date-select';
@@ -15,6 +13,7 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { DailyHoursFields } from '../salon-setup/daily-hours-fields';
 import type { ExceptionPeriod } from '../salons/exception-periods';
 import { ConflictSheet } from '../schedule/conflict-sheet';
+import { useBookingConflict } from '../schedule/use-booking-conflict';
 import { useSetExceptions } from './queries';
 import { useHoursExceptionsTranslation } from './translations';
 
@@ -24,19 +23,14 @@ interface ExceptionSheetProps {
   onClose: () => void;
 }
 
-interface Conflict {
-  input: ExceptionInput;
-  bookings: Booking[];
-}
-
 /** Closes the salon, or sets other hours, on a range of dates. */
 export function ExceptionSheet({ salonId, today, onClose }: ExceptionSheetProps): ReactNode {
   const t = useHoursExceptionsTranslation();
   const tCommon = useCommonTranslation();
   const update = useSetExceptions(salonId);
-  const [conflict, setConflict] = useState<Conflict | null>(null);
+  const conflict = useBookingConflict(saveException);
   const defaultValues: ExceptionPeriod = { firstDate: today, lastDate: today, hours: null };
-  const form = useSchemaForm({ schema: ExceptionInput, defaultValues, onSubmit: submitException });
+  const form = useSchemaForm({ schema: ExceptionInput, defaultValues, onSubmit: conflict.submit });
   const { control } = form;
   const firstDate = usePickerBinding({ control, name: 'firstDate' });
   const lastDate = usePickerBinding({ control, name: 'lastDate' });
@@ -46,16 +40,6 @@ export function ExceptionSheet({ salonId, today, onClose }: ExceptionSheetProps)
     await update.mutateAsync(input);
     showToast(tCommon('saved'));
     onClose();
-  }
-
-  async function submitException(input: ExceptionInput): Promise<void> {
-    try {
-      await saveException(input);
-    } catch (error) {
-      const bookings = getProblem(error)?.bookings;
-      if (!bookings) throw error;
-      setConflict({ input, bookings });
-    }
   }
 
   function changeFirstDate(date: IsoDate): void {
@@ -86,13 +70,8 @@ export function ExceptionSheet({ salonId, today, onClose }: ExceptionSheetProps)
         error={form.formState.errors.hours?.close?.message}
         onChange={hours.onChange}
       />
-      {conflict && (
-        <ConflictSheet
-          bookings={conflict.bookings}
-          confirmLabel={t('cancelAndClose')}
-          onConfirm={(cancelBookings) => saveException({ ...conflict.input, cancelBookings })}
-          onClose={() => setConflict(null)}
-        />
+      {conflict.sheetProps && (
+        <ConflictSheet {...conflict.sheetProps} confirmLabel={t('cancelAndClose')} />
       )}
     </Sheet>
   );

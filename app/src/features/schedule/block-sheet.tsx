@@ -1,8 +1,8 @@
-import { BlockInput, type Booking } from '@stylist/domain/bookings/schema';
+import { BlockInput } from '@stylist/domain/bookings/schema';
 import type { Seat } from '@stylist/domain/salons/schema';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { getProblem, isRefusal } from '../../core/api/errors';
+import { isRefusal } from '../../core/api/errors';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { showToast } from '../../ui/feedback/toast';
 import { SubmitButton } from '../../ui/forms/submit-button';
@@ -14,6 +14,7 @@ import { ConflictSheet } from './conflict-sheet';
 import { useCreateBlock } from './queries';
 import { SeatTimeFields } from './seat-time-fields';
 import { useScheduleTranslation } from './translations';
+import { useBookingConflict } from './use-booking-conflict';
 
 interface BlockSheetProps {
   seats: Seat[];
@@ -30,7 +31,7 @@ export function BlockSheet({
 }: BlockSheetProps): ReactNode {
   const t = useScheduleTranslation();
   const creation = useCreateBlock();
-  const [conflict, setConflict] = useState<{ input: BlockInput; bookings: Booking[] } | null>(null);
+  const conflict = useBookingConflict(createBlock);
   const form = useSchemaForm({
     schema: BlockInput,
     defaultValues: { time: initialSelection, note: '' },
@@ -48,13 +49,10 @@ export function BlockSheet({
 
   async function submitBlock(input: BlockInput): Promise<void> {
     try {
-      await createBlock(input);
+      await conflict.submit(input);
     } catch (error) {
-      const bookings = getProblem(error)?.bookings;
-      if (bookings) setConflict({ input, bookings });
-      else if (isRefusal(error, 'slot_taken'))
-        form.setError('time', { message: t('block.overlapsBlock') });
-      else throw error;
+      if (!isRefusal(error, 'slot_taken')) throw error;
+      form.setError('time', { message: t('block.overlapsBlock') });
     }
   }
 
@@ -81,13 +79,8 @@ export function BlockSheet({
         hint={t('block.noteHint')}
         isOptional
       />
-      {conflict && (
-        <ConflictSheet
-          bookings={conflict.bookings}
-          confirmLabel={t('block.cancelAndSubmit')}
-          onConfirm={(cancelBookings) => createBlock({ ...conflict.input, cancelBookings })}
-          onClose={() => setConflict(null)}
-        />
+      {conflict.sheetProps && (
+        <ConflictSheet {...conflict.sheetProps} confirmLabel={t('block.cancelAndSubmit')} />
       )}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { BookingSummaryList } from '../bookings/booking-summary-list';
 import { CancelReasonSheet } from '../bookings/cancel-reason-sheet';
 import { useScheduleTranslation } from './translations';
 
-interface ConflictSheetProps {
+export interface ConflictSheetProps {
   /** The `bookings` of a `conflicting_bookings` refusal. */
   bookings: Booking[];
   confirmLabel: string;
