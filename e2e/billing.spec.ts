@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 import { enterBooking, saveBillingDetails } from '@stylist/server/test/support/billing-builders';
-import { createBooking, createRenter } from '@stylist/server/test/support/builders';
+import {
+  createBooking,
+  createRenter,
+  createSignedContract,
+} from '@stylist/server/test/support/builders';
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { addAdjustment } from './support/billing-screens';
 import { downloadFile } from './support/download';
@@ -48,6 +52,22 @@ test("recording the notice clears the roster's warning", async ({ server, salon,
 
   await expect(warning).toBeHidden();
   await expect(card).toContainText('Jan 6, 2027');
+});
+
+test("the roster opens a returning renter's ended contract", async ({
+  server,
+  salon,
+  openAppAs,
+}) => {
+  const renter = await createRenter(server, salon);
+  await salon.staff.post(`/contracts/${renter.contractId}/void`);
+  await createSignedContract(renter, salon);
+  const page = await openAppAs(salon.staff, '/salon/roster');
+
+  await page.getByRole('button', { name: 'Ended contract' }).click();
+
+  await expect(page).toHaveURL(`/contracts/${renter.contractId}`);
+  await expect(page.getByRole('button', { name: 'PDF' })).toBeVisible();
 });
 
 test('an empty roster leads to Applicants without mounting the tabs again', async ({

@@ -41,6 +41,21 @@ test('a front desk shows the day’s totals and opens a booking beside the grid'
   await expect(page.getByText('2 bookings · ¥4,000')).toBeVisible();
 });
 
+test('a booking shows its renter’s bookings this month, and follows new ones', async ({
+  server,
+  openAppAs,
+}) => {
+  const salon = await createSalon(server);
+  const renter = await createRenter(server, salon);
+  const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
+  const page = await openAppAs(salon.staff, `/bookings/${booking.id}`);
+  await expect(page.getByText('Contracted · 1 booking this month')).toBeVisible();
+
+  await createBooking(renter, salon.seatId, '2027-01-20 10:00');
+
+  await expect(page.getByText('Contracted · 2 bookings this month')).toBeVisible();
+});
+
 test('the calendar reaches a booking of a past month', async ({ server, openAppAs }) => {
   const salon = await createSalon(server);
   await createBooking(await createRenter(server, salon), salon.seatId, `${TODAY} 18:00`);

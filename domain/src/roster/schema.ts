@@ -7,6 +7,9 @@ export const RosterRecordInput = type({
 });
 export type RosterRecordInput = typeof RosterRecordInput.infer;
 
+const RosterContract = type({ id: 'string', signedAt: 'string', endedAt: 'string | null' });
+export type RosterContract = typeof RosterContract.infer;
+
 /** A present or former renter, by their most recently signed contract. */
 export const RosterEntry = type({
   /** The hairdresser's id. */
@@ -21,5 +24,9 @@ export const RosterEntry = type({
   licenceSeenOn: 'string | null',
   noticeFiledOn: 'string | null',
   nextBookingAt: 'string | null',
+  /** Completed and upcoming bookings whose business date is in the current month. */
+  monthBookingCount: 'number.integer',
+  /** Every contract that the renter has signed with the salon, newest first. */
+  contracts: RosterContract.array(),
 });
 export type RosterEntry = typeof RosterEntry.infer;

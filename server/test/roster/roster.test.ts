@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
+import { enterBooking } from '../support/billing-builders';
+import { requestCancellation } from '../support/booking-requests';
 import {
   createBooking,
   createOffer,
@@ -38,8 +40,51 @@ test('the roster lists renters, but not applicants with an unsigned offer', asyn
       licenceSeenOn: null,
       noticeFiledOn: null,
       nextBookingAt: null,
+      monthBookingCount: 0,
+      contracts: [{ id: renter.contractId, signedAt: TEST_START, endedAt: null }],
     },
   ]);
+});
+
+test('a returning renter is listed once, with every signed contract', async ({ salon, renter }) => {
+  await requireSuccess(salon.staff.post(`/contracts/${renter.contractId}/void`));
+  const newContract = await createSignedContract(renter, salon);
+
+  expect(await listRoster(salon)).toMatchObject([
+    {
+      contracts: [
+        { id: newContract.id, endedAt: null },
+        { id: renter.contractId, endedAt: TEST_START },
+      ],
+    },
+  ]);
+});
+
+test("a returning renter's unsigned offer is not among the contracts", async ({
+  salon,
+  renter,
+}) => {
+  await requireSuccess(salon.staff.post(`/contracts/${renter.contractId}/void`));
+  await createOffer(renter, salon);
+
+  expect(await listRoster(salon)).toMatchObject([{ contracts: [{ id: renter.contractId }] }]);
+});
+
+test('monthBookingCount covers the completed and upcoming bookings of this month', async ({
+  salon,
+  renter,
+}) => {
+  for (const date of ['2026-12-31', '2027-01-01', '2027-01-31', '2027-02-01'])
+    await enterBooking(salon, renter, `${date} 10:00`);
+
+  expect(await listRoster(salon)).toMatchObject([{ monthBookingCount: 2 }]);
+});
+
+test('monthBookingCount excludes a cancelled booking', async ({ salon, renter }) => {
+  const booking = await createBooking(renter, salon.seatId, '2027-01-20 10:00');
+  await requireSuccess(requestCancellation(renter, booking));
+
+  expect(await listRoster(salon)).toMatchObject([{ monthBookingCount: 0 }]);
 });
 
 test('a renter without a filed notice can book, and the roster shows the next booking', async ({
@@ -73,7 +118,7 @@ test("dates and bookings at one salon do not appear in another's roster", async 
   await requireSuccess(salon.staff.put(`/roster/${renter.id}`, DATES));
 
   expect(await listRoster(otherSalon)).toMatchObject([
-    { noticeFiledOn: null, nextBookingAt: null },
+    { noticeFiledOn: null, nextBookingAt: null, monthBookingCount: 0 },
   ]);
 });
 

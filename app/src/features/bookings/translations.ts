@@ -26,7 +26,7 @@ const ja = {
   detail: {
     title: '予約の詳細',
     length: '{{count}}枠・{{duration}}',
-    hairdresser: '美容師',
+    staffSummary: '{{seat}}・{{count}}枠・{{total}}',
     salon: '住所・利用ルールを見る',
     seat: '席',
     price: '{{price}} /15分（税込）',
@@ -90,7 +90,8 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Booking',
     length: '{{count}} slots · {{duration}}',
     length_one: '1 slot · {{duration}}',
-    hairdresser: 'Hairdresser',
+    staffSummary: '{{seat}} · {{count}} slots · {{total}}',
+    staffSummary_one: '{{seat}} · 1 slot · {{total}}',
     salon: 'See the address and rules',
     seat: 'Seat',
     price: '{{price}} / 15 min incl. tax',

@@ -12,7 +12,12 @@ export function useSaveRosterRecord(id: string): ApiMutation<RosterRecordInput, 
   );
 }
 
+/** Undefined until the roster has loaded. */
+export function useRosterEntry(hairdresserId: string): RosterEntry | undefined {
+  return useRoster().data?.find(({ id }) => id === hairdresserId);
+}
+
 /** False while the roster loads; the server checks again. */
 export function useIsRenterContractEnded(hairdresserId: string): boolean {
-  return Boolean(useRoster().data?.find(({ id }) => id === hairdresserId)?.contractEndedAt);
+  return Boolean(useRosterEntry(hairdresserId)?.contractEndedAt);
 }

@@ -22,7 +22,9 @@ export function RosterScreen(): ReactNode {
       <PagedList
         query={query}
         header={dueCount > 0 && <Notice tone="warn" message={t('warning', { count: dueCount })} />}
-        renderItem={(entry) => <RosterCard entry={entry} onPress={() => setEditedId(entry.id)} />}
+        renderItem={(entry) => (
+          <RosterCard entry={entry} onEditRecord={() => setEditedId(entry.id)} />
+        )}
         emptyState={
           <EmptyState
             icon={ClipboardList}

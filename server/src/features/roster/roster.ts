@@ -1,14 +1,18 @@
 import { requireFound } from '@stylist/domain/refusals';
 import type { RosterEntry, RosterRecordInput } from '@stylist/domain/roster/schema';
-import { toInstant } from '@stylist/domain/time/jst';
+import { getJstDate, getMonth, toInstant } from '@stylist/domain/time/jst';
 import { sql, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
+import { isInBusinessMonths } from '../billing/completed-bookings';
 
 /** Lists present renters first. */
 export function listRoster({ db, clock }: Deps, { salonId }: SalonActor): Promise<RosterEntry[]> {
+  const now = clock.now();
+  const month = getMonth(getJstDate(now));
   const latestContracts = db
     .selectFrom('contracts')
     .distinctOn('hairdresserId')
@@ -38,8 +42,25 @@ export function listRoster({ db, clock }: Deps, { salonId }: SalonActor): Promis
       sql<string | null>`(
         select min(start_at) from seat_times
         where hairdresser_id = contract.hairdresser_id and salon_id = contract.salon_id
-          and status = 'confirmed' and start_at > ${toInstant(clock.now())})`.as('nextBookingAt'),
+          and status = 'confirmed' and start_at > ${toInstant(now)})`.as('nextBookingAt'),
+      sql<number>`(
+        select count(*) from seat_times
+        where hairdresser_id = contract.hairdresser_id and salon_id = contract.salon_id
+          and ${isInBusinessMonths({ firstMonth: month, lastMonth: month })}
+          and status = 'confirmed')`.as('monthBookingCount'),
     ])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('contracts as signed')
+          .select(['signed.id', 'signed.signedAt', 'signed.voidedAt as endedAt'])
+          .whereRef('signed.salonId', '=', 'contract.salonId')
+          .whereRef('signed.hairdresserId', '=', 'contract.hairdresserId')
+          .where('signed.signedAt', 'is not', null)
+          .orderBy('signed.sortOrder', 'desc')
+          .$narrowType<{ signedAt: NotNull }>(),
+      ).as('contracts'),
+    )
     .orderBy('voidedAt', 'desc')
     .orderBy('contract.sortOrder')
     .$narrowType<{ contractSignedAt: NotNull }>()

@@ -1,15 +1,19 @@
-import { getBookingStatus, isCancelledStatus } from '@stylist/domain/bookings/rules';
+import { getBookingStatus } from '@stylist/domain/bookings/rules';
 import type { Booking } from '@stylist/domain/bookings/schema';
-import type { EpochMs } from '@stylist/domain/time/jst';
+import { formatDuration, formatYen } from '@stylist/domain/text/format';
+import { SLOT_MINUTES } from '@stylist/domain/time/slots';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
+import Armchair from 'lucide-react-native/icons/armchair';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { useCurrentUser } from '../../core/session/user-scope';
-import { Button } from '../../ui/controls/button';
+import { useNow } from '../../core/clock/use-now';
+import { useLanguage } from '../../core/i18n/language';
 import { Notice } from '../../ui/feedback/notice';
 import { CardList } from '../../ui/layout/card';
-import { Column, Row } from '../../ui/layout/flex';
-import { HairdresserChangeButton, StaffChangeButton } from '../booking-changes/change-buttons';
+import { Row } from '../../ui/layout/flex';
+import { ListRow } from '../../ui/layout/list-row';
+import { HairdresserChangeButton } from '../booking-changes/change-buttons';
 import { ExtendButton } from '../booking-changes/extend-button';
 import { HistoryRow } from '../booking-changes/history-row';
 import { useBookingChangesTranslation } from '../booking-changes/translations';
@@ -17,29 +21,33 @@ import { CalendarFeedRow } from '../calendar-feed/calendar-feed-row';
 import { ChatRow } from '../chat/chat-links';
 import { BookAgainButton } from '../repeats/book-again-button';
 import { RepeatRow } from '../repeats/repeat-row';
-import { useIsRenterContractEnded } from '../roster/queries';
 import { AccessSection } from '../salons/access-section';
 import { useIsSalonContractEnded, useRentedSalons } from '../salons/queries';
+import { BookingHeading } from './booking-heading';
+import { CancelDeadlineRow } from './cancel-deadline-row';
 import { HairdresserCancelButton } from './hairdresser-cancel-button';
+import { InvoicedNotice } from './invoiced-notice';
+import { MemoRow } from './memo-row';
 import { ShareRow } from './share-row';
-import { StaffCancelButton } from './staff-cancel-button';
 import { useBookingsTranslation } from './translations';
 
-interface BookingActionsProps {
-  booking: Booking;
-  now: EpochMs;
-  /** The booking's details, which go between the frequent actions and the others. */
-  children: ReactNode;
-}
-
-export function HairdresserActions({ booking, now, children }: BookingActionsProps): ReactNode {
+export function HairdresserBookingDetails({ booking }: { booking: Booking }): ReactNode {
+  const t = useBookingsTranslation();
   const tChanges = useBookingChangesTranslation();
+  const language = useLanguage();
+  const now = useNow();
   const salon = useRentedSalons().data?.items.find(({ id }) => id === booking.salonId);
   const isUpcoming = getBookingStatus(booking, now) === 'confirmed';
   const isContractEnded = useIsSalonContractEnded(booking.salonId);
   const hasContract = salon !== undefined && !isContractEnded;
+  const summary = t('detail.length', {
+    count: booking.slots,
+    duration: formatDuration(booking.slots * SLOT_MINUTES, language),
+  });
+
   return (
     <>
+      <BookingHeading booking={booking} now={now} summary={summary} />
       {isContractEnded && (
         <Notice
           tone="neutral"
@@ -54,7 +62,22 @@ export function HairdresserActions({ booking, now, children }: BookingActionsPro
       )}
       {!isUpcoming && hasContract && <BookAgainButton booking={booking} now={now} />}
       <InvoicedNotice booking={booking} />
-      {children}
+      <CardList>
+        <ListRow
+          icon={Store}
+          label={booking.salonName}
+          description={t('detail.salon')}
+          onPress={() => router.push(`/salons/${booking.salonId}`)}
+        />
+        <ListRow icon={Armchair} label={booking.seatLabel} description={t('detail.seat')} />
+        <ListRow
+          icon={JapaneseYen}
+          label={formatYen(booking.priceYen)}
+          description={t('detail.price', { price: formatYen(booking.pricePerSlotYen) })}
+        />
+        {isUpcoming && <CancelDeadlineRow booking={booking} />}
+        <MemoRow booking={booking} />
+      </CardList>
       {isUpcoming && salon && <AccessSection salon={salon} />}
       <CardList>
         <ChatRow parties={booking} />
@@ -65,43 +88,5 @@ export function HairdresserActions({ booking, now, children }: BookingActionsPro
       </CardList>
       {isUpcoming && <HairdresserCancelButton booking={booking} now={now} />}
     </>
-  );
-}
-
-export function StaffActions({ booking, children }: BookingActionsProps): ReactNode {
-  const tChanges = useBookingChangesTranslation();
-  const isContractEnded = useIsRenterContractEnded(booking.hairdresserId);
-  const isChangeable = !isCancelledStatus(booking.status) && booking.invoiceId === null;
-  return (
-    <>
-      {isChangeable && isContractEnded && (
-        <Notice tone="neutral" message={tChanges('contractEnded.staff')} />
-      )}
-      {isChangeable && (
-        <Row gap="sm" align="flex-start" wrap>
-          <ExtendButton fill booking={booking} isContractEnded={isContractEnded} />
-          <StaffChangeButton booking={booking} />
-        </Row>
-      )}
-      <InvoicedNotice booking={booking} />
-      {children}
-      <CardList>
-        <ChatRow parties={booking} />
-        <HistoryRow booking={booking} />
-      </CardList>
-      {isChangeable && <StaffCancelButton booking={booking} />}
-    </>
-  );
-}
-
-function InvoicedNotice({ booking: { invoiceId } }: { booking: Booking }): ReactNode {
-  const t = useBookingsTranslation();
-  const { role } = useCurrentUser();
-  if (invoiceId === null) return null;
-  return (
-    <Column gap="sm">
-      <Notice tone="neutral" icon={Lock} message={t(`invoiced.${role}`)} />
-      <Button label={t('invoiced.open')} onPress={() => router.push(`/invoices/${invoiceId}`)} />
-    </Column>
   );
 }
