@@ -121,7 +121,7 @@ const en: EnglishTranslation<typeof ja> = {
   cancel: {
     action: 'Cancel',
     staffAction: 'Cancel with a reason',
-    deadlinePassed: 'The cancellation deadline has passed. Please contact the salon.',
+    deadlinePassed: 'The cancellation deadline has passed. Contact the salon.',
     title: 'Cancel this booking?',
     reason: 'Reason for cancelling',
     reasonHint: 'The hairdresser will see this.',
