@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
-import { createSalon } from '../support/builders';
+import { buildSignature, createSalon } from '../support/builders';
 import { countOutcomes, matchFieldError, matchRefusal } from '../support/responses';
 import { TEST_START, TODAY, toJst } from '../support/test-clock';
 import { joinRoom, listNotificationKinds, test, TOMORROW_INPUT } from './fixtures';
@@ -65,6 +65,21 @@ test('voiding an offer returns to an interview that is still ahead', async ({
   await requireSuccess(salon.staff.post(`/contracts/${offer.id}/void`, {}));
 
   expect((await getApplication(salon.staff, interview)).status).toBe('interview_scheduled');
+});
+
+test('voiding a signed contract cancels an interview that is still ahead', async ({
+  salon,
+  hairdresser,
+  interview,
+}) => {
+  const { id } = await requireSuccess(
+    salon.staff.post(`/applications/${interview.applicationId}/contract`),
+  );
+  await requireSuccess(hairdresser.post(`/contracts/${id}/sign`, buildSignature()));
+
+  await requireSuccess(salon.staff.post(`/contracts/${id}/void`));
+
+  expect((await getApplication(hairdresser, interview)).interview.status).toBe('cancelled');
 });
 
 test('two simultaneous cancellations cancel once', async ({ salon, interview }) => {

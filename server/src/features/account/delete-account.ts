@@ -5,14 +5,11 @@ import type { Transaction } from '../../core/db/database';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
 import { logSecurityEvent } from '../../core/security-log';
-import { closeContractedApplication } from '../applications/application-status';
 import { closeApplication } from '../applications/close-application';
 import { confirmPassword } from '../auth/confirm-password';
 import { endUserSessions } from '../auth/end-sessions';
 import { cancelFutureBookings } from '../bookings/cancel-future-bookings';
-import { voidLiveContract } from '../contracts/void-contract';
-import { endPendingInterview } from '../interviews/change-interview';
-import { notify } from '../notifications/notify';
+import { endContract } from '../contracts/void-contract';
 import { lockSalon } from '../salons/lock-salon';
 import { closeSalon } from './close-salon';
 import { eraseUser } from './erase-user';
@@ -34,18 +31,8 @@ async function closeOpenApplications(
     .execute();
 
   for (const application of applications) {
-    const contractId =
-      application.status === 'contracted' && (await voidLiveContract(tx, application.id, now));
-    if (contractId) {
-      await closeContractedApplication(tx, application.id, now);
-      await endPendingInterview(tx, application.id, now);
-      const subject = { ...application, id: contractId };
-      await notify(tx, {
-        kind: 'contract_voided',
-        subject,
-        audience: isSalon ? 'hairdresser' : 'salon',
-        now,
-      });
+    if (application.status === 'contracted') {
+      await endContract(tx, application, isSalon ? 'hairdresser' : 'salon', now);
     } else {
       await closeApplication(tx, application, isSalon ? 'declined' : 'withdrawn', now);
     }

@@ -1,5 +1,6 @@
 import type { Contract, VoidInput } from '@stylist/domain/contracts/schema';
-import { Refusal } from '@stylist/domain/refusals';
+import type { Side } from '@stylist/domain/parties';
+import { Refusal, requireFound } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import { getOtherSide, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
@@ -9,7 +10,9 @@ import {
   closeContractedApplication,
   lockApplication,
   transitionApplication,
+  type LockedApplication,
 } from '../applications/application-status';
+import { endPendingInterview } from '../interviews/change-interview';
 import { findPendingInterview } from '../interviews/get-interview';
 import { notify } from '../notifications/notify';
 import { getContract, getContractRow } from './get-contract';
@@ -30,7 +33,27 @@ export async function voidLiveContract(
   return contract?.id ?? null;
 }
 
-/** Bookings and the PDF stay. Voiding an unsigned offer moves the application back a step. */
+/** Voiding a signed contract closes `application`. Voiding an offer moves it back a step. */
+export async function endContract(
+  tx: Transaction,
+  application: LockedApplication,
+  audience: Side,
+  now: EpochMs,
+): Promise<void> {
+  const contractId = requireFound(await voidLiveContract(tx, application.id, now));
+  if (application.status === 'contracted') {
+    await closeContractedApplication(tx, application.id, now);
+    await endPendingInterview(tx, application.id, now);
+  } else {
+    const interview = await findPendingInterview(tx, application.id, now);
+    const status = interview ? 'interview_scheduled' : 'sent';
+    await transitionApplication(tx, application.id, status, now);
+  }
+  const subject = { ...application, id: contractId };
+  await notify(tx, { kind: 'contract_voided', subject, audience, now });
+}
+
+/** Bookings and the PDF stay. */
 export function voidContract(
   deps: Deps,
   actor: PartyActor,
@@ -39,24 +62,14 @@ export function voidContract(
 ): Promise<Contract> {
   return runTransaction(deps, actor, async (tx, now) => {
     const { applicationId } = await getContractRow(tx, actor, contractId);
-    await lockApplication(tx, actor, applicationId);
+    const application = await lockApplication(tx, actor, applicationId);
     // Read again, because the status can change until the lock is held.
     const contract = await getContractRow(tx, actor, contractId);
     if (contract.status === 'void' || (expectedStatus && contract.status !== expectedStatus)) {
       throw new Refusal('contract_status_conflict');
     }
 
-    await voidLiveContract(tx, applicationId, now);
-    if (contract.status === 'signed') {
-      await closeContractedApplication(tx, applicationId, now);
-    } else {
-      const interview = await findPendingInterview(tx, applicationId, now);
-      const status = interview ? 'interview_scheduled' : 'sent';
-      await transitionApplication(tx, applicationId, status, now);
-    }
-
-    const audience = getOtherSide(actor);
-    await notify(tx, { kind: 'contract_voided', subject: contract, audience, now });
+    await endContract(tx, application, getOtherSide(actor), now);
     return getContract(tx, actor, contractId);
   });
 }
