@@ -6,6 +6,7 @@ import { listNotificationKinds } from '../support/database-state';
 import {
   BLOCK_NOTE,
   COLLEAGUE_NAME,
+  RENTER_RESUME,
   SALON_BANK,
   SALON_RENTER_INFO,
 } from '../support/populated-salon';
@@ -51,6 +52,14 @@ describe('the renter', () => {
     ];
 
     expect(await findFailingPaths(scenario.renter, paths)).toEqual([]);
+  });
+
+  test('keeps the résumé that was sent to the salon', async ({
+    scenario: { renter, contract },
+  }) => {
+    const { body } = await renter.get(`/applications/${contract.applicationId}`);
+
+    expect(body.resumeSnapshot).toMatchObject(RENTER_RESUME);
   });
 
   test('no longer finds the salon in search', async ({ scenario }) => {

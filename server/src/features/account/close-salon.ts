@@ -6,7 +6,7 @@ import { deleteUnusedPhotos } from '../files/delete-unused-photos';
 import { lockSalon } from '../salons/lock-salon';
 import { publishSalonChange } from '../salons/publish-salon-change';
 
-/** The name and address stay, because hairdressers' past bookings show them. */
+/** The name, the address and received résumés stay, because hairdressers' own records show them. */
 export async function closeSalon(
   deps: Pick<Deps, 'files'>,
   tx: Transaction,
@@ -28,12 +28,6 @@ export async function closeSalon(
   await tx
     .deleteFrom('seatTimes')
     .where((eb) => eb.and({ salonId, kind: 'block' }))
-    .execute();
-  // Nobody is left to read the résumés that the salon received.
-  await tx
-    .updateTable('applications')
-    .set({ resumeSnapshot: null, resumePhotoId: null })
-    .where('salonId', '=', salonId)
     .execute();
   await publishSalonChange(tx, salonId);
 }
