@@ -11,6 +11,7 @@ import { snapshotTables } from '../support/database-state';
 import { test, updateSalon } from '../support/rental-fixtures';
 import { matchFieldError, matchRefusal } from '../support/responses';
 import { SAMPLE_CONTRACT_DETAILS, SAMPLE_PROFILE, SAMPLE_SALON } from '../support/sample-inputs';
+import { connectSocket } from '../support/socket-client';
 import { TEST_START } from '../support/test-clock';
 
 describe('an offer', () => {
@@ -170,6 +171,18 @@ describe('contract details', () => {
       expect((await renter.get('/me/profile')).body.contractDetails.accountNo).toBe(expected);
     },
   );
+
+  test('refresh the profile on other devices when a signature saves them', async ({
+    server,
+    salon,
+    hairdresser,
+  }) => {
+    const { frames } = await connectSocket(server, hairdresser);
+
+    await createSignedContract(hairdresser, salon);
+
+    await expect.poll(() => frames).toContainEqual({ type: 'changed', topics: ['profile'] });
+  });
 
   test('stay in a signed contract when the profile changes', async ({ renter }) => {
     await renter.put('/me/profile', { ...SAMPLE_PROFILE, contractDetails: null });

@@ -59,4 +59,5 @@ export async function saveContractDetails(
   contractDetails: ContractDetails,
 ): Promise<void> {
   await tx.updateTable('profiles').set({ contractDetails }).where('userId', '=', userId).execute();
+  await publishEvents(tx, createChangeEvent([`user:${userId}`], 'profile'));
 }
