@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import { fetchBooking, requestException } from '../support/booking-requests';
@@ -35,6 +36,17 @@ test('one request closes a range of dates, both ends included', async ({ salon, 
     '2027-01-17 20:45': CLOSED,
     '2027-01-18 09:00': 'success',
   });
+});
+
+test('ranges of different lengths share one prepared statement', async ({ server, salon }) => {
+  await requireSuccess(requestException(salon, DATE));
+  await requireSuccess(requestException(salon, DATE, { lastDate: '2027-01-16' }));
+
+  // The pool hands out the connection that was released last.
+  const { rows } = await sql`
+    select from pg_prepared_statements
+    where starts_with(statement, 'insert into "salon_exceptions"')`.execute(server.deps.db);
+  expect(rows).toHaveLength(1);
 });
 
 test('staff get the exceptions of past dates to which they can still move a booking', async ({

@@ -14,6 +14,7 @@ import {
   type IsoDate,
 } from '@stylist/domain/time/jst';
 import { overlapsRange, parseRange } from '@stylist/domain/time/ranges';
+import { sql } from 'kysely';
 import type { SalonActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { runTransaction } from '../../core/db/transaction';
@@ -53,7 +54,6 @@ export function setExceptions(
   { firstDate, lastDate, hours, cancelBookings }: ExceptionInput,
 ): Promise<void> {
   const dates = listDates(firstDate, lastDate);
-  const exceptions = dates.map((date) => ({ date, hours }));
   return runTransaction(deps, actor, async (tx, now) => {
     assertOwnSalon(actor, salonId);
     await lockSalon(tx, salonId);
@@ -64,6 +64,7 @@ export function setExceptions(
     });
 
     if (hours) {
+      const exceptions = dates.map((date) => ({ date, hours }));
       const changed = { ...calendar, exceptions: [...exceptions, ...(calendar.exceptions ?? [])] };
       if ([addDays(firstDate, -1), ...dates].some((date) => overlapsNextDay(changed, date))) {
         assertNoFieldErrors([{ field: 'hours.close', code: 'hours_overlap' }]);
@@ -75,7 +76,8 @@ export function setExceptions(
 
     await tx
       .insertInto('salonExceptions')
-      .values(exceptions.map((exception) => ({ ...exception, salonId })))
+      .columns(['salonId', 'date', 'hours'])
+      .expression(sql`select ${salonId}, unnest(${dates}::date[]), ${hours}`)
       .onConflict((conflict) => conflict.columns(['salonId', 'date']).doUpdateSet({ hours }))
       .execute();
     await enqueueWatchCheck(tx, salonId);
