@@ -15,33 +15,23 @@ import { lockChangeableBooking } from './lock-booking';
 import { enqueueWatchCheck } from './notify-watchers';
 import { getBooking } from './select-bookings';
 
-interface BookingReference {
-  id: string;
-  seatId: string;
-}
-
-/** Cancels those of `bookings` that are still confirmed, and notifies both sides of each. */
+/**
+ * Cancels those of `bookings` that are still confirmed, and notifies both sides of each. The caller
+ * holds the locks of their seats.
+ */
 export async function cancelBookings(
   tx: Transaction,
-  bookings: BookingReference[],
+  bookings: Pick<Booking, 'id'>[],
   reason: string | null,
   author: ChangeAuthor,
 ): Promise<void> {
   const { side, now } = author;
-  await lockSeats(
-    tx,
-    bookings.map(({ seatId }) => seatId),
-  );
+  const bookingIds = bookings.map(({ id }) => id);
   const cancelled = await tx
     .updateTable('seatTimes')
     .set({ status: `cancelled_by_${side}`, cancelReason: reason, remindAt: null })
     .set((eb) => ({ version: eb('version', '+', 1) }))
-    .where(
-      isAnyOf(
-        'id',
-        bookings.map(({ id }) => id),
-      ),
-    )
+    .where(isAnyOf('id', bookingIds))
     .where('status', '=', 'confirmed')
     .returning(['id', 'salonId', 'hairdresserId', 'startAt', 'endAt'])
     .$narrowType<{ hairdresserId: NotNull }>()
@@ -61,16 +51,14 @@ export async function cancelBookings(
 }
 
 /** Omits repeats that have started, because cancelling them would remove used time from the bill. */
-async function lockLaterRepeats(
+function listLaterRepeats(
   tx: Transaction,
-  { salonId, seriesId, startAt }: Booking,
+  { seriesId, startAt }: Booking,
   now: EpochMs,
-): Promise<BookingReference[]> {
-  // A repeat can be on any seat, and must not be moved or cancelled after it is listed.
-  await lockAllSeats(tx, salonId);
+): Promise<Pick<Booking, 'id'>[]> {
   return tx
     .selectFrom('seatTimes')
-    .select(['id', 'seatId'])
+    .select('id')
     .where('seriesId', '=', seriesId)
     .where('status', '=', 'confirmed')
     .where('startAt', '>', startAt)
@@ -85,27 +73,20 @@ export function cancelBooking(
   input: CancelInput,
 ): Promise<Booking> {
   return runTransaction(deps, actor, async (tx, now) => {
-    const first = await getBooking(tx, actor, bookingId, now);
-    const bookings = [
-      first,
-      ...(input.includeLaterRepeats ? await lockLaterRepeats(tx, first, now) : []),
-    ];
+    const { salonId, seatId } = await getBooking(tx, actor, bookingId, now);
+    // A repeat can be on any seat, and must not be moved or cancelled after it is listed.
+    if (input.includeLaterRepeats) await lockAllSeats(tx, salonId);
+    else await lockSeats(tx, [seatId]);
 
-    await lockSeats(
-      tx,
-      bookings.map(({ seatId }) => seatId),
-    );
-    for (const { id } of bookings) {
-      const booking = await lockChangeableBooking(
-        tx,
-        id,
-        id === bookingId ? input.version : undefined,
-        now,
-      );
-      if (actor.role === 'hairdresser' && hasCancelDeadlinePassed(booking, now)) {
-        throw new Refusal('cancel_deadline_passed');
-      }
+    const first = await lockChangeableBooking(tx, bookingId, input.version, now);
+    const repeats = input.includeLaterRepeats ? await listLaterRepeats(tx, first, now) : [];
+    const bookings = [first];
+    for (const { id } of repeats) {
+      bookings.push(await lockChangeableBooking(tx, id, undefined, now));
     }
+
+    const isPastDeadline = bookings.some((booking) => hasCancelDeadlinePassed(booking, now));
+    if (actor.role === 'hairdresser' && isPastDeadline) throw new Refusal('cancel_deadline_passed');
     if (actor.role === 'salon_staff' && !input.reason) {
       assertNoFieldErrors([{ field: 'reason', code: 'required' }]);
     }

@@ -1,6 +1,7 @@
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { PartyFilter } from '../../core/actor';
 import type { Database, Transaction } from '../../core/db/database';
+import { lockSeats } from '../salons/seats';
 import { cancelBookings } from './cancel-booking';
 
 // One stored reason is shown to both parties, whose languages can differ.
@@ -38,10 +39,10 @@ export async function cancelFutureBookings(
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+  const bookings = await listFutureBookings(tx, party, now);
+  const seatIds = bookings.map(({ seatId }) => seatId);
+  await lockSeats(tx, seatIds);
+
   const side = party.column === 'salonId' ? 'salon' : 'hairdresser';
-  await cancelBookings(tx, await listFutureBookings(tx, party, now), REASONS[side], {
-    side,
-    userId: null,
-    now,
-  });
+  await cancelBookings(tx, bookings, REASONS[side], { side, userId: null, now });
 }
