@@ -66,6 +66,29 @@ test("a hairdresser's year total covers every salon and month", async ({
   });
 });
 
+test('a salon has one statement per renter, the largest total first', async ({
+  server,
+  salon,
+  renter,
+}) => {
+  const otherRenter = await createRenter(server, salon, { name: '見本 次郎' });
+  await enterBooking(salon, renter, '2026-12-10 10:00', 4);
+  await enterBooking(salon, otherRenter, '2026-12-11 10:00', 2);
+  await enterBooking(salon, otherRenter, '2026-12-12 10:00', 3);
+
+  expect((await getStatements(salon.staff, LAST_MONTH)).statements).toMatchObject([
+    {
+      id: `${salon.id}:${otherRenter.id}`,
+      salonName: salon.name,
+      hairdresserName: '見本 次郎',
+      bookingCount: 2,
+      slots: 5,
+      totalYen: 2500,
+    },
+    { id: `${salon.id}:${renter.id}`, bookingCount: 1, slots: 4, totalYen: 2000 },
+  ]);
+});
+
 test('time that staff added is marked', async ({ server, salon, renter }) => {
   const booking = await createBooking(renter, salon.seatId, `${TODAY} 10:00`);
   server.clock.setTime(toJst(`${TODAY} 12:00`));

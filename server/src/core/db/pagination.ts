@@ -1,4 +1,5 @@
 import type { Page } from '@stylist/domain/api';
+import { sql, type Expression, type OrderByDirection, type RawBuilder } from 'kysely';
 
 const PAGE_SIZE = 20;
 
@@ -9,4 +10,15 @@ export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 export function toPage<Item extends { id: string }>(rows: Item[]): Page<Item> {
   const items = rows.slice(0, PAGE_SIZE);
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** Matches the rows of `table` that follow the row `cursor` when ordered by `sort_order`. */
+export function followsCursor(
+  table: 'applications' | 'invoices' | 'notifications' | 'salons',
+  cursor: string | Expression<string>,
+  direction: OrderByDirection,
+): RawBuilder<boolean> {
+  const operator = direction === 'asc' ? sql`>` : sql`<`;
+  return sql`${sql.table(table)}.sort_order ${operator} (
+    select sort_order from ${sql.table(table)} where id = ${cursor})`;
 }

@@ -12,7 +12,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
-import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import { followsCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 import type { Deps } from '../../core/deps';
 import { SALON_SUMMARY_COLUMNS } from '../salons/salon-columns';
 
@@ -85,10 +85,7 @@ export async function listApplications(
 ): Promise<Page<Application>> {
   let query = selectApplications(db, actor).orderBy('sortOrder', 'desc').limit(PAGE_QUERY_LIMIT);
   if (stage) query = query.where(STAGE, '=', stage);
-  if (cursor) {
-    const cursorRow = db.selectFrom('applications').select('sortOrder').where('id', '=', cursor);
-    query = query.where('sortOrder', '<', cursorRow);
-  }
+  if (cursor) query = query.where(followsCursor('applications', cursor, 'desc'));
   const rows = await query.execute();
   return toPage(rows.map((row) => toApplication(row, clock.now())));
 }

@@ -9,7 +9,7 @@ import { getLastDateOfMonth, type EpochMs } from '@stylist/domain/time/jst';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../core/db/database';
 import { selectBookings } from '../bookings/select-bookings';
-import { groupBookings, isCompletedBooking, toBillingLine } from './completed-bookings';
+import { isCompletedBooking, toBillingLine } from './completed-bookings';
 import { REPLACEMENT_ID } from './list-invoices';
 
 export type Draft = InvoiceDraft & { contractId: string };
@@ -72,14 +72,13 @@ export async function buildDrafts(
       .filter((invoice) => invoice.month !== month)
       .flatMap(({ lines }) => lines.map(({ bookingId }) => bookingId)),
   );
-  const bookingsByRenter = groupBookings(
-    bookings.filter(({ id }) => !reservedBookingIds.has(id)),
-    (booking) => booking.hairdresserId,
-  );
+  const billableBookings = bookings.filter(({ id }) => !reservedBookingIds.has(id));
   return contracts
     .sort((left, right) => left.sortOrder - right.sortOrder)
     .flatMap(({ id, hairdresserId, detailsSnapshot: { legalName, address } }) => {
-      const lines = bookingsByRenter.get(hairdresserId)?.map(toBillingLine) ?? [];
+      const lines = billableBookings
+        .filter((booking) => booking.hairdresserId === hairdresserId)
+        .map(toBillingLine);
       const previous = unreplacedInvoices.find(
         (invoice) => invoice.hairdresserId === hairdresserId && invoice.month === month,
       );

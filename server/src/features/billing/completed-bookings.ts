@@ -1,7 +1,12 @@
 import type { BillingLine } from '@stylist/domain/billing/invoice-schema';
 import type { MonthRange } from '@stylist/domain/billing/statement-schema';
 import { calculatePriceYen } from '@stylist/domain/bookings/rules';
-import { getLastDateOfMonth, toInstant, type EpochMs } from '@stylist/domain/time/jst';
+import {
+  getLastDateOfMonth,
+  toInstant,
+  type EpochMs,
+  type YearMonth,
+} from '@stylist/domain/time/jst';
 import { sql, type RawBuilder } from 'kysely';
 import type { BookingRow } from '../bookings/select-bookings';
 
@@ -10,6 +15,10 @@ export const TOTAL_PRICE_YEN = sql<number>`coalesce(sum(slots * price_per_slot_y
 /** The one definition of a billable booking, shared by statements, invoices, CSV and charts. */
 export function isCompletedBooking(now: EpochMs): RawBuilder<boolean> {
   return sql`(kind = 'booking' and status = 'confirmed' and end_at <= ${toInstant(now)})`;
+}
+
+export function toMonthRange(month: YearMonth): MonthRange {
+  return { firstMonth: month, lastMonth: month };
 }
 
 /** The bounds on `start_at` are redundant; they let the btrees skip every other month. */
@@ -33,18 +42,4 @@ export function toBillingLine(booking: BookingRow): BillingLine {
     staffAddedSlots,
     amountYen,
   };
-}
-
-/** Groups `bookings` by `getKey`, keeping their order. */
-export function groupBookings(
-  bookings: BookingRow[],
-  getKey: (booking: BookingRow) => string,
-): Map<string, [BookingRow, ...BookingRow[]]> {
-  const groups = new Map<string, [BookingRow, ...BookingRow[]]>();
-  for (const booking of bookings) {
-    const group = groups.get(getKey(booking));
-    if (group) group.push(booking);
-    else groups.set(getKey(booking), [booking]);
-  }
-  return groups;
 }

@@ -17,7 +17,12 @@ import { sql } from 'kysely';
 import type { SalonActor } from '../../core/actor';
 import type { Deps } from '../../core/deps';
 import { getOpeningCalendar } from '../salons/get-salon';
-import { isCompletedBooking, isInBusinessMonths, TOTAL_PRICE_YEN } from './completed-bookings';
+import {
+  isCompletedBooking,
+  isInBusinessMonths,
+  toMonthRange,
+  TOTAL_PRICE_YEN,
+} from './completed-bookings';
 import { listCompletedBookings } from './statements';
 
 const MONTH_COUNT = 12;
@@ -77,10 +82,7 @@ async function getSeatUse(
     .select('id')
     .where((eb) => eb.and({ salonId: actor.salonId, active: true }))
     .execute();
-  const bookings = await listCompletedBookings(deps, actor, {
-    firstMonth: month,
-    lastMonth: month,
-  });
+  const bookings = await listCompletedBookings(deps, actor, toMonthRange(month));
 
   const elapsedWindows = listDates(firstDate, lastDate)
     .flatMap((date) => getDailyWindow(calendar, date) ?? [])

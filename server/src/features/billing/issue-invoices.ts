@@ -27,7 +27,7 @@ import { lockAllSeats } from '../salons/seats';
 import { findBillingDetails } from './billing-details';
 import { buildDrafts, type Draft } from './build-drafts';
 import { invoicePdf } from './invoice-pdf';
-import { selectInvoiceSummaries, withInvoiceStatus } from './list-invoices';
+import { selectInvoiceSummaries, addInvoiceStatus } from './list-invoices';
 
 /** What all invoices of one run have in common. */
 interface InvoiceHeader {
@@ -136,6 +136,6 @@ export function issueInvoices(
       .where(isAnyOf('id', invoiceIds))
       .orderBy('number')
       .execute();
-    return rows.map((row) => withInvoiceStatus(row, now));
+    return rows.map((row) => addInvoiceStatus(row, now));
   });
 }

@@ -12,7 +12,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
-import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import { followsCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 import type { Deps } from '../../core/deps';
 
 type InvoiceRow = Omit<InvoiceSummary, 'status'>;
@@ -43,7 +43,7 @@ export function selectInvoiceSummaries(
     .where(party.column, '=', party.id);
 }
 
-export function withInvoiceStatus<Row extends InvoiceRow>(
+export function addInvoiceStatus<Row extends InvoiceRow>(
   row: Row,
   now: EpochMs,
 ): Row & { status: InvoiceStatus } {
@@ -60,7 +60,7 @@ export async function getInvoice(
     .select(['lines', 'adjustments'])
     .where('id', '=', invoiceId)
     .executeTakeFirst();
-  return withInvoiceStatus(requireFound(row), now);
+  return addInvoiceStatus(requireFound(row), now);
 }
 
 export async function listInvoices(
@@ -69,21 +69,16 @@ export async function listInvoices(
   { month, outstanding, cursor }: InvoiceQuery,
 ): Promise<Page<InvoiceSummary>> {
   const isOutstandingOnly = outstanding === 'true';
+  // Ascending order puts overdue invoices on the first page.
+  const direction = isOutstandingOnly ? 'asc' : 'desc';
   let query = selectInvoiceSummaries(db, actor)
-    // Ascending order puts overdue invoices on the first page.
-    .orderBy('sortOrder', isOutstandingOnly ? 'asc' : 'desc')
+    .orderBy('sortOrder', direction)
     .limit(PAGE_QUERY_LIMIT);
   if (month) query = query.where('month', '=', month);
   if (isOutstandingOnly) query = query.where(IS_OUTSTANDING);
-  if (cursor) {
-    query = query.where(
-      'sortOrder',
-      isOutstandingOnly ? '>' : '<',
-      db.selectFrom('invoices').select('sortOrder').where('id', '=', cursor),
-    );
-  }
+  if (cursor) query = query.where(followsCursor('invoices', cursor, direction));
   const rows = await query.execute();
-  return toPage(rows.map((row) => withInvoiceStatus(row, clock.now())));
+  return toPage(rows.map((row) => addInvoiceStatus(row, clock.now())));
 }
 
 export async function readInvoicePdf(

@@ -4,44 +4,70 @@ import type {
   MonthRange,
   Statement,
 } from '@stylist/domain/billing/statement-schema';
-import { parsePairId, toPairId } from '@stylist/domain/parties';
+import { parsePairId } from '@stylist/domain/parties';
 import { requireFound } from '@stylist/domain/refusals';
 import { getDateParts, type YearMonth } from '@stylist/domain/time/jst';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
+import type { DB } from '../../core/db/db-types.gen';
 import type { Deps } from '../../core/deps';
 import { selectBookings, type BookingRow } from '../bookings/select-bookings';
 import {
-  groupBookings,
   isCompletedBooking,
   isInBusinessMonths,
   toBillingLine,
+  toMonthRange,
   TOTAL_PRICE_YEN,
 } from './completed-bookings';
 
-export function listCompletedBookings(
+function selectCompletedBookings(
   { db, clock }: Deps,
   actor: PartyActor,
   months: MonthRange,
-): Promise<BookingRow[]> {
+): SelectQueryBuilder<DB, 'seatTimes', BookingRow> {
   const party = getPartyFilter(actor);
   return selectBookings(db)
     .where(party.column, '=', party.id)
     .where(isCompletedBooking(clock.now()))
-    .where(isInBusinessMonths(months))
-    .orderBy('startAt')
-    .execute();
+    .where(isInBusinessMonths(months));
 }
 
-/** `pair` is any booking of the salon and renter; it provides their ids and names. */
-function buildStatement(pair: BookingRow, bookings: BookingRow[]): Statement {
+export function listCompletedBookings(
+  deps: Deps,
+  actor: PartyActor,
+  months: MonthRange,
+): Promise<BookingRow[]> {
+  return selectCompletedBookings(deps, actor, months).orderBy('startAt').execute();
+}
+
+export async function getStatement(
+  deps: Deps,
+  actor: PartyActor,
+  pairId: string,
+  month: YearMonth,
+): Promise<Statement> {
+  const party = getPartyFilter(actor);
+  const parties = parsePairId(pairId);
+  // Any booking of the pair provides the names, also for a month without one.
+  const { salonName, hairdresserName } = await selectBookings(deps.db)
+    .where(party.column, '=', party.id)
+    .where((eb) => eb.and(parties))
+    .limit(1)
+    .executeTakeFirst()
+    .then(requireFound);
+  const bookings = await selectCompletedBookings(deps, actor, toMonthRange(month))
+    .where((eb) => eb.and(parties))
+    .orderBy('startAt')
+    .execute();
+
   const lines = bookings.map((booking) => ({
     ...toBillingLine(booking),
     invoiceId: booking.invoiceId,
   }));
   return {
-    id: toPairId(pair),
-    salonName: pair.salonName,
-    hairdresserName: pair.hairdresserName,
+    id: pairId,
+    salonName,
+    hairdresserName,
     lines,
     slots: lines.reduce((total, line) => total + line.slots, 0),
     bookingCount: lines.length,
@@ -49,49 +75,33 @@ function buildStatement(pair: BookingRow, bookings: BookingRow[]): Statement {
   };
 }
 
-export async function getStatement(
-  { db, clock }: Deps,
-  actor: PartyActor,
-  pairId: string,
-  month: YearMonth,
-): Promise<Statement> {
-  const party = getPartyFilter(actor);
-  const pairBookings = selectBookings(db)
-    .where(party.column, '=', party.id)
-    .where((eb) => eb.and(parsePairId(pairId)));
-  const pair = await pairBookings.limit(1).executeTakeFirst().then(requireFound);
-  const bookings = await pairBookings
-    .where(isCompletedBooking(clock.now()))
-    .where(isInBusinessMonths({ firstMonth: month, lastMonth: month }))
-    .orderBy('startAt')
-    .execute();
-  return buildStatement(pair, bookings);
-}
-
 export async function getMonthlyStatements(
   deps: Deps,
   actor: PartyActor,
   month: YearMonth,
 ): Promise<MonthlyStatements> {
-  const party = getPartyFilter(actor);
+  const statements = await deps.db
+    .selectFrom(selectCompletedBookings(deps, actor, toMonthRange(month)).as('bookings'))
+    .select(({ fn }) => [
+      sql<string>`salon_id || ':' || hairdresser_id`.as('id'),
+      fn.min('salonName').as('salonName'),
+      fn.min('hairdresserName').as('hairdresserName'),
+      fn.countAll<number>().as('bookingCount'),
+      fn.sum<number>('slots').as('slots'),
+      TOTAL_PRICE_YEN.as('totalYen'),
+    ])
+    .groupBy(['salonId', 'hairdresserId'])
+    .orderBy('totalYen', 'desc')
+    .orderBy(({ fn }) => fn.min('startAt'))
+    .execute();
+
   const { year } = getDateParts(month);
-  const bookings = await listCompletedBookings(deps, actor, {
-    firstMonth: month,
-    lastMonth: month,
-  });
-  const statements = [...groupBookings(bookings, toPairId).values()]
-    .map((pairBookings) => buildStatement(pairBookings[0], pairBookings))
-    .sort((left, right) => right.totalYen - left.totalYen);
-  const { yearTotalYen } = await deps.db
-    .selectFrom('seatTimes')
+  const monthsOfYear = { firstMonth: `${year}-01`, lastMonth: `${year}-12` };
+  const { yearTotalYen } = await selectCompletedBookings(deps, actor, monthsOfYear)
+    .clearSelect()
     .select(TOTAL_PRICE_YEN.as('yearTotalYen'))
-    .where(party.column, '=', party.id)
-    .where(isCompletedBooking(deps.clock.now()))
-    .where(isInBusinessMonths({ firstMonth: `${year}-01`, lastMonth: `${year}-12` }))
     .executeTakeFirstOrThrow();
-  return {
-    statements,
-    yearTotalYen,
-    totalYen: sumAmounts(statements.flatMap(({ lines }) => lines)),
-  };
+
+  const totalYen = statements.reduce((total, statement) => total + statement.totalYen, 0);
+  return { statements, totalYen, yearTotalYen };
 }

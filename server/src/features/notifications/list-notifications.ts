@@ -4,7 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
-import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import { followsCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 
 const COUNTERPART_NAME = sql<string | null>`
   case when notifications.user_id = notifications.hairdresser_id
@@ -36,9 +36,6 @@ export async function listNotifications(
     .where('userId', '=', actor.userId)
     .orderBy('sortOrder', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (cursor) {
-    const cursorRow = db.selectFrom('notifications').select('sortOrder').where('id', '=', cursor);
-    query = query.where('sortOrder', '<', cursorRow);
-  }
+  if (cursor) query = query.where(followsCursor('notifications', cursor, 'desc'));
   return toPage(await query.execute());
 }

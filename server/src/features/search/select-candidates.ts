@@ -4,6 +4,7 @@ import type { SalonListing, Seat } from '@stylist/domain/salons/schema';
 import type { Instant, IsoDate } from '@stylist/domain/time/jst';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { followsCursor } from '../../core/db/pagination';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { limitToOpeningDay } from '../bookings/seat-time-filters';
 import { selectTakenTimes, type TakenTime } from '../bookings/taken-times';
@@ -79,10 +80,7 @@ export const selectCandidates = precompileQuery<CandidateFilter, Candidate>(
     if (filter.requireFreeSeat && startAt && endAt)
       query = query.where(hasFreeSeat(startAt, endAt));
     if (filter.requireFreeTime && date) query = query.where(mayHaveFreeTime(date));
-    if (cursor) {
-      const cursorRow = db.selectFrom('salons').select('sortOrder').where('id', '=', cursor);
-      query = query.where('sortOrder', '>', cursorRow);
-    }
+    if (cursor) query = query.where(followsCursor('salons', cursor, 'asc'));
     return query;
   },
 );
