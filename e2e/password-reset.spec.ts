@@ -92,6 +92,16 @@ test('a failed sign-in after the reset returns to the sign-in screen', async ({ 
   await expect(page).toHaveURL('/sign-in');
 });
 
+test('going back from a typed code asks first, and can keep it', async ({ page }) => {
+  await requestCode(page, 'nobody@example.com');
+  await page.getByLabel('Confirmation code').fill('12345678');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Confirmation code')).toHaveValue('12345678');
+});
+
 test('the email typed at sign-in stays out of the URL', async ({ page }) => {
   await requestCode(page, 'nobody@example.com');
 

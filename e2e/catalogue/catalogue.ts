@@ -7,7 +7,8 @@ const SIGNED_OUT_SCREENS: CatalogueEntry[] = [
   { name: 'sign-up', route: '/sign-up', states: { invalid: ['auth:signUp.submit'] } },
   {
     name: 'reset-password',
-    route: '/reset-password?email=sample@example.com',
+    route: '/reset-password',
+    fields: { 'auth:email': 'sample@example.com' },
     states: { code: ['auth:code.send'] },
   },
   { name: 'not-found', route: '/no-such-route' },

@@ -57,6 +57,9 @@ export async function openEntry(page: Page, entry: CatalogueEntry, scenario: Sce
 
   await page.goto(getEntryPath(entry, scenario));
   await waitUntilSettled(page, entry);
+  for (const [label, text] of Object.entries(entry.fields ?? {})) {
+    await (await findControl(page, label)).fill(text);
+  }
   if (entry.network === 'offline') await page.context().setOffline(true);
 }
 
@@ -71,6 +74,7 @@ export async function findControl(page: Page, control: Control) {
     .or(scope.getByRole('radio', { name }))
     .or(scope.getByRole('checkbox', { name }))
     .or(scope.getByRole('switch', { name }))
+    .or(scope.getByRole('textbox', { name }))
     .first();
 }
 

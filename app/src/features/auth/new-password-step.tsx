@@ -9,6 +9,7 @@ import { Notice } from '../../ui/feedback/notice';
 import { showToast } from '../../ui/feedback/toast';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { TextField } from '../../ui/forms/text-field';
+import { UnsavedChangesGuard } from '../../ui/forms/unsaved-changes-guard';
 import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../../ui/layout/screen-header';
 import { PasswordField } from './credential-fields';
@@ -103,6 +104,7 @@ export function NewPasswordStep({
         />
       )}
       <ResendCodeButton onResend={() => onResend().then(() => form.setValue('code', ''))} />
+      <UnsavedChangesGuard form={form} />
     </Screen>
   );
 }
