@@ -73,16 +73,18 @@ test("staff can open a booking from tomorrow's schedule", async ({ rental, openA
   await expect(page.getByText('Confirmed')).toBeVisible();
 });
 
-test('a 503 keeps the stored data under a retry banner', async ({ rental, openAppAs }) => {
-  const page = await openAppAs(rental.renter, '/bookings', { serviceWorkers: 'block' });
-  await expect.poll(() => readLocalStorage(page)).toContain(rental.booking.id);
-  await page.route('**/v1/bookings?*', (route) => route.fulfill({ status: 503 }));
+for (const status of [500, 503]) {
+  test(`a ${status} keeps the stored data under a retry banner`, async ({ rental, openAppAs }) => {
+    const page = await openAppAs(rental.renter, '/bookings', { serviceWorkers: 'block' });
+    await expect.poll(() => readLocalStorage(page)).toContain(rental.booking.id);
+    await page.route('**/v1/bookings?*', (route) => route.fulfill({ status }));
 
-  await page.reload();
+    await page.reload();
 
-  await expect(page.getByRole('status').getByRole('button', { name: 'Try again' })).toBeVisible();
-  await expect(page.getByText('10:00–11:00')).toBeVisible();
-});
+    await expect(page.getByRole('status').getByRole('button', { name: 'Try again' })).toBeVisible();
+    await expect(page.getByText('10:00–11:00')).toBeVisible();
+  });
+}
 
 test('signing out leaves neither data nor a session', async ({ rental, openAppAs }) => {
   const page = await openAppAs(rental.renter, '/settings');

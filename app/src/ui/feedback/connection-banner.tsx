@@ -1,7 +1,7 @@
 import { notifyManager, useQueryClient, type QueryFilters } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
-import { isTransientError } from '../../core/api/errors';
+import { isRefusal, isTransientError } from '../../core/api/errors';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useErrorFormatter } from '../../core/i18n/error-translations';
 import { useIsOnline } from '../../core/query/use-is-online';
@@ -11,7 +11,9 @@ import { Notice } from './notice';
 // A query without data shows its error in place of its content instead.
 const FAILED_REFRESHES: QueryFilters = {
   type: 'active',
-  predicate: ({ state }) => state.data !== undefined && isTransientError(state.error),
+  predicate: ({ state }) =>
+    state.data !== undefined &&
+    (isTransientError(state.error) || isRefusal(state.error, 'internal_error')),
 };
 
 /** Says that the content may be outdated, because the device is offline or a refresh failed. */
