@@ -1,20 +1,9 @@
+import { parseTerms } from '@stylist/domain/contracts/terms';
 import { formatBankAccount } from '@stylist/domain/profiles/bank-account';
 import { formatFullDate } from '@stylist/domain/text/format';
 import { getJstDate, getJstTimeOfDay } from '@stylist/domain/time/jst';
-import { createFieldTable, type PdfBlock, type PdfDocument } from '../../core/pdf/document';
+import { createFieldTable, type PdfDocument } from '../../core/pdf/document';
 import type { SignedContent } from './signed-content';
-
-// A whole line such as `第1条（目的）` or `Article 1 Purpose`. A line with a sentence is body text.
-const ARTICLE_HEADING = /^((?:第[\d０-９一二三四五六七八九十]+条|Article \d+\.?)[^。.\n]{0,30})$/m;
-
-function buildTermsBlocks(terms: string): PdfBlock[] {
-  // `split` puts the captured headings at the odd indexes.
-  const blocks = terms.split(ARTICLE_HEADING).map((part, index) => ({
-    type: index % 2 === 1 ? ('subheading' as const) : ('paragraph' as const),
-    text: part.replace(/^\n+/, '').trimEnd(),
-  }));
-  return blocks.filter(({ text }) => text !== '');
-}
 
 /** Labels are bilingual because both parties hold the same file, whatever their languages. */
 export function buildContractDocument(
@@ -41,7 +30,7 @@ export function buildContractDocument(
         ['登録番号 / Reg. number', details.invoiceNo ?? 'なし / None'],
       ]),
       { type: 'heading', text: '契約条項 / Terms' },
-      ...buildTermsBlocks(contract.termsSnapshot),
+      ...parseTerms(contract.termsSnapshot),
       { type: 'heading', text: '電子署名 / Electronic signature' },
       createFieldTable([
         ['署名 / Signature', contract.signedName],
