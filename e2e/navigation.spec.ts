@@ -70,7 +70,7 @@ test('the browser’s back button restores the previous screen and its title', a
   await page.goBack();
 
   await expect(salonCard).toBeVisible();
-  await expect(page).toHaveTitle('Find a seat | Stylist Booking');
+  await expect(page).toHaveTitle('Search | Stylist Booking');
 });
 
 test('a route of the other role says who it is for, and leads home', async ({
@@ -83,6 +83,18 @@ test('a route of the other role says who it is for, and leads home', async ({
   await page.getByRole('button', { name: 'Go to the home screen' }).click();
 
   await expect(page).toHaveURL('/schedule');
+});
+
+test('a tab of the other role says who it is for, beside the user’s own tabs', async ({
+  openAppAs,
+  hairdresser,
+}) => {
+  const page = await openAppAs(hairdresser, '/schedule');
+  await expect(page.getByText('This page is for salon staff')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+
+  await expect(page).toHaveURL('/bookings');
 });
 
 test.describe('a screen that fails to render', () => {

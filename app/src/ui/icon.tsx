@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useColors, type ColorName } from './theme';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TONES, useColors, type ColorName, type Tone } from './theme';
 
 interface IconProps {
   icon: LucideIcon;
@@ -18,3 +18,28 @@ export function Icon({ icon: Glyph, color = 'ink', size = 20 }: IconProps): Reac
     </View>
   );
 }
+
+interface IconCircleProps {
+  icon: LucideIcon;
+  diameter: number;
+  tone?: Tone;
+}
+
+export function IconCircle({ icon, diameter, tone = 'primary' }: IconCircleProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      style={[
+        styles.circle,
+        { backgroundColor: colors[background], height: diameter, width: diameter },
+      ]}
+    >
+      <Icon icon={icon} color={foreground} size={diameter / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', borderRadius: RADIUS.pill, justifyContent: 'center' },
+});

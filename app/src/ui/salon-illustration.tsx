@@ -27,7 +27,7 @@ export function SalonIllustration({ height }: { height: number }): ReactNode {
         {LAMP_CENTERS.map((x) => (
           <G key={x} transform={`translate(${x} 0)`}>
             <Path d="M0 0v14" stroke={colors.edge} />
-            <Circle cy={21} r={7} fill={colors.warnSoft} stroke={colors.warn} strokeOpacity={0.4} />
+            <Circle cy={21} r={7} fill={colors.lamp} stroke={colors.warn} strokeOpacity={0.4} />
           </G>
         ))}
         {STATION_CENTERS.map((x) => (

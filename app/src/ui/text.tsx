@@ -46,6 +46,7 @@ export function Text({
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        variant !== 'prose' && styles.phraseBreaks,
         align === 'center' && styles.balanced,
         bold && { fontWeight: '700' },
         fill && { flex: 1 },
@@ -56,8 +57,9 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  // Japanese has no spaces, so a browser otherwise breaks centered lines inside words.
-  balanced: {
-    ...Platform.select<object>({ web: { textWrap: 'balance', wordBreak: 'auto-phrase' } }),
+  // Japanese has no spaces, so a browser otherwise breaks short texts inside words.
+  phraseBreaks: {
+    ...Platform.select<object>({ web: { overflowWrap: 'anywhere', wordBreak: 'auto-phrase' } }),
   },
+  balanced: { ...Platform.select<object>({ web: { textWrap: 'balance' } }) },
 });

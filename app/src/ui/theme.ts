@@ -11,6 +11,7 @@ const LIGHT_COLORS = {
   canvas: '#F7F5F1',
   surface: '#FFFFFF',
   sunken: '#E9E6E0',
+  raised: '#FFFFFF',
   ink: '#1C1B1F',
   muted: '#5F5B55',
   line: '#E4E0D8',
@@ -27,6 +28,7 @@ const LIGHT_COLORS = {
   scrim: '#1C1B1F73',
   thumb: '#FFFFFF',
   track: '#22407A',
+  lamp: '#FFE6A8',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -36,6 +38,7 @@ const DARK_COLORS: Colors = {
   canvas: '#121316',
   surface: '#1C1E23',
   sunken: '#2B2D33',
+  raised: '#474B55',
   ink: '#F1EFEA',
   muted: '#ADA9A1',
   line: '#33363D',
@@ -52,6 +55,7 @@ const DARK_COLORS: Colors = {
   scrim: '#000000A6',
   thumb: '#FFFFFF',
   track: '#5580DB',
+  lamp: '#F0C674',
 };
 
 /** Pairs of a text color and the background on which it has sufficient contrast. */

@@ -10,6 +10,9 @@ import type { Notification } from './schema';
 /** What both the in-app list and a push notification show. `path` is the app route to open. */
 export interface NotificationDescription {
   title: string;
+  /** The time or message that the notification is about; empty if it has neither. */
+  detail: string;
+  /** The counterpart's name followed by `detail`. */
   body: string;
   path: string;
 }
@@ -48,11 +51,12 @@ export function describeNotification(
   const { kind, counterpartName, startAt, endAt, messagePreview } = notification;
   const timeText =
     startAt && endAt && formatDateTimeRange(parseRange({ startAt, endAt }), language);
+  const separator = language === 'ja' ? '・' : ' · ';
+  const detail = [timeText, messagePreview].filter(Boolean).join(separator);
   return {
     title: NOTIFICATION_TYPES[kind][language],
-    body: [counterpartName, timeText, messagePreview]
-      .filter(Boolean)
-      .join(language === 'ja' ? '・' : ' · '),
+    detail,
+    body: [counterpartName, detail].filter(Boolean).join(separator),
     path: getPath(notification),
   };
 }

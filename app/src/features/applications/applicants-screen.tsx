@@ -8,7 +8,7 @@ import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
 import { SalonRequired } from '../salon-setup/salon-required';
 import { ApplicantScreen } from './applicant-screen';
-import { ApplicantCard } from './application-cards';
+import { ApplicantCard, ApplicationCardSkeleton } from './application-cards';
 import { useApplications } from './queries';
 import { useApplicationsTranslation } from './translations';
 
@@ -47,6 +47,7 @@ function ApplicantList({ selectedId, openItem }: ListDetailControls): ReactNode 
             onChange={setStage}
           />
         }
+        skeleton={<ApplicationCardSkeleton />}
         renderItem={(application) => (
           <ApplicantCard
             application={application}

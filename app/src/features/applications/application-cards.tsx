@@ -7,6 +7,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
@@ -75,6 +76,10 @@ export function ApplicantCard({ application, ...cardProps }: ApplicationCardProp
       {application.interview && <InterviewBanner interview={application.interview} />}
     </Card>
   );
+}
+
+export function ApplicationCardSkeleton(): ReactNode {
+  return <CardSkeleton lineCount={3} thumbnailSize={THUMBNAIL_SIZE} />;
 }
 
 interface CardSummaryProps {

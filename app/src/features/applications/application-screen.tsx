@@ -13,7 +13,7 @@ import { ChatRow } from '../chat/chat-links';
 import { BookSeatButton } from '../contracts/book-seat-button';
 import { ContractRow } from '../contracts/contract-rows';
 import { JoinInterviewButton } from '../interviews/join-interview-button';
-import { SalonCard } from '../salons/salon-card';
+import { SalonCard, SalonCardSkeleton } from '../salons/salon-card';
 import { ApplicationStatusBadge } from './application-status-badge';
 import { ApplyAgainButton } from './apply-again-button';
 import { useApplication } from './queries';
@@ -52,7 +52,11 @@ export function ApplicationScreen({ applicationId }: { applicationId: string }):
   }
 
   return (
-    <QueryScreen title={t('detail.title')} query={query}>
+    <QueryScreen
+      title={t('detail.title')}
+      query={query}
+      skeleton={<SalonCardSkeleton cardCount={1} />}
+    >
       {(application) => (
         <Screen
           title={t('detail.title')}

@@ -5,7 +5,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListDetail } from '../../ui/layout/list-detail';
 import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
-import { ApplicationCard } from './application-cards';
+import { ApplicationCard, ApplicationCardSkeleton } from './application-cards';
 import { ApplicationScreen } from './application-screen';
 import { useApplications } from './queries';
 import { useApplicationsTranslation } from './translations';
@@ -23,6 +23,7 @@ export function ApplicationsScreen(): ReactNode {
         <Screen title={t('list.title')} isRoot layout="fixed">
           <PagedList
             query={query}
+            skeleton={<ApplicationCardSkeleton />}
             renderItem={(application) => (
               <ApplicationCard
                 application={application}

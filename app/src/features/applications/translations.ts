@@ -24,7 +24,7 @@ const ja = {
   appliedOn: '{{date}}に応募',
   list: {
     title: '応募',
-    signPrompt: '契約書を確認して署名してください',
+    signPrompt: '契約書への署名をお願いします',
     emptyTitle: 'まだ応募していません',
     emptyBody: '気になるサロンに履歴書を送ると、契約までの状況をここで確認できます。',
     findSalons: 'サロンを探す',
@@ -116,7 +116,7 @@ const en: EnglishTranslation<typeof ja> = {
   appliedOn: 'Applied {{date}}',
   list: {
     title: 'Applications',
-    signPrompt: 'Your contract is waiting for your signature',
+    signPrompt: 'Review and sign the contract',
     emptyTitle: 'No applications yet',
     emptyBody: 'Send your résumé to salons you like, and follow each one here up to the contract.',
     findSalons: 'Find salons',

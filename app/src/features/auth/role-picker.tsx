@@ -6,10 +6,12 @@ import { Touchable } from '../../ui/controls/touchable';
 import { FieldFrame } from '../../ui/forms/field-frame';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/flex';
+import { useWrappingStyle } from '../../ui/layout/use-wrapping-style';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
 import { useAuthTranslation } from './translations';
 
+const MIN_OPTION_WIDTH = 132;
 const ROLE_OPTIONS = [
   { role: 'hairdresser', icon: Scissors },
   { role: 'salon_staff', icon: Store },
@@ -24,9 +26,10 @@ export function RolePicker({
 }): ReactNode {
   const t = useAuthTranslation();
   const styles = useStyles();
+  const widthStyle = useWrappingStyle(MIN_OPTION_WIDTH);
   return (
     <FieldFrame label={t('signUp.role')}>
-      <Row role="radiogroup" aria-label={t('signUp.role')} gap="md" align="stretch">
+      <Row role="radiogroup" aria-label={t('signUp.role')} gap="md" align="stretch" wrap>
         {ROLE_OPTIONS.map(({ role, icon }) => {
           const isSelected = role === value;
           return (
@@ -35,7 +38,7 @@ export function RolePicker({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(role)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, widthStyle, isSelected && styles.selected]}
             >
               <Icon icon={icon} color={isSelected ? 'primary' : 'muted'} size={28} />
               <Text bold color={isSelected ? 'primary' : 'ink'} align="center">
@@ -59,7 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.edge,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    flex: 1,
     gap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.lg,

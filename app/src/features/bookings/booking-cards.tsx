@@ -3,12 +3,14 @@ import type { Booking } from '@stylist/domain/bookings/schema';
 import { formatTimeRange, formatWeekday, formatYen } from '@stylist/domain/text/format';
 import { getDateParts, getJstDate, getWeekday, type EpochMs } from '@stylist/domain/time/jst';
 import { parseRange } from '@stylist/domain/time/ranges';
+import Armchair from 'lucide-react-native/icons/armchair';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { Touchable } from '../../ui/controls/touchable';
 import { getDayColor } from '../../ui/dates/day-color';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
@@ -19,7 +21,8 @@ import { ChatButton } from '../chat/chat-links';
 import { useIsSalonContractEnded } from '../salons/queries';
 import { BookingBadge } from './booking-badge';
 import { BookingMarks } from './booking-marks';
-import { useBookingsTranslation } from './translations';
+
+const DATE_WIDTH = 32;
 
 interface BookingCardProps {
   booking: Booking;
@@ -28,12 +31,20 @@ interface BookingCardProps {
 }
 
 function DetailLines({ booking }: { booking: Booking }): ReactNode {
-  const t = useBookingsTranslation();
   return (
     <>
-      <Text variant="support" color="muted" numberOfLines={2}>
-        {t('nameAndSeat', { name: booking.salonName, seat: booking.seatLabel })}
-      </Text>
+      {/* Each is truncated by itself, so that a long salon name cannot hide the seat. */}
+      <Row wrap style={styles.salonAndSeat}>
+        <Text variant="support" color="muted" numberOfLines={1}>
+          {booking.salonName}
+        </Text>
+        <Row gap="xs" style={styles.seat}>
+          <Icon icon={Armchair} color="muted" size={14} />
+          <Text variant="support" color="muted" numberOfLines={1}>
+            {booking.seatLabel}
+          </Text>
+        </Row>
+      </Row>
       {Boolean(booking.memo) && (
         <Text variant="support" numberOfLines={1}>
           {booking.memo}
@@ -114,7 +125,13 @@ export function BookingCard({
   );
 }
 
+export function BookingCardSkeleton(): ReactNode {
+  return <CardSkeleton thumbnailSize={DATE_WIDTH} />;
+}
+
 const styles = StyleSheet.create({
   actions: { paddingBottom: SPACE.lg, paddingHorizontal: SPACE.lg },
-  date: { minWidth: 32 },
+  date: { minWidth: DATE_WIDTH },
+  salonAndSeat: { columnGap: SPACE.sm },
+  seat: { flexShrink: 1 },
 });

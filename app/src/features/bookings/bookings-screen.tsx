@@ -16,7 +16,7 @@ import { SPACE } from '../../ui/theme';
 import { useSeatWatches } from '../seat-watches/queries';
 import { WatchesLink } from '../seat-watches/watches-link';
 import { StatementsButton } from '../statements/statements-button';
-import { BookingCard, InProgressCard } from './booking-cards';
+import { BookingCard, BookingCardSkeleton, InProgressCard } from './booking-cards';
 import { BookingScreen } from './booking-screen';
 import { findWeekHeading, isInProgress, type Week } from './booking-timing';
 import { useBookings, type BookingPeriod } from './queries';
@@ -79,6 +79,7 @@ function BookingList({
   return (
     <PagedList
       query={query}
+      skeleton={<BookingCardSkeleton />}
       header={period === 'upcoming' && watchCount > 0 && <WatchesLink count={watchCount} />}
       renderItem={renderBooking}
       emptyState={

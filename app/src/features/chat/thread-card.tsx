@@ -7,8 +7,10 @@ import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useLanguage } from '../../core/i18n/language';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { CountBadge, StatusBadge } from '../../ui/feedback/badge';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
+import { useWrappingStyle } from '../../ui/layout/use-wrapping-style';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { Avatar } from '../files/avatar';
@@ -18,6 +20,7 @@ import { useChatTranslation } from './translations';
 import { useCounterpartName } from './use-counterpart-name';
 
 const PHOTO_SIZE = 48;
+const MIN_NAME_WIDTH = 110;
 
 interface ThreadCardProps {
   thread: Thread;
@@ -31,6 +34,7 @@ export function ThreadCard({ thread, now, isSelected, onPress }: ThreadCardProps
   const tCommon = useCommonTranslation();
   const language = useLanguage();
   const name = useCounterpartName(thread);
+  const nameStyle = useWrappingStyle(MIN_NAME_WIDTH);
   const isHairdresser = useCurrentUser().role === 'hairdresser';
   const hasFailedMessage = useUnsentMessages(thread.id).some(({ status }) => status === 'failed');
   const { lastMessageAt, lastMessageText, unreadCount } = thread;
@@ -45,8 +49,8 @@ export function ThreadCard({ thread, now, isSelected, onPress }: ThreadCardProps
           <Avatar photoUrl={null} size={PHOTO_SIZE} />
         )}
         <Column fill>
-          <Row gap="sm">
-            <Text bold fill numberOfLines={1}>
+          <Row gap="xs" wrap>
+            <Text bold numberOfLines={1} style={nameStyle}>
               {name}
             </Text>
             <Text variant="caption" color="muted">
@@ -70,6 +74,10 @@ export function ThreadCard({ thread, now, isSelected, onPress }: ThreadCardProps
       </Row>
     </Card>
   );
+}
+
+export function ThreadCardSkeleton(): ReactNode {
+  return <CardSkeleton thumbnailSize={PHOTO_SIZE} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../core/session/user-scope';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Notice } from '../../ui/feedback/notice';
 import { QueryFallback } from '../../ui/feedback/query-view';
+import { Skeleton, SkeletonBlock } from '../../ui/feedback/skeleton';
 import { Column } from '../../ui/layout/flex';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -20,9 +21,19 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactNode {
   const t = useChatTranslation();
   const history = useMessageHistory(threadId);
   return (
-    <QueryScreen title={t('title')} query={useThread(threadId)}>
+    <QueryScreen title={t('title')} query={useThread(threadId)} skeleton={<MessagesSkeleton />}>
       {(thread) => <Conversation key={thread.id} thread={thread} {...history} />}
     </QueryScreen>
+  );
+}
+
+function MessagesSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={66} />
+      <SkeletonBlock width="55%" height={42} alignSelf="flex-end" />
+      <SkeletonBlock width="45%" height={42} />
+    </Skeleton>
   );
 }
 
@@ -64,7 +75,7 @@ function Conversation({
         <MessageList thread={thread} messages={query.data} olderPageRequest={olderPageRequest} />
       ) : (
         <Column padding="lg">
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<MessagesSkeleton />} />
         </Column>
       )}
     </Screen>

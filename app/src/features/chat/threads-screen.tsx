@@ -9,7 +9,7 @@ import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
 import { SalonRequired } from '../salon-setup/salon-required';
 import { useThreads } from './queries';
-import { ThreadCard } from './thread-card';
+import { ThreadCard, ThreadCardSkeleton } from './thread-card';
 import { ThreadScreen } from './thread-screen';
 import { useChatTranslation } from './translations';
 
@@ -37,6 +37,7 @@ function ThreadList({ selectedId, openItem }: ListDetailControls): ReactNode {
     <Screen isRoot layout="fixed" title={t('title')}>
       <PagedList
         query={useThreads()}
+        skeleton={<ThreadCardSkeleton />}
         renderItem={(thread) => (
           <ThreadCard
             thread={thread}

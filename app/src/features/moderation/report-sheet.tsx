@@ -47,13 +47,13 @@ export function ReportSheet({
 
   return (
     <Sheet
-      title={t('report.title', { name })}
+      title={t('report.action')}
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton form={form} label={t('report.submit')} />}
     >
       <Text variant="support" color="muted">
-        {t('report.explanation')}
+        {t('report.explanation', { name })}
       </Text>
       <FieldFrame
         ref={ref}

@@ -5,8 +5,7 @@ const ja = {
   blockedNotice: 'ブロック中のため、チャットと応募はできません。',
   report: {
     action: '運営に通報',
-    title: '「{{name}}」を通報',
-    explanation: '内容は運営が確認します。通報したことは、相手には通知されません。',
+    explanation: '「{{name}}」について、運営が確認します。通報したことは、相手には通知されません。',
     category: '理由',
     categoryRequired: '理由を選んでください',
     categories: {
@@ -52,8 +51,7 @@ const en: EnglishTranslation<typeof ja> = {
   blockedNotice: 'Chat and applications are off while you block this contact.',
   report: {
     action: 'Report a problem',
-    title: 'Report {{name}}',
-    explanation: 'The service’s operator reads your report. The other party isn’t told.',
+    explanation: 'The service’s operator reads your report. {{name}} isn’t told.',
     category: 'Reason',
     categoryRequired: 'Choose a reason',
     categories: {

@@ -7,10 +7,16 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useNavigationTranslation } from './translations';
 
-/** The stack routes that only one role can use. The server enforces access by itself. */
-const ROUTE_PREFIXES: Record<Role, string[]> = {
-  hairdresser: ['profile/', 'salons/[id]/book', 'seat-watches', 'settings/calendar'],
-  salon_staff: ['salon/', 'applications/[id]/offer', 'invoices/issue', 'invoices/[id]/correct'],
+/** The routes that only one role can use. The server enforces access by itself. */
+const RESERVED_ROUTES: Record<Role, { tabNames: string[]; stackPrefixes: string[] }> = {
+  hairdresser: {
+    tabNames: ['search', 'bookings', 'applications', 'profile'],
+    stackPrefixes: ['profile/', 'salons/[id]/book', 'seat-watches', 'settings/calendar'],
+  },
+  salon_staff: {
+    tabNames: ['schedule', 'applicants', 'salon'],
+    stackPrefixes: ['salon/', 'applications/[id]/offer', 'invoices/issue', 'invoices/[id]/correct'],
+  },
 };
 
 interface RoleGuardProps {
@@ -18,11 +24,18 @@ interface RoleGuardProps {
   children: ReactNode;
 }
 
+function isReservedFor(role: Role, routeName: string): boolean {
+  const { tabNames, stackPrefixes } = RESERVED_ROUTES[role];
+  return (
+    tabNames.includes(routeName) || stackPrefixes.some((prefix) => routeName.startsWith(prefix))
+  );
+}
+
 /** Renders `children`, or explains that the route is for the other role. */
 export function RoleGuard({ routeName, children }: RoleGuardProps): ReactNode {
   const t = useNavigationTranslation();
   const otherRole = useCurrentUser().role === 'hairdresser' ? 'salon_staff' : 'hairdresser';
-  if (!ROUTE_PREFIXES[otherRole].some((prefix) => routeName.startsWith(prefix))) return children;
+  if (!isReservedFor(otherRole, routeName)) return children;
 
   return (
     <Screen title={t('otherRole.title')}>

@@ -17,6 +17,7 @@ import { TabBar } from '../../ui/navigation/tab-bar';
 import { useIsWideLayout } from '../../ui/theme';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { useBadges } from '../notifications/queries';
+import { RoleGuard } from './role-guard';
 import { useNavigationTranslation } from './translations';
 
 const TAB_ICONS = {
@@ -76,13 +77,10 @@ export function TabsLayout(): ReactNode {
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} items={items} railTitle={railTitle} />}
-      >
-        {Object.keys(TAB_ICONS).map((name) => (
-          <Tabs.Protected key={name} guard={items.some(({ routeName }) => routeName === name)}>
-            <Tabs.Screen name={name} />
-          </Tabs.Protected>
-        ))}
-      </Tabs>
+        screenLayout={({ route, children }) => (
+          <RoleGuard routeName={route.name}>{children}</RoleGuard>
+        )}
+      />
     </RootActionsContext>
   );
 }

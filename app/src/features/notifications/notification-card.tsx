@@ -17,21 +17,29 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
-import { Icon } from '../../ui/icon';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
+import { IconCircle } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
 import { useNotificationsTranslation } from './translations';
+
+const ICON_DIAMETER = 40;
 
 const SUBJECT_ICONS: Partial<Record<SubjectType, LucideIcon>> = {
   application: FileText,
-  interview: Video,
   contract: FilePenLine,
   booking: CalendarCheck,
   message: MessageCircle,
   invoice: ReceiptText,
 };
+
+function getIcon({ kind }: Notification): LucideIcon {
+  // The subject of a scheduled, moved or cancelled interview is its application.
+  if (kind.startsWith('interview_')) return Video;
+  return SUBJECT_ICONS[NOTIFICATION_TYPES[kind].subject] ?? Bell;
+}
 
 interface NotificationCardProps {
   notification: Notification;
@@ -43,22 +51,32 @@ export function NotificationCard({ notification, now, onOpen }: NotificationCard
   const t = useNotificationsTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { title, body, path } = describeNotification(notification, language);
-  const icon = SUBJECT_ICONS[NOTIFICATION_TYPES[notification.kind].subject] ?? Bell;
+  const { title, detail, path } = describeNotification(notification, language);
   const isUnread = notification.readAt === null;
   return (
     <Card onPress={() => onOpen(path)}>
       <Row gap="md" align="flex-start">
-        <View style={[styles.iconCircle, isUnread && styles.unreadIconCircle]}>
-          <Icon icon={icon} color={isUnread ? 'primary' : 'muted'} />
+        <View>
+          <IconCircle
+            icon={getIcon(notification)}
+            tone={isUnread ? 'primary' : 'neutral'}
+            diameter={ICON_DIAMETER}
+          />
           {isUnread && <View role="img" aria-label={t('unread')} style={styles.unreadDot} />}
         </View>
-        <Column fill gap="xs">
+        <Column fill>
           <Text bold={isUnread}>{title}</Text>
-          <Text variant="support" color="muted" numberOfLines={3}>
-            {body}
-          </Text>
-          <Text variant="caption" color="muted">
+          {notification.counterpartName !== null && (
+            <Text variant="support" color="muted" numberOfLines={1}>
+              {notification.counterpartName}
+            </Text>
+          )}
+          {detail !== '' && (
+            <Text variant="support" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+          <Text variant="caption" color="muted" style={styles.time}>
             {formatRecentTime(Date.parse(notification.createdAt), now, language)}
           </Text>
         </Column>
@@ -67,9 +85,12 @@ export function NotificationCard({ notification, now, onOpen }: NotificationCard
   );
 }
 
+export function NotificationCardSkeleton(): ReactNode {
+  return <CardSkeleton lineCount={3} thumbnailSize={ICON_DIAMETER} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
-  iconCircle: { backgroundColor: colors.sunken, borderRadius: RADIUS.pill, padding: 10 },
-  unreadIconCircle: { backgroundColor: colors.primarySoft },
+  time: { marginTop: SPACE.xs },
   unreadDot: {
     backgroundColor: colors.danger,
     borderRadius: RADIUS.pill,

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ErrorNotice } from '../../ui/feedback/notice';
 import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
-import { NotificationCard } from './notification-card';
+import { NotificationCard, NotificationCardSkeleton } from './notification-card';
 import { PushPermissionNotice } from './push-permission-notice';
 import { useBadges, useMarkNotificationRead, useNotifications } from './queries';
 import { useNotificationsTranslation } from './translations';
@@ -42,6 +42,7 @@ export function NotificationsScreen(): ReactNode {
       <PushPermissionNotice isBanner />
       <PagedList
         query={query}
+        skeleton={<NotificationCardSkeleton />}
         header={error && <ErrorNotice error={error} />}
         renderItem={(notification) => (
           <NotificationCard

@@ -12,7 +12,7 @@ import { SettingsButton } from '../settings/settings-button';
 import { ContractDetailsView } from './contract-details-view';
 import { ProfileEditor } from './profile-editor';
 import { useProfile } from './queries';
-import { ResumeView } from './resume-view';
+import { ResumeSkeleton, ResumeView } from './resume-view';
 import { useProfilesTranslation } from './translations';
 
 /** The Profile tab. It is the editor until a résumé exists, so that the other tabs stay reachable. */
@@ -27,7 +27,7 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    <QueryScreen {...headerProps} query={query}>
+    <QueryScreen {...headerProps} query={query} skeleton={<ResumeSkeleton />}>
       {(profile) =>
         profile ? (
           <Screen {...headerProps} onRefresh={query.refetch}>

@@ -2,14 +2,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
 import { StatusBadge } from '../../ui/feedback/badge';
+import { IconCircle } from '../../ui/icon';
 import { MIN_TOUCH_SIZE, SPACE, useIsWideLayout } from '../../ui/theme';
 import { SalonPhoto } from '../files/salon-photo';
 import { useSalonsTranslation } from './translations';
 
 const NARROW_HEIGHT = 208;
 const WIDE_HEIGHT = 300;
+const ARROW_DIAMETER = 32;
 
 /** Pages through photos by swiping, or by buttons for a mouse, a keyboard or a screen reader. */
 export function PhotoCarousel({ photoUrls }: { photoUrls: string[] }): ReactNode {
@@ -46,22 +48,20 @@ export function PhotoCarousel({ photoUrls }: { photoUrls: string[] }): ReactNode
           </View>
         ))}
       </ScrollView>
-      <View style={[styles.arrow, styles.previous]}>
-        <IconButton
-          icon={ChevronLeft}
-          tone="primary"
-          label={t('photos.previous')}
-          onPress={() => scrollByPages(-1)}
-        />
-      </View>
-      <View style={[styles.arrow, styles.next]}>
-        <IconButton
-          icon={ChevronRight}
-          tone="primary"
-          label={t('photos.next')}
-          onPress={() => scrollByPages(1)}
-        />
-      </View>
+      <Touchable
+        aria-label={t('photos.previous')}
+        style={[styles.arrow, styles.previous]}
+        onPress={() => scrollByPages(-1)}
+      >
+        <IconCircle icon={ChevronLeft} diameter={ARROW_DIAMETER} />
+      </Touchable>
+      <Touchable
+        aria-label={t('photos.next')}
+        style={[styles.arrow, styles.next]}
+        onPress={() => scrollByPages(1)}
+      >
+        <IconCircle icon={ChevronRight} diameter={ARROW_DIAMETER} />
+      </Touchable>
       <View aria-live="polite" style={styles.position}>
         <StatusBadge
           tone="primary"
@@ -73,8 +73,13 @@ export function PhotoCarousel({ photoUrls }: { photoUrls: string[] }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  arrow: { marginTop: -MIN_TOUCH_SIZE / 2, position: 'absolute', top: '50%' },
-  previous: { left: SPACE.sm },
-  next: { right: SPACE.sm },
+  arrow: {
+    marginTop: -MIN_TOUCH_SIZE / 2,
+    padding: (MIN_TOUCH_SIZE - ARROW_DIAMETER) / 2,
+    position: 'absolute',
+    top: '50%',
+  },
+  previous: { left: SPACE.xs },
+  next: { right: SPACE.xs },
   position: { bottom: SPACE.sm, position: 'absolute', right: SPACE.sm },
 });

@@ -3,7 +3,7 @@ import type { Salon } from '@stylist/domain/salons/schema';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCurrentUser } from '../../core/session/user-scope';
-import { Button } from '../../ui/controls/button';
+import { Button, type ButtonProps } from '../../ui/controls/button';
 import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
 import { ApplySheet } from '../apply/apply-sheet';
@@ -17,63 +17,53 @@ interface SalonActionsProps {
   searchedTime: SearchedTimeParams;
 }
 
-/** The buttons that the status of the hairdresser's application to `salon` allows. */
+/** Chat, and the next step that the status of the hairdresser's application to `salon` allows. */
 export function SalonActions({ salon, searchedTime }: SalonActionsProps): ReactNode {
   const t = useSalonsTranslation();
   const [isApplying, setIsApplying] = useState(false);
-  const hairdresserId = useCurrentUser().id;
-  const isBlocked = useIsBlocked(toPairId({ salonId: salon.id, hairdresserId }));
-  const { application } = salon;
-  const canApply = salon.active && !isBlocked;
-  const disabledReason = t(isBlocked ? 'hints.blocked' : 'hints.unavailable');
+  const parties = { salonId: salon.id, hairdresserId: useCurrentUser().id };
+  const isBlocked = useIsBlocked(toPairId(parties));
+
+  function getNextStep(): ButtonProps & { hint?: string } {
+    const { application } = salon;
+    if (!application) {
+      const apply = { label: t('actions.apply'), onPress: () => setIsApplying(true) };
+      if (isBlocked) return { ...apply, disabledReason: t('hints.blocked') };
+      if (!salon.active) return { ...apply, disabledReason: t('hints.unavailable') };
+      return { ...apply, hint: t('hints.apply'), requiresConnection: true };
+    }
+    if (application.status === 'offered') {
+      return {
+        label: t('actions.signContract'),
+        onPress: () => router.push(`/contracts/${application.contractId}`),
+      };
+    }
+    if (application.status === 'contracted') {
+      return {
+        label: t('actions.book'),
+        onPress: () => router.push(getPickerPath(salon.id, searchedTime)),
+      };
+    }
+    return {
+      label: t('actions.viewApplication'),
+      hint: t('hints.awaitReply'),
+      onPress: () => router.push(`/applications/${application.id}`),
+    };
+  }
+
+  const { hint, ...buttonProps } = getNextStep();
   return (
     <>
-      {!application && (
-        <>
-          {canApply && <Hint text={t('hints.apply')} />}
-          <Button
-            variant="filled"
-            label={t('actions.apply')}
-            disabledReason={canApply ? undefined : disabledReason}
-            requiresConnection
-            onPress={() => setIsApplying(true)}
-          />
-        </>
+      {hint !== undefined && (
+        <Text variant="support" color="muted" align="center">
+          {hint}
+        </Text>
       )}
-      {application?.contractId === null && <Hint text={t('hints.awaitReply')} />}
-      {application?.status === 'offered' && (
-        <Button
-          variant="filled"
-          label={t('actions.signContract')}
-          onPress={() => router.push(`/contracts/${application.contractId}`)}
-        />
-      )}
-      {application?.status === 'contracted' && (
-        <Button
-          variant="filled"
-          label={t('actions.book')}
-          onPress={() => router.push(getPickerPath(salon.id, searchedTime))}
-        />
-      )}
-      <Row gap="sm" align="stretch">
-        <ChatButton fill parties={{ salonId: salon.id, hairdresserId }} />
-        {application && (
-          <Button
-            fill
-            label={t('actions.viewApplication')}
-            onPress={() => router.push(`/applications/${application.id}`)}
-          />
-        )}
+      <Row gap="sm" align="flex-start">
+        <ChatButton parties={parties} />
+        <Button {...buttonProps} variant="filled" fill />
       </Row>
       {isApplying && <ApplySheet salons={[salon]} onClose={() => setIsApplying(false)} />}
     </>
-  );
-}
-
-function Hint({ text }: { text: string }): ReactNode {
-  return (
-    <Text variant="support" color="muted" align="center">
-      {text}
-    </Text>
   );
 }

@@ -1,9 +1,13 @@
 import { toPairId } from '@stylist/domain/parties';
 import { formatArea } from '@stylist/domain/salons/address';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
 import { useWatchedSalons } from '../../core/realtime/use-watched-salons';
 import { useCurrentUser } from '../../core/session/user-scope';
+import { CardList } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { BlockedNotice } from '../moderation/blocked-notice';
@@ -45,8 +49,25 @@ export function SalonScreen({ salonId, searchedTime }: SalonScreenProps): ReactN
             salon={salon}
             badge={isHairdresser && <RelationshipBadge salon={salon} />}
           />
+          {/* Until a contract is offered, the footer links to the application. */}
+          {salon.application?.contractId && (
+            <ApplicationLink applicationId={salon.application.id} />
+          )}
         </Screen>
       )}
     </QueryScreen>
+  );
+}
+
+function ApplicationLink({ applicationId }: { applicationId: string }): ReactNode {
+  const t = useSalonsTranslation();
+  return (
+    <CardList>
+      <ListRow
+        icon={FileText}
+        label={t('actions.viewApplication')}
+        onPress={() => router.push(`/applications/${applicationId}`)}
+      />
+    </CardList>
   );
 }

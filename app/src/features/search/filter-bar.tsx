@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { Chip } from '../../ui/controls/chip';
 import { Row } from '../../ui/layout/flex';
+import { PinnedTextScope } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { AreaFilterSheet } from './area-filter-sheet';
 import { formatSearchArea, formatSearchTime, type SearchFilters } from './filters';
@@ -23,27 +24,29 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <Row gap="sm" wrap style={styles.bar}>
-        <Chip
-          role="button"
-          icon={MapPin}
-          label={filters.area ? formatSearchArea(filters.area, language) : t('area.title')}
-          isSelected={filters.area !== null}
-          onPress={() => setOpenSheet('area')}
-        />
-        <Chip
-          role="button"
-          icon={filters.time ? undefined : Clock}
-          label={filters.time ? formatSearchTime(filters.time, language) : t('time.title')}
-          isSelected={filters.time !== null}
-          onPress={() => setOpenSheet('time')}
-        />
-        <Chip
-          label={t('contracted')}
-          isSelected={filters.isContractedOnly}
-          onPress={() => onChange({ ...filters, isContractedOnly: !filters.isContractedOnly })}
-        />
-      </Row>
+      <PinnedTextScope>
+        <Row gap="sm" wrap style={styles.bar}>
+          <Chip
+            role="button"
+            icon={MapPin}
+            label={filters.area ? formatSearchArea(filters.area, language) : t('area.title')}
+            isSelected={filters.area !== null}
+            onPress={() => setOpenSheet('area')}
+          />
+          <Chip
+            role="button"
+            icon={filters.time ? undefined : Clock}
+            label={filters.time ? formatSearchTime(filters.time, language) : t('time.title')}
+            isSelected={filters.time !== null}
+            onPress={() => setOpenSheet('time')}
+          />
+          <Chip
+            label={t('contracted')}
+            isSelected={filters.isContractedOnly}
+            onPress={() => onChange({ ...filters, isContractedOnly: !filters.isContractedOnly })}
+          />
+        </Row>
+      </PinnedTextScope>
       {openSheet === 'area' && (
         <AreaFilterSheet
           value={filters.area}

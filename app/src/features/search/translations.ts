@@ -55,7 +55,7 @@ const ja = {
 } as const;
 
 const en: EnglishTranslation<typeof ja> = {
-  title: 'Find a seat',
+  title: 'Search',
   filter: { submit: 'Show salons', clear: 'Clear filter' },
   contracted: 'Contracted',
   area: {
@@ -67,7 +67,7 @@ const en: EnglishTranslation<typeof ja> = {
     clearCity: 'Search all cities',
   },
   time: {
-    title: 'Date and time',
+    title: 'When',
     date: 'Date',
     start: 'Start time',
     startModes: { any: 'Any time', exact: 'Set a time' },

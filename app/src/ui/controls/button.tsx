@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useIsOnline } from '../../core/query/use-is-online';
 import { Icon } from '../icon';
 import { Column } from '../layout/flex';
+import { useWrappingStyle } from '../layout/use-wrapping-style';
 import { Text } from '../text';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACE, TONES, useColors } from '../theme';
 import { Touchable } from './touchable';
@@ -46,7 +47,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const t = useCommonTranslation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fillStyle = useWrappingStyle(MIN_FILL_WIDTH);
   const isOnline = useIsOnline();
   const reason =
     disabledReason ?? (requiresConnection && !isOnline ? t('offline.action') : undefined);
@@ -54,7 +55,7 @@ export function Button({
   const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
 
   return (
-    <Column gap="xs" style={fill && [styles.fill, { flexBasis: MIN_FILL_WIDTH * fontScale }]}>
+    <Column gap="xs" style={fill && fillStyle}>
       <Touchable
         aria-label={label}
         aria-busy={isLoading}
@@ -63,7 +64,7 @@ export function Button({
         style={[
           styles.button,
           variant === 'filled' && styles.filled,
-          background && { backgroundColor: colors[background] },
+          background && { backgroundColor: colors[background], minHeight: CONTROL_HEIGHT },
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -97,6 +98,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  filled: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACE.lg },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  filled: { paddingHorizontal: SPACE.lg },
 });

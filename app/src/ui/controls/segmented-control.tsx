@@ -58,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACE.xs,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.raised },
 }));

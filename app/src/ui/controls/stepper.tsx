@@ -1,8 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '../layout/flex';
 import { Text } from '../text';
+import { SPACE } from '../theme';
 import { IconButton } from './icon-button';
 
 interface Step {
@@ -17,17 +19,19 @@ interface StepperProps {
   increment: Step;
 }
 
-// Keeps the buttons from moving under the finger when the text changes its width.
-const VALUE_MIN_WIDTH = 56;
-
 export function Stepper({ valueText, decrement, increment }: StepperProps): ReactNode {
   return (
     <Row gap="xs">
       <IconButton {...decrement} icon={Minus} tone="primary" />
-      <Text bold align="center" aria-live="polite" style={{ minWidth: VALUE_MIN_WIDTH }}>
+      <Text bold align="center" aria-live="polite" style={styles.value}>
         {valueText}
       </Text>
       <IconButton {...increment} icon={Plus} tone="primary" />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // `minWidth` keeps the buttons from moving under the finger when the text changes its width.
+  value: { minWidth: 56, paddingHorizontal: SPACE.xs },
+});

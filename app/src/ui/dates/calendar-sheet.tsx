@@ -1,7 +1,6 @@
-import { formatFullDate, formatMonth, formatWeekday } from '@stylist/domain/text/format';
+import { formatFullDate, formatWeekday } from '@stylist/domain/text/format';
 import {
   addDays,
-  addMonths,
   getDateParts,
   getMonth,
   getWeekday,
@@ -9,19 +8,16 @@ import {
   type IsoDate,
   type YearMonth,
 } from '@stylist/domain/time/jst';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useLanguage } from '../../core/i18n/language';
-import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { Row } from '../layout/flex';
 import { Sheet } from '../sheets/sheet';
 import { Text } from '../text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
-import { getDayColor } from './day-color';
+import { getDayColor, getWeekdayColor } from './day-color';
+import { MonthSwitcher } from './month-switcher';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 // Every month gets six rows, so that the sheet keeps its height when the month changes.
@@ -57,7 +53,6 @@ export function CalendarSheet({
   onSelect,
   onClose,
 }: CalendarSheetProps): ReactNode {
-  const t = useCommonTranslation();
   const language = useLanguage();
   const styles = useStyles();
   const [month, setMonth] = useState(getMonth(value));
@@ -92,27 +87,21 @@ export function CalendarSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Row>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('previousMonth')}
-          disabled={month <= getMonth(minDate)}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <Text variant="heading" align="center" fill aria-live="polite">
-          {formatMonth(month, language)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t('nextMonth')}
-          disabled={month >= getMonth(maxDate)}
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </Row>
+      <MonthSwitcher
+        month={month}
+        minMonth={getMonth(minDate)}
+        maxMonth={getMonth(maxDate)}
+        onChange={setMonth}
+      />
       <Row role="radiogroup" aria-label={title} wrap>
         {WEEKDAYS.map((weekday) => (
           <View key={weekday} style={styles.weekday}>
-            <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="caption"
+              color={getWeekdayColor(weekday) ?? 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {formatWeekday(weekday, language)}
             </Text>
           </View>

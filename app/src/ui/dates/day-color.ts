@@ -9,9 +9,12 @@ export function isPublicHoliday(date: IsoDate): boolean {
   return date in holidays;
 }
 
+export function getWeekdayColor(weekday: number): ColorName | undefined {
+  if (weekday === SUNDAY) return 'danger';
+  return weekday === SATURDAY ? 'primary' : undefined;
+}
+
 /** Japanese calendars print Saturdays in blue, and Sundays and public holidays in red. */
 export function getDayColor(date: IsoDate): ColorName | undefined {
-  const weekday = getWeekday(date);
-  if (weekday === SUNDAY || isPublicHoliday(date)) return 'danger';
-  return weekday === SATURDAY ? 'primary' : undefined;
+  return getWeekdayColor(isPublicHoliday(date) ? SUNDAY : getWeekday(date));
 }

@@ -1,5 +1,5 @@
 import { formatMonth } from '@stylist/domain/text/format';
-import { addMonths } from '@stylist/domain/time/jst';
+import { addMonths, type YearMonth } from '@stylist/domain/time/jst';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -10,7 +10,16 @@ import { Row } from '../layout/flex';
 import { Text } from '../text';
 import type { MonthSelection } from './use-month-param';
 
-export function MonthSwitcher({ month, maxMonth, onChange }: MonthSelection): ReactNode {
+interface MonthSwitcherProps extends MonthSelection {
+  minMonth?: YearMonth;
+}
+
+export function MonthSwitcher({
+  month,
+  minMonth,
+  maxMonth,
+  onChange,
+}: MonthSwitcherProps): ReactNode {
   const t = useCommonTranslation();
   const language = useLanguage();
   return (
@@ -19,6 +28,7 @@ export function MonthSwitcher({ month, maxMonth, onChange }: MonthSelection): Re
         icon={ChevronLeft}
         tone="primary"
         label={t('previousMonth')}
+        disabled={minMonth !== undefined && month <= minMonth}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <Text variant="heading" align="center" aria-live="polite" fill>

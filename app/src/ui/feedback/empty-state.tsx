@@ -1,28 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../controls/button';
-import { Icon } from '../icon';
+import { IconCircle } from '../icon';
 import { Column } from '../layout/flex';
 import { Text } from '../text';
-import { createThemedStyles, RADIUS, SPACE } from '../theme';
+import { SPACE, type Tone } from '../theme';
 
 interface EmptyStateProps {
   icon: LucideIcon;
+  tone?: Tone;
   title: string;
   body: string;
   /** The one action that fills the empty list. */
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, body, action }: EmptyStateProps): ReactNode {
-  const styles = useStyles();
+export function EmptyState({ icon, tone, title, body, action }: EmptyStateProps): ReactNode {
   return (
     <Column align="center" gap="lg" style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} color="primary" size={32} />
-      </View>
-      <Column gap="xs">
+      <IconCircle icon={icon} tone={tone} diameter={72} />
+      <Column gap="xs" style={styles.text}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -30,12 +28,17 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps): Reac
           {body}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACE.lg, paddingVertical: 48 },
-  iconCircle: { backgroundColor: colors.primarySoft, borderRadius: RADIUS.pill, padding: 20 },
-}));
+  text: { alignSelf: 'stretch' },
+  action: { minWidth: 200, paddingTop: SPACE.xs },
+});

@@ -1,12 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../icon';
+import { Icon, IconCircle } from '../icon';
 import { Card } from '../layout/card';
 import { Column, Row } from '../layout/flex';
 import { Text } from '../text';
-import { createThemedStyles, RADIUS, SPACE } from '../theme';
 
 export interface NextStep {
   icon: LucideIcon;
@@ -18,13 +16,10 @@ export interface NextStep {
 
 /** Prompts a user who has not finished setting up to take the next step. */
 export function NextStepCard({ icon, title, body, onPress }: NextStep): ReactNode {
-  const styles = useStyles();
   return (
-    <Card highlighted={onPress !== undefined} onPress={onPress}>
-      <Row gap="md">
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} color="primary" />
-        </View>
+    <Card flush highlighted={onPress !== undefined} onPress={onPress}>
+      <Row gap="md" padding="md">
+        <IconCircle icon={icon} diameter={40} />
         <Column fill>
           <Text bold>{title}</Text>
           <Text variant="support" color="muted">
@@ -36,7 +31,3 @@ export function NextStepCard({ icon, title, body, onPress }: NextStep): ReactNod
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  iconCircle: { backgroundColor: colors.primarySoft, borderRadius: RADIUS.pill, padding: SPACE.md },
-}));

@@ -4,12 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useErrorFormatter } from '../../core/i18n/error-translations';
 import { Icon } from '../icon';
 import { Row } from '../layout/flex';
 import { Text } from '../text';
-import { RADIUS, SPACE, TONES, useColors, type Tone } from '../theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TONES, useColors, type Tone } from '../theme';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -44,17 +44,18 @@ export function Notice({
   }, [isAlert, message]);
 
   return (
-    <Row
+    <View
       role={isAlert ? 'alert' : 'status'}
-      gap="sm"
       style={[isBanner ? styles.banner : styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={foreground} size={18} />
-      <Text variant="support" color={foreground} fill style={styles.message}>
-        {message}
-      </Text>
-      {action}
-    </Row>
+      <Row gap="sm" style={isBanner && styles.bannerContent}>
+        <Icon icon={icon} color={foreground} size={18} />
+        <Text variant="support" color={foreground} fill style={styles.message}>
+          {message}
+        </Text>
+        {action}
+      </Row>
+    </View>
   );
 }
 
@@ -66,6 +67,12 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.control, paddingHorizontal: SPACE.md },
-  banner: { marginBottom: SPACE.sm, paddingHorizontal: SPACE.lg },
+  banner: { marginBottom: SPACE.sm },
+  bannerContent: {
+    alignSelf: 'center',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACE.lg,
+    width: '100%',
+  },
   message: { paddingVertical: SPACE.sm },
 });

@@ -20,11 +20,19 @@ export function QueryFallback({
   const t = useCommonTranslation();
   const formatError = useErrorFormatter();
   if (query.isPaused)
-    return <EmptyState icon={WifiOff} title={t('offline.title')} body={t('offline.body')} />;
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="neutral"
+        title={t('offline.title')}
+        body={t('offline.body')}
+      />
+    );
   if (!query.error) return skeleton;
   return (
     <EmptyState
       icon={CloudAlert}
+      tone="warn"
       title={t('loadFailed')}
       body={formatError(query.error)}
       action={{ label: t('retry'), onPress: () => void query.refetch() }}

@@ -1,44 +1,67 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { Card } from '../layout/card';
-import { Column } from '../layout/flex';
-import { createThemedStyles, RADIUS } from '../theme';
+import { Column, Row } from '../layout/flex';
+import { RADIUS, useColors } from '../theme';
+
+const LINE_HEIGHT = 14;
+
+/** Stacks placeholder shapes, which assistive technology reads as one progress indicator. */
+export function Skeleton({ children }: { children: ReactNode }): ReactNode {
+  const t = useCommonTranslation();
+  return (
+    <Column gap="md" role="progressbar" aria-label={t('loading')}>
+      {children}
+    </Column>
+  );
+}
+
+export function SkeletonBlock(
+  layout: Pick<ViewStyle, 'width' | 'height' | 'alignSelf' | 'borderRadius'>,
+): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[{ backgroundColor: colors.sunken, borderRadius: RADIUS.control }, layout]} />
+  );
+}
 
 interface CardSkeletonProps {
   cardCount?: number;
   lineCount?: number;
   /** Adds a photo area of this height to the top of each card. */
   photoHeight?: number;
+  /** Adds a square of this size before the lines of each card. */
+  thumbnailSize?: number;
 }
 
 export function CardSkeleton({
   cardCount = 3,
   lineCount = 2,
-  photoHeight = 0,
+  photoHeight,
+  thumbnailSize,
 }: CardSkeletonProps): ReactNode {
-  const t = useCommonTranslation();
-  const styles = useStyles();
   return (
-    <Column gap="md" role="progressbar" aria-label={t('loading')}>
+    <Skeleton>
       {Array.from({ length: cardCount }, (_card, cardIndex) => (
         <Card key={cardIndex} flush>
-          <View style={[styles.photo, { height: photoHeight }]} />
-          <Column gap="md" padding="lg">
-            {Array.from({ length: lineCount }, (_line, lineIndex) => (
-              <View
-                key={lineIndex}
-                style={[styles.line, { width: lineIndex === 0 ? '45%' : '80%' }]}
-              />
-            ))}
-          </Column>
+          {photoHeight !== undefined && <SkeletonBlock height={photoHeight} borderRadius={0} />}
+          <Row gap="md" padding="lg" align="flex-start">
+            {thumbnailSize !== undefined && (
+              <SkeletonBlock width={thumbnailSize} height={thumbnailSize} />
+            )}
+            <Column gap="md" fill>
+              {Array.from({ length: lineCount }, (_line, lineIndex) => (
+                <SkeletonBlock
+                  key={lineIndex}
+                  width={lineIndex % 2 === 0 ? '45%' : '80%'}
+                  height={LINE_HEIGHT}
+                />
+              ))}
+            </Column>
+          </Row>
         </Card>
       ))}
-    </Column>
+    </Skeleton>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  photo: { backgroundColor: colors.sunken },
-  line: { backgroundColor: colors.sunken, borderRadius: RADIUS.pill, height: 14 },
-}));

@@ -32,6 +32,8 @@ export interface FieldHandle {
 
 interface FieldFrameProps extends Partial<FieldLabelProps> {
   error?: string;
+  /** Shown at the end of the label's line, where the keyboard does not cover it. */
+  counter?: ReactNode;
   /** Moves the keyboard focus into the control, if it can take it. */
   onFocusRequest?: () => void;
   ref?: Ref<FieldHandle>;
@@ -44,6 +46,7 @@ export function FieldFrame({
   hint,
   isOptional,
   error,
+  counter,
   onFocusRequest,
   ref,
   children,
@@ -91,6 +94,7 @@ export function FieldFrame({
               {t('optional')}
             </Text>
           )}
+          {counter}
         </Row>
       )}
       {children}

@@ -37,6 +37,9 @@ export function TextField<Values extends FieldValues, Output>({
       hint={hint}
       isOptional={isOptional}
       error={error?.message}
+      counter={
+        characterLimit !== undefined && <CharacterCount text={value} limit={characterLimit} />
+      }
       onFocusRequest={() => input.current?.focus()}
     >
       <TextInput
@@ -48,7 +51,6 @@ export function TextField<Values extends FieldValues, Output>({
         onBlur={onBlur}
         hasError={error !== undefined}
       />
-      {characterLimit !== undefined && <CharacterCount text={value} limit={characterLimit} />}
     </FieldFrame>
   );
 }
@@ -56,7 +58,11 @@ export function TextField<Values extends FieldValues, Output>({
 function CharacterCount({ text, limit }: { text: string; limit: number }): ReactNode {
   const count = countCharacters(text);
   return (
-    <Text variant="caption" color={count > limit ? 'danger' : 'muted'} align="right">
+    <Text
+      variant="caption"
+      color={count > limit ? 'danger' : 'muted'}
+      style={{ flexShrink: 0, marginLeft: 'auto' }}
+    >
       {count} / {limit}
     </Text>
   );

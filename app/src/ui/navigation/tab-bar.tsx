@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { Touchable } from '../controls/touchable';
 import { CountBadge } from '../feedback/badge';
@@ -10,6 +10,7 @@ import { Text } from '../text';
 import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACE, useIsWideLayout } from '../theme';
 
 const RAIL_WIDTH = 210;
+const LONGEST_LABEL_WIDTH = 84;
 
 interface TabItem {
   routeName: string;
@@ -24,15 +25,22 @@ interface TabBarProps extends BottomTabBarProps {
   railTitle: string;
 }
 
+/** Bottom tabs are equally wide, unless that leaves too little room for the longest label. */
+function getMinTabWidth(barWidth: number, tabCount: number): number {
+  return Math.min(barWidth / tabCount, (barWidth - LONGEST_LABEL_WIDTH) / (tabCount - 1));
+}
+
 /** Bottom tabs, or a side rail in a wide layout. */
 export function TabBar({ items, railTitle, state, navigation, insets }: TabBarProps): ReactNode {
   const styles = useStyles();
   const isRail = useIsWideLayout();
+  const minTabWidth = getMinTabWidth(useWindowDimensions().width, items.length);
   const tabs = items.map((item) => (
     <Tab
       key={item.routeName}
       item={item}
       isRail={isRail}
+      minWidth={isRail ? undefined : minTabWidth}
       isSelected={state.routes[state.index]?.name === item.routeName}
       onPress={() => navigation.navigate(item.routeName)}
     />
@@ -59,6 +67,7 @@ export function TabBar({ items, railTitle, state, navigation, insets }: TabBarPr
 interface TabProps {
   item: TabItem;
   isRail: boolean;
+  minWidth: number | undefined;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -66,6 +75,7 @@ interface TabProps {
 function Tab({
   item: { label, icon, badgeCount = 0 },
   isRail,
+  minWidth,
   isSelected,
   onPress,
 }: TabProps): ReactNode {
@@ -78,7 +88,11 @@ function Tab({
       aria-label={badgeCount > 0 ? `${label}, ${t('unreadCount', { count: badgeCount })}` : label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={isRail ? [styles.railTab, isSelected && styles.selectedRailTab] : styles.barTab}
+      style={
+        isRail
+          ? [styles.railTab, isSelected && styles.selectedRailTab]
+          : [styles.barTab, { minWidth }]
+      }
     >
       <Icon icon={icon} color={color} size={22} />
       <Text
@@ -105,8 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     flexDirection: 'row',
   },
-  // Widths follow the labels, so that the longest one fits on a 320-point screen.
-  barTab: { alignItems: 'center', flexGrow: 1, gap: 2, minWidth: 48, paddingVertical: SPACE.sm },
+  barTab: { alignItems: 'center', flexGrow: 1, gap: 2, paddingVertical: SPACE.sm },
   barBadge: { left: '54%', position: 'absolute', top: SPACE.xs },
   rail: {
     backgroundColor: colors.surface,

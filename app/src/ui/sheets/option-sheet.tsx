@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { toSearchKey } from '@stylist/domain/text/normalize';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { Touchable } from '../controls/touchable';
 import { TextInput } from '../forms/text-input';
 import { Icon } from '../icon';
 import { Column } from '../layout/flex';
 import { Text } from '../text';
-import { CONTROL_HEIGHT, SPACE } from '../theme';
+import { CONTROL_HEIGHT, createThemedStyles, SPACE } from '../theme';
 import { Sheet } from './sheet';
 
 const ROWS_ABOVE_SELECTION = 4;
@@ -48,6 +48,7 @@ export function OptionSheet({
   onClose,
 }: OptionSheetProps): ReactNode {
   const t = useCommonTranslation();
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const searchKeys = useMemo(
     () => options.map(({ label, keywords = '' }) => toSearchKey(`${label}|${keywords}`)),
@@ -112,13 +113,16 @@ export function OptionSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   search: { paddingBottom: SPACE.sm, paddingHorizontal: SPACE.lg },
   option: {
     alignItems: 'center',
+    borderBottomColor: colors.line,
+    borderBottomWidth: 1,
     flexDirection: 'row',
+    marginHorizontal: SPACE.lg,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-});
+}));

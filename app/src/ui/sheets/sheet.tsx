@@ -116,5 +116,10 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: { borderRadius: RADIUS.sheet, marginBottom: SPACE.xl },
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
   scrollArea: { flexGrow: 0 },
-  footer: { paddingBottom: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  footer: {
+    borderTopColor: colors.line,
+    borderTopWidth: 1,
+    padding: SPACE.lg,
+    paddingTop: SPACE.md,
+  },
 }));
