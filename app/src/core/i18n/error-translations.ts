@@ -130,10 +130,11 @@ const en: ErrorTranslation = {
   room_closed: 'This interview has ended',
   room_occupied: 'A colleague is already in the room',
 
-  invalid_code: 'That code is wrong or has expired.',
+  invalid_code: 'That code is wrong or has expired. Check it, or get a new one.',
   birth_date_required: 'To confirm it’s you, enter the birth date on your résumé.',
   salon_name_required: 'To confirm it’s you, enter your salon’s name.',
-  recovery_fact_mismatch: 'That doesn’t match what we have on file.',
+  recovery_fact_mismatch:
+    'That doesn’t match what we have on file. Check it and try again. If you didn’t create this account, contact the service’s operator.',
   account_suspended: 'This account is suspended. Contact the service’s operator.',
   party_unavailable: 'The other party’s account isn’t available right now.',
   owner_required: 'Only the salon’s owner can do this. Ask them to do it.',

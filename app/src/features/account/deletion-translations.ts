@@ -32,7 +32,7 @@ const ja = {
         'あなたはこのサロンの最後のスタッフです。削除するとサロンは閉鎖され、検索に表示されなくなります。元には戻せません。',
       balance: '削除すると、請求書の発行や入金の記録ができなくなります。',
       cancelled: '美容師には自動でお知らせします。',
-      erased: 'ログイン情報と表示名、サロンの掲載と写真、受け取った履歴書',
+      erased: 'ログイン情報と表示名、サロンの掲載と写真、請求情報',
       kept: '署名済みの契約書、過去の予約、請求書、チャットの履歴は、記録として美容師側に残ります。',
     },
     staff: {
@@ -81,7 +81,7 @@ const en: EnglishTranslation<typeof ja> = {
       balance: 'Afterwards, you can’t issue invoices or record payments.',
       cancelled: 'We’ll tell the hairdressers.',
       erased:
-        'Your sign-in details and display name, the listing and its photos, and the résumés that it received',
+        'Your sign-in details and display name, the listing and its photos, and the billing details',
       kept: 'Hairdressers keep signed contracts, past bookings, invoices and chats as their records.',
     },
     staff: {
