@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 /** Milliseconds since the Unix epoch. Rules do arithmetic on this type. */
 export type EpochMs = number;
 /** An ISO 8601 timestamp with an offset. The API and database rows carry this type. */
@@ -22,28 +24,35 @@ function padNumber(value: number, digitCount = 2): string {
   return String(value).padStart(digitCount, '0');
 }
 
-// These three join the fields themselves, because `toISOString` takes several times as long.
+// A grid or a search converts the same few dates many times, and `Date` is slow at it.
+const formatEpochDay = memoize((epochDay: number): IsoDate => {
+  const date = new Date(epochDay * DAY_MS);
+  const year = padNumber(date.getUTCFullYear(), 4);
+  return `${year}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
+});
+const formatMinuteOfDay = memoize(
+  (minute: number): TimeOfDay => `${padNumber(Math.floor(minute / 60))}:${padNumber(minute % 60)}`,
+);
+const parseDate = memoize(Date.parse);
+
 export function toInstant(time: EpochMs): Instant {
-  const date = new Date(time);
-  const milliseconds = date.getUTCMilliseconds();
-  const seconds = padNumber(date.getUTCSeconds());
+  const timeOfMinute = (time - roundDownToDay(time)) % MINUTE_MS;
+  const milliseconds = Math.floor(timeOfMinute % SECOND_MS);
+  const seconds = padNumber(Math.floor(timeOfMinute / SECOND_MS));
   const fraction = milliseconds === 0 ? '' : `.${padNumber(milliseconds, 3)}`;
   return `${getJstDate(time)}T${getJstTimeOfDay(time)}:${seconds}${fraction}+09:00`;
 }
 
 export function getJstDate(time: EpochMs): IsoDate {
-  const date = new Date(time + JST_OFFSET_MS);
-  const year = padNumber(date.getUTCFullYear(), 4);
-  return `${year}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
+  return formatEpochDay(Math.floor((time + JST_OFFSET_MS) / DAY_MS));
 }
 
 export function getJstTimeOfDay(time: EpochMs): TimeOfDay {
-  const date = new Date(time + JST_OFFSET_MS);
-  return `${padNumber(date.getUTCHours())}:${padNumber(date.getUTCMinutes())}`;
+  return formatMinuteOfDay(Math.floor((time - roundDownToDay(time)) / MINUTE_MS));
 }
 
 export function getStartOfDay(date: IsoDate): EpochMs {
-  return Date.parse(date) - JST_OFFSET_MS;
+  return parseDate(date) - JST_OFFSET_MS;
 }
 
 export function roundDownToDay(time: EpochMs): EpochMs {
@@ -81,7 +90,7 @@ export function getLastDateOfMonth(month: YearMonth): IsoDate {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: IsoDate): number {
-  return new Date(date).getUTCDay();
+  return new Date(parseDate(date)).getUTCDay();
 }
 
 export function getDateParts(date: IsoDate): { year: number; month: number; day: number } {
