@@ -9,7 +9,7 @@ import { createDatabase, createPool } from './core/db/database';
 import { migrateDatabase } from './core/db/migrate';
 import type { Deps } from './core/deps';
 import { listenOnPort } from './core/http/listen-on-port';
-import { createLogger } from './core/logger';
+import { createBufferedOutput, createLogger } from './core/logger';
 import { createMetricsApp } from './core/metrics';
 import { runCommand } from './core/setup-error';
 import { createTokenCodec } from './core/tokens';
@@ -29,7 +29,7 @@ await runCommand(async () => {
   const { DATABASE_URL: databaseUrl, HOST: host, PORT: port } = environment;
   await migrateDatabase(databaseUrl);
 
-  const log = createLogger(environment.LOG_LEVEL);
+  const log = createLogger(environment.LOG_LEVEL, createBufferedOutput());
   const pool = createPool(databaseUrl, log, environment.DATABASE_POOL_SIZE);
   // The relative URLs below refer to what `npm run build` writes beside the bundle of this file.
   const deps: Deps = {
@@ -45,9 +45,10 @@ await runCommand(async () => {
     pdf: createThreadedPdfRenderer(new URL('pdfkit-renderer.js', import.meta.url)),
   };
   const app = await buildServer(deps);
-  const metricsApp = createMetricsApp(app, deps, pool);
   const { METRICS_HOST: metricsHost, METRICS_PORT: metricsPort } = environment;
   if (metricsPort !== undefined) {
+    const metricsApp = createMetricsApp(app, deps, pool);
+    app.addHook('onClose', () => metricsApp.close());
     await listenOnPort(metricsApp, { host: metricsHost, port: metricsPort }, 'METRICS_PORT');
   }
   const stopSignal = waitForStopSignal();
@@ -58,5 +59,5 @@ await runCommand(async () => {
     log.error(`shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
-  await Promise.all([stopServer(), metricsApp.close()]);
+  await stopServer();
 });

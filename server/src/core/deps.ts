@@ -1,5 +1,5 @@
 import type { EpochMs } from '@stylist/domain/time/jst';
-import type { Logger } from 'pino';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { FileStore } from './file-store';
@@ -18,7 +18,7 @@ export interface Deps {
   config: Config;
   db: Database;
   clock: Clock;
-  log: Logger;
+  log: FastifyBaseLogger;
   tokens: TokenCodec;
   rateLimiter: RateLimiter;
   mailer: Mailer;

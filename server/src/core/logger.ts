@@ -1,6 +1,16 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
+/**
+ * Standard output, written in blocks because a system call per line costs a tenth of a read.
+ * SIGKILL loses the lines of the last `periodicFlush` milliseconds.
+ */
+export function createBufferedOutput(): DestinationStream {
+  const output = pino.destination({ sync: true, minLength: 8192, periodicFlush: 100 });
+  process.on('exit', () => output.flushSync());
+  return output;
+}
+
 /** Both serializers are allow-lists, so that no credential or personal detail reaches the log. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   const serializers = {
@@ -16,7 +26,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
   return pino({ level, serializers }, destination);
 }
 
-/** Logs one line for a read instead of Fastify's two, because each line is a system call. */
+/** Logs one line for a read instead of Fastify's two. */
 export class CompactLogController extends LogController {
   override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
     // A write whose client has disconnected takes effect without completing, as does an upgrade.

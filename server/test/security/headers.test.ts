@@ -9,14 +9,27 @@ test.for(['/healthz', '/api/v1/me', '/missing'])(
     expect(Object.fromEntries(headers)).toMatchObject({
       'strict-transport-security': 'max-age=31536000; includeSubDomains',
       'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
-      'cross-origin-opener-policy': 'same-origin',
       'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
     });
   },
 );
 
-test('the CSP allows scripts from its own origin only', async ({ server }) => {
+test('a page sends no referrer and shares no browsing context', async ({ server }) => {
+  const { headers } = await fetch(`${server.origin}/missing`);
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'referrer-policy': 'no-referrer',
+    'cross-origin-opener-policy': 'same-origin',
+  });
+});
+
+test('the CSP of an API response allows nothing', async ({ hairdresser }) => {
+  const { headers } = await hairdresser.get('/me/profile');
+
+  expect(headers.get('content-security-policy')).toContain("default-src 'none'");
+});
+
+test('the CSP of a page allows scripts from its own origin only', async ({ server }) => {
   const { headers } = await fetch(`${server.origin}/healthz`);
   const policy = headers.get('content-security-policy');
 

@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import {
   CamelCasePlugin,
   Kysely,
@@ -7,7 +8,6 @@ import {
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
-import type { Logger } from 'pino';
 import type { DB } from './db-types.gen';
 import { isConnectionUnusable } from './errors';
 
@@ -39,7 +39,7 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function createPool(
   databaseUrl: string,
-  log: Logger,
+  log: FastifyBaseLogger,
   size = 10,
   types = typeParsers,
 ): pg.Pool {
@@ -66,7 +66,7 @@ export function createPool(
  * The job queue has its own pool, because it holds one connection permanently for LISTEN, and its
  * cron backfill compares timestamps as the `Date` objects of the default parsers.
  */
-export function createQueuePool(databaseUrl: string, log: Logger): pg.Pool {
+export function createQueuePool(databaseUrl: string, log: FastifyBaseLogger): pg.Pool {
   return createPool(databaseUrl, log, QUEUE_POOL_SIZE, new pg.TypeOverrides());
 }
 

@@ -4,7 +4,7 @@ import fastifySwagger from '@fastify/swagger';
 import { API_PREFIX } from '@stylist/domain/api';
 import { Problem } from '@stylist/domain/refusals';
 import { MINUTE_MS } from '@stylist/domain/time/jst';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Deps } from '../deps';
 import { CompactLogController } from '../logger';
@@ -20,9 +20,8 @@ const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Creates a Fastify instance with everything except the feature routes. */
 export async function createHttpApp(deps: Deps): Promise<FastifyInstance> {
-  const loggerInstance: FastifyBaseLogger = deps.log;
   const app = fastify({
-    loggerInstance,
+    loggerInstance: deps.log,
     logController: new CompactLogController(),
     genReqId: () => randomUUID(),
     trustProxy: deps.config.trustedProxies,

@@ -79,7 +79,7 @@ export function registerRoute(
       const { actor, body } = request;
 
       const result = await route.handle({
-        deps: { ...deps, log: deps.log.child({ reqId: request.id }) },
+        deps: { ...deps, log: request.log },
         actor,
         params,
         query,

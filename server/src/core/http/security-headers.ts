@@ -1,9 +1,19 @@
+import { API_PREFIX } from '@stylist/domain/api';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
+/** An API response is never rendered as a page, so it needs none of helmet's other headers. */
+const API_HEADERS = {
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  // In development, the web app loads salon photos from another port of the same host.
+  'cross-origin-resource-policy': 'same-site',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 /** Uses helmet directly, because @fastify/helmet parses the options again for every request. */
 export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
-  const setHeaders = helmet({
+  const setPageHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -21,10 +31,13 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
         frameAncestors: ["'none'"],
       },
     },
-    // In development, the web app loads salon photos from another port of the same host.
-    crossOriginResourcePolicy: { policy: 'same-site' },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith(API_PREFIX)) {
+      reply.headers(API_HEADERS);
+      done();
+    } else {
+      setPageHeaders(request.raw, reply.raw, () => done());
+    }
+  });
 }

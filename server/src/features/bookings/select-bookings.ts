@@ -43,11 +43,12 @@ export function selectBookings(
 }
 
 export function toBooking(row: BookingRow, now: EpochMs): Booking {
+  // Node 20 is many times slower at a literal that starts with a spread and then adds properties.
   return {
-    ...row,
-    status: getBookingStatus(row, now),
     priceYen: calculatePriceYen(row.slots, row.pricePerSlotYen),
     cancelDeadlineAt: toInstant(getBookingCancelDeadline(Date.parse(row.startAt), row)),
+    ...row,
+    status: getBookingStatus(row, now),
   };
 }
 
