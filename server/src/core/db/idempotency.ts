@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@stylist/domain/refusals';
 import type { Instant } from '@stylist/domain/time/jst';
 import type { Transaction } from './database';
@@ -11,12 +12,13 @@ export interface IdempotencyKey {
   createdAt: Instant;
 }
 
-const insertKey = precompileQuery((db, values: Placeholders<IdempotencyKey>) =>
-  db
-    .insertInto('idempotencyKeys')
-    .values(values)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key'),
+const insertKey = precompileQuery(
+  (db, values: Placeholders<IdempotencyKey & { resultIds: string[] }>) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values(values)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('key'),
 );
 
 const storeResultIds = precompileQuery(
@@ -37,16 +39,19 @@ const storeResultIds = precompileQuery(
  * Runs `create` once per key and returns the ids of the rows that it created, also on a repeat.
  * A concurrent repeat blocks on the key's row until the first transaction ends. A refusal rolls
  * the key back, so the corrected request may reuse it.
+ *
+ * `reservedId` is stored with the key, so giving it to the only created row saves a statement.
  */
 export async function createOnce<Ids extends string[]>(
   tx: Transaction,
   idempotencyKey: IdempotencyKey | null,
-  create: () => Promise<[...Ids]>,
+  create: (reservedId: string) => Promise<[...Ids]>,
 ): Promise<Ids> {
-  if (!idempotencyKey) return create();
+  const reservedId = randomUUID();
+  if (!idempotencyKey) return create(reservedId);
   const { userId, key, requestHash } = idempotencyKey;
 
-  const [inserted] = await insertKey(tx, idempotencyKey);
+  const [inserted] = await insertKey(tx, { resultIds: [reservedId], ...idempotencyKey });
   if (!inserted) {
     const stored = await tx
       .selectFrom('idempotencyKeys')
@@ -57,7 +62,7 @@ export async function createOnce<Ids extends string[]>(
     return stored.resultIds as Ids;
   }
 
-  const resultIds = await create();
-  await storeResultIds(tx, { userId, key, resultIds });
+  const resultIds = await create(reservedId);
+  if (resultIds.join() !== reservedId) await storeResultIds(tx, { userId, key, resultIds });
   return resultIds;
 }

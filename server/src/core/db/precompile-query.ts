@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 
 /** `Values` with each property replaced by a SQL parameter. Optional properties stay optional. */
@@ -15,7 +15,7 @@ class Placeholder {
  * time as the rest of a request. `build` runs once for each combination of defined values.
  */
 export function precompileQuery<Values extends object, Row>(
-  build: (db: Database, placeholders: Placeholders<Values>) => Compilable<Row>,
+  build: (db: Database, placeholders: Placeholders<Values>) => Compilable<Row> | RawBuilder<Row>,
 ): (db: Database, values: Values) => Promise<Row[]> {
   const compiledQueries = new Map<string, CompiledQuery<Row>>();
 
@@ -24,7 +24,7 @@ export function precompileQuery<Values extends object, Row>(
     let query = compiledQueries.get(key);
     if (!query) {
       const entries = names.map((name) => [name, sql.val(new Placeholder(name))]);
-      query = build(db, Object.fromEntries(entries) as Placeholders<Values>).compile();
+      query = build(db, Object.fromEntries(entries) as Placeholders<Values>).compile(db);
       compiledQueries.set(key, query);
     }
     return query;

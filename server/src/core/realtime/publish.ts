@@ -1,7 +1,7 @@
 import type { Parties } from '@stylist/domain/parties';
 import type { EventFrame } from '@stylist/domain/realtime/frames';
 import type { Topic } from '@stylist/domain/realtime/topics';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 
 export const POSTGRES_CHANNEL = 'realtime';
@@ -24,6 +24,11 @@ export function createChangeEvent(channels: Channel[], ...topics: Topic[]): Real
   return { channels, frame: { type: 'changed', topics } };
 }
 
+/** Publishes `payload`, the JSON of a short list of events, as part of another statement. */
+export function buildPublishCall(payload: string | Expression<string>): RawBuilder<void> {
+  return sql`pg_notify(${POSTGRES_CHANNEL}, ${payload})`;
+}
+
 /**
  * Sends `events` to the sockets of every server process. In a transaction, PostgreSQL delivers
  * them on commit and in commit order, and drops them on rollback.
@@ -38,7 +43,7 @@ export async function publishEvents(db: Database, ...events: RealtimeEvent[]): P
       .executeTakeFirstOrThrow();
     payload = JSON.stringify(reference);
   }
-  await sql`select pg_notify(${POSTGRES_CHANNEL}, ${payload})`.execute(db);
+  await sql`select ${buildPublishCall(payload)}`.execute(db);
 }
 
 /** The inverse of `publishEvents`. */

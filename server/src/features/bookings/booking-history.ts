@@ -1,9 +1,11 @@
 import type { BookingEvent } from '@stylist/domain/bookings/change-schema';
 import type { Side } from '@stylist/domain/parties';
-import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
-import { sql } from 'kysely';
+import { toInstant, type EpochMs, type Instant } from '@stylist/domain/time/jst';
+import { sql, type RawBuilder } from 'kysely';
 import { getSide, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
+import { isAnyOf } from '../../core/db/expressions';
+import type { Placeholders } from '../../core/db/precompile-query';
 import type { Deps } from '../../core/deps';
 import { getBooking } from './select-bookings';
 
@@ -19,6 +21,25 @@ export function toChangeAuthor(actor: PartyActor, now: EpochMs): ChangeAuthor {
   return { side: getSide(actor), userId: actor.userId, now };
 }
 
+export interface EventValues {
+  side: Side;
+  actorId: string | null;
+  createdAt: Instant;
+}
+
+/** Records the current state of every row of `seat_times`, which the caller must narrow. */
+export function buildEventInsert(
+  kind: BookingEvent['kind'],
+  { side, actorId, createdAt }: EventValues | Placeholders<EventValues>,
+): RawBuilder<never> {
+  return sql`
+    insert into booking_events
+      (booking_id, version, kind, side, actor_id, seat_id, start_at, end_at, price_yen, created_at)
+    select id, version, ${kind}, ${side}, ${actorId}, seat_id, start_at, end_at,
+      slots * price_per_slot_yen, ${createdAt}
+    from seat_times`;
+}
+
 /** Records the current state of `bookingIds`. Call it after the write. */
 export async function recordBookingEvents(
   tx: Transaction,
@@ -26,12 +47,8 @@ export async function recordBookingEvents(
   kind: BookingEvent['kind'],
   { side, userId, now }: ChangeAuthor,
 ): Promise<void> {
-  await sql`
-    insert into booking_events
-      (booking_id, version, kind, side, actor_id, seat_id, start_at, end_at, price_yen, created_at)
-    select id, version, ${kind}, ${side}, ${userId}, seat_id, start_at, end_at,
-      slots * price_per_slot_yen, ${toInstant(now)}
-    from seat_times where id = any(${bookingIds})`.execute(tx);
+  const insert = buildEventInsert(kind, { side, actorId: userId, createdAt: toInstant(now) });
+  await sql`${insert} where ${isAnyOf('id', bookingIds)}`.execute(tx);
 }
 
 export async function listBookingEvents(

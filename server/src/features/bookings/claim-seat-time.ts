@@ -1,27 +1,38 @@
 // The exclusion constraint decides whether time is free. Callers hold the locks of the seats.
 import { Refusal } from '@stylist/domain/refusals';
-import type { Insertable, Updateable } from 'kysely';
-import type { Transaction } from '../../core/db/database';
-import type { SeatTimes } from '../../core/db/db-types.gen';
+import type { Insertable, InsertQueryBuilder, InsertResult, Updateable } from 'kysely';
+import type { Database, Transaction } from '../../core/db/database';
+import type { DB, SeatTimes } from '../../core/db/db-types.gen';
 import { isConstraintViolation } from '../../core/db/errors';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 
-const insertSeatTime = precompileQuery((db, values: Placeholders<Insertable<SeatTimes>>) =>
-  db
+/** The statement inserts no row if the time is taken. */
+export function buildSeatTimeInsert(
+  db: Database,
+  values: Placeholders<Insertable<SeatTimes>>,
+): InsertQueryBuilder<DB, 'seatTimes', InsertResult> {
+  return db
     .insertInto('seatTimes')
     .values(values)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+    .onConflict((conflict) => conflict.doNothing());
+}
+
+/** Returns the row that a `buildSeatTimeInsert` statement inserted, or throws `slot_taken`. */
+export function requireClaimed<Row>([row]: Row[]): Row {
+  if (!row) throw new Refusal('slot_taken');
+  return row;
+}
+
+const insertSeatTime = precompileQuery((db, values: Placeholders<Insertable<SeatTimes>>) =>
+  buildSeatTimeInsert(db, values).returning('id'),
 );
 
-/** Inserts a booking or block and returns its id. */
+/** Inserts `seatTime` and returns its id. */
 export async function claimSeatTime(
   tx: Transaction,
   seatTime: Insertable<SeatTimes>,
 ): Promise<string> {
-  const [row] = await insertSeatTime(tx, seatTime);
-  if (!row) throw new Refusal('slot_taken');
-  return row.id;
+  return requireClaimed(await insertSeatTime(tx, seatTime)).id;
 }
 
 /** Changes a booking in one statement, so that it cannot clash with its own previous time. */

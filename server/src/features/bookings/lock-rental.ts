@@ -29,23 +29,31 @@ interface RentalRequest {
 
 type RentalKey = Pick<Rental, 'hairdresserId' | 'seatId'>;
 
-const lockContract = precompileQuery(
-  (db, { hairdresserId, seatId, salonId }: Placeholders<RentalKey & { salonId?: string }>) =>
+type LockValues = RentalKey & { previousSeatId: string; salonId?: string };
+
+// PostgreSQL locks a row after joining it, so the contract is locked before the seats.
+const lockContractAndSeats = precompileQuery(
+  (db, { hairdresserId, seatId, previousSeatId, salonId }: Placeholders<LockValues>) =>
     db
       .selectFrom('seats')
-      .select((eb) => [
-        'salonId',
-        eb
-          .selectFrom('contracts')
-          .select('contracts.id')
-          .whereRef('contracts.salonId', '=', 'seats.salonId')
-          .where('hairdresserId', '=', hairdresserId)
-          .where('status', '=', sql.lit('signed' as const))
-          // A plain read and FOR KEY SHARE both miss a void that has not committed yet.
-          .forShare()
-          .as('contractId'),
-      ])
-      .where((eb) => eb.and({ id: seatId, salonId })),
+      .leftJoinLateral(
+        (eb) =>
+          eb
+            .selectFrom('contracts')
+            .select('contracts.id as contractId')
+            .whereRef('contracts.salonId', '=', 'seats.salonId')
+            .where('hairdresserId', '=', hairdresserId)
+            .where('status', '=', sql.lit('signed' as const))
+            // A plain read and FOR KEY SHARE both miss a void that has not committed yet.
+            .forShare()
+            .as('contract'),
+        (join) => join.onTrue(),
+      )
+      .select(['id', 'salonId', 'contractId'])
+      .where('id', 'in', [seatId, previousSeatId])
+      .where((eb) => eb.and({ salonId }))
+      .orderBy('id')
+      .forNoKeyUpdate('seats'),
 );
 
 const selectConditions = precompileQuery(
@@ -69,13 +77,13 @@ export async function lockRental(
   actor: PartyActor,
   { hairdresserId, seatId, range, previousSeatId = seatId }: RentalRequest,
 ): Promise<Rental> {
-  const [seat] = await lockContract(tx, {
+  const seats = await lockContractAndSeats(tx, {
     hairdresserId,
     seatId,
+    previousSeatId,
     salonId: actor.salonId ?? undefined,
   });
-  const { salonId, contractId } = requireFound(seat);
-  await lockSeats(tx, [seatId, previousSeatId]);
+  const { salonId, contractId } = requireFound(seats.find(({ id }) => id === seatId));
   // A separate statement, so that it sees what committed while the locks were awaited.
   const [conditions] = await selectConditions(tx, {
     hairdresserId,

@@ -19,7 +19,7 @@ import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
 import { assertExpectedTerms } from './assert-expected-terms';
 import { toChangeAuthor } from './booking-history';
-import { insertBooking } from './create-booking';
+import { insertBooking } from './insert-booking';
 import { assertCanTakeTime, lockRental, type Rental } from './lock-rental';
 import { occupiesRange } from './seat-time-filters';
 import { getBooking, selectBookings, toBooking } from './select-bookings';
@@ -101,17 +101,12 @@ async function insertRepeats(
 
   const ids: string[] = [];
   for (const range of ranges) {
-    const id = await insertBooking(tx, rental, range, toChangeAuthor(actor, now), seriesId);
+    const repeat = await insertBooking(tx, rental, { seriesId, range }, toChangeAuthor(actor, now));
     // The salon gets one notification for the whole series, which opens its first booking.
     if (ids.length === 0) {
-      await notify(tx, {
-        kind: 'booking_repeated',
-        subject: { ...rental, ...serializeRange(range), id },
-        audience: 'salon',
-        now,
-      });
+      await notify(tx, { kind: 'booking_repeated', subject: repeat, audience: 'salon', now });
     }
-    ids.push(id);
+    ids.push(repeat.id);
   }
   assertExpectedTerms(
     input,
