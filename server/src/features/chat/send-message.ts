@@ -1,10 +1,10 @@
 import type { Message, MessageInput } from '@stylist/domain/chat/schema';
-import { parsePairId } from '@stylist/domain/parties';
-import { Refusal } from '@stylist/domain/refusals';
+import { parsePairId, type Parties } from '@stylist/domain/parties';
+import { Refusal, requireFound } from '@stylist/domain/refusals';
 import { toInstant, type Instant } from '@stylist/domain/time/jst';
 import { sql } from 'kysely';
 import { getOtherSide, type PartyActor } from '../../core/actor';
-import type { Transaction } from '../../core/db/database';
+import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { getPartyChannels, publishEvents } from '../../core/realtime/publish';
@@ -14,60 +14,70 @@ import { advanceReadMark } from './mark-thread-read';
 import { getContactStatus } from './thread-access';
 
 /** Creates the thread if necessary and locks it, so that sequence order equals commit order. */
-async function lockThread(
-  tx: Transaction,
-  threadId: string,
-  createdAt: Instant,
-): Promise<{ lastSequence: number }> {
-  return tx
-    .insertInto('threads')
-    .values({ ...parsePairId(threadId), id: threadId, lastSequence: 0, lastMessageAt: createdAt })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((eb) => ({ lastSequence: eb.ref('threads.lastSequence') })),
-    )
-    .returning('lastSequence')
-    .executeTakeFirstOrThrow();
-}
+const lockThread = precompileQuery(
+  (db, thread: Placeholders<Parties & { id: string; lastMessageAt: Instant }>) =>
+    db
+      .insertInto('threads')
+      .values({ lastSequence: 0, ...thread })
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet((eb) => ({ lastSequence: eb.ref('threads.lastSequence') })),
+      ),
+);
+
+const selectMessage = precompileQuery((db, { id }: Placeholders<{ id: string }>) =>
+  selectMessages(db).where('id', '=', id),
+);
+
+const appendMessage = precompileQuery(
+  (db, message: Placeholders<MessageInput & { senderId: string; sentAt: Instant }>) =>
+    db
+      .with('thread', (creator) =>
+        creator
+          .updateTable('threads')
+          .set({ lastSequence: sql`last_sequence + 1`, lastMessageAt: message.sentAt })
+          .where('id', '=', message.threadId)
+          .returning('lastSequence'),
+      )
+      .insertInto('messages')
+      .values({ sequence: sql`(select last_sequence from thread)`, ...message })
+      .returningAll()
+      .returning(SENDER_NAME),
+);
+
+const deleteMessageNotifications = precompileQuery((db, parties: Placeholders<Parties>) =>
+  db
+    .deleteFrom('notifications')
+    .where((eb) => eb.and(parties))
+    .where('kind', '=', sql.lit('message_received' as const)),
+);
 
 /** Resolves after the commit. A repeat of `input.id` returns the stored message. */
 export function sendMessage(deps: Deps, actor: PartyActor, input: MessageInput): Promise<Message> {
-  const { threadId } = input;
+  const { id, threadId } = input;
   const parties = parsePairId(threadId);
   return runTransaction(deps, actor, async (tx, now) => {
     const sentAt = toInstant(now);
     const contactStatus = await getContactStatus(tx, actor, threadId);
-    const { lastSequence } = await lockThread(tx, threadId, sentAt);
+    await lockThread(tx, { id: threadId, lastMessageAt: sentAt, ...parties });
 
-    const stored = await selectMessages(tx).where('id', '=', input.id).executeTakeFirst();
+    const [stored] = await selectMessage(tx, { id });
     if (stored?.senderId === actor.userId && stored.threadId === threadId) return stored;
     if (stored) throw new Refusal('idempotency_key_reused');
     if (contactStatus !== 'open') throw new Refusal('contact_unavailable');
 
-    const sequence = lastSequence + 1;
-    const message = await tx
-      .insertInto('messages')
-      .values({ ...input, sequence, sentAt, senderId: actor.userId })
-      .returningAll()
-      .returning(SENDER_NAME)
-      .executeTakeFirstOrThrow();
-    await tx
-      .updateTable('threads')
-      .set({ lastSequence: sequence, lastMessageAt: sentAt })
-      .where('id', '=', threadId)
-      .execute();
-    await advanceReadMark(tx, actor.userId, threadId, sequence);
+    const [inserted] = await appendMessage(tx, { senderId: actor.userId, sentAt, ...input });
+    const message = requireFound(inserted);
+    await advanceReadMark(tx, actor.userId, threadId, message.sequence);
     await publishEvents(tx, {
       channels: getPartyChannels(parties),
       frame: { type: 'message', message },
     });
 
     // The notification list shows only the latest message of each thread.
-    await tx
-      .deleteFrom('notifications')
-      .where((eb) => eb.and({ ...parties }))
-      .where('kind', '=', sql.lit('message_received' as const))
-      .execute();
-    const subject = { ...parties, id: message.id };
+    await deleteMessageNotifications(tx, parties);
+    const subject = { id, ...parties };
     await notify(tx, { kind: 'message_received', subject, audience: getOtherSide(actor), now });
     return message;
   });

@@ -10,7 +10,9 @@ export function isPairActive(hairdresserId: string | Expression<string>): RawBui
 }
 
 /** The sides that have blocked the other. A block stops chat and applications only. */
-export function selectBlockingSides(hairdresserId: string): RawBuilder<Side[]> {
+export function selectBlockingSides(
+  hairdresserId: string | Expression<string>,
+): RawBuilder<Side[]> {
   return sql`array(
     select blocked_by::text from contact_blocks
     where salon_id = salons.id and hairdresser_id = ${hairdresserId})`;
