@@ -84,11 +84,12 @@ export function Picker({
   const conditions = { ...(availability ?? salon), calendar: salon };
   const draft = useBookingDraft({ day, conditions, movedBooking, controls, mutation });
   const { selection, dispatch } = draft;
+  const isContractEnded = salon.application?.status !== 'contracted';
   const disabledReason = useChangeDisabledReason(movedBooking, selection, {
     side: 'hairdresser',
     calendar: salon,
     now,
-    isContractEnded: salon.application?.status !== 'contracted',
+    isContractEnded,
   });
   const { isPending } = mutation;
 
@@ -114,7 +115,8 @@ export function Picker({
   function getHeading(): { title: string; subtitle: string } {
     if (movedBooking) {
       const range = formatDateTimeRange(parseRange(movedBooking), language);
-      return { title: tChanges('change.action'), subtitle: tChanges('change.original', { range }) };
+      const title = tChanges(isContractEnded ? 'contractEnded.shorten' : 'change.action');
+      return { title, subtitle: tChanges('change.original', { range }) };
     }
     const month = formatMonth(date, language);
     const price = formatYen(conditions.pricePerSlotYen);

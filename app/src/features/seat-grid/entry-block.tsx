@@ -1,11 +1,11 @@
-import { use, useId, type ReactNode, type RefObject } from 'react';
+import { memo, use, useId, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Touchable } from '../../ui/controls/touchable';
 import { createThemedStyles, SPACE, useColors } from '../../ui/theme';
 import type { GridEntry } from './grid-day';
 import { getVerticalBounds, ROW_HEIGHT } from './grid-layout';
-import type { IndexSpan } from './grid-rows';
+import { getRowSpan, type GridRow } from './grid-rows';
 import { GridText } from './grid-text';
 import { RowHeightContext } from './row-height-context';
 import { getFocusProps } from './use-roving-focus';
@@ -31,17 +31,17 @@ function Hatching(): ReactNode {
 
 interface EntryBlockProps {
   entry: GridEntry;
-  rowSpan: IndexSpan;
+  rows: GridRow[];
   label: string;
   rangeText: string;
   isHighlighted: boolean;
   tabStopRef: RefObject<View | null> | undefined;
-  onPress: () => void;
+  onPress: (entry: GridEntry) => void;
 }
 
-export function EntryBlock({
-  entry: { kind, title },
-  rowSpan,
+export const EntryBlock = memo(function EntryBlock({
+  entry,
+  rows,
   label,
   rangeText,
   isHighlighted,
@@ -49,14 +49,15 @@ export function EntryBlock({
   onPress,
 }: EntryBlockProps): ReactNode {
   const styles = useStyles();
-  const bounds = getVerticalBounds(rowSpan, use(RowHeightContext));
+  const { kind, title, range } = entry;
+  const bounds = getVerticalBounds(getRowSpan(rows, range), use(RowHeightContext));
   const color = kind === 'booking' ? 'primary' : 'muted';
   const lineCount = bounds.height < 2 * ROW_HEIGHT ? 1 : 2;
   return (
     <Touchable
       {...getFocusProps(tabStopRef)}
       aria-label={label}
-      onPress={onPress}
+      onPress={() => onPress(entry)}
       style={[styles.touchTarget, bounds]}
     >
       <View style={[styles.box, styles[kind], isHighlighted && styles.highlighted]}>
@@ -76,7 +77,7 @@ export function EntryBlock({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { left: 0, padding: 2, position: 'absolute', right: 0 },

@@ -76,7 +76,8 @@ const FULL_WIDTH = { left: 0, position: 'absolute', right: 0 } as const;
 
 const useStyles = createThemedStyles((colors) => ({
   rowLine: { ...FULL_WIDTH, backgroundColor: colors.line, height: 1 },
-  minorLine: { opacity: 0.45 },
+  // A translucent color, because `opacity` would composite each line separately.
+  minorLine: { backgroundColor: `${colors.line}73` },
   gap: {
     ...FULL_WIDTH,
     alignItems: 'center',

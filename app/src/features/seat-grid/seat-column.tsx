@@ -62,6 +62,14 @@ export const SeatColumn = memo(function SeatColumn({
     [columnIndex, seat.id, setTabStop, onSelectionAction],
   );
 
+  const pressEntry = useCallback(
+    (entry: GridEntry) => {
+      setTabStop({ rowIndex: getRowSpan(rows, entry.range).first, columnIndex });
+      onEntryPress(entry);
+    },
+    [columnIndex, rows, setTabStop, onEntryPress],
+  );
+
   const formatLabel = useCallback(
     (range: TimeRange, stateText: string) =>
       `${seat.label}, ${formatGridRange(range, day.date, language)}, ${stateText}`,
@@ -94,15 +102,12 @@ export const SeatColumn = memo(function SeatColumn({
       <EntryBlock
         key={entry.id}
         entry={entry}
-        rowSpan={rowSpan}
+        rows={rows}
         label={formatLabel(entry.range, entry.description ?? entry.title)}
         rangeText={formatGridRange(entry.range, day.date, language)}
         isHighlighted={entry.id === highlightedEntryId}
         tabStopRef={isTabStop ? tabStopRef : undefined}
-        onPress={() => {
-          setTabStop({ rowIndex: rowSpan.first, columnIndex });
-          onEntryPress(entry);
-        }}
+        onPress={pressEntry}
       />
     );
   }

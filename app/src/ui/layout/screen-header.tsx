@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { IconButton } from '../controls/icon-button';
@@ -20,6 +20,11 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+const BackButton = memo(function BackButton(): ReactNode {
+  const t = useCommonTranslation();
+  return <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />;
+});
 
 export interface ScreenHeaderProps {
   title: string;
@@ -53,7 +58,7 @@ export function ScreenHeader({
   return (
     <Column justify="center" style={[styles.header, hasBackButton && styles.withBackButton]}>
       <Row>
-        {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
+        {hasBackButton && <BackButton />}
         <Column
           fill={!hasToolbar}
           style={[hasToolbar && styles.titleBeforeToolbar, !actions && styles.titleAtEdge]}
