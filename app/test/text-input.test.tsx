@@ -1,13 +1,18 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Dimensions, useColorScheme } from 'react-native';
+import { Dimensions } from 'react-native';
 import { TextInput } from '../src/ui/forms/text-input';
+import { ColorSchemeContext } from '../src/ui/theme';
 import { fillField } from './support/user-actions';
 
-function NameInput() {
+function NameInput({ isDark = false }) {
   const [name, setName] = useState('見本');
-  return <TextInput label="Name" value={name} onChangeText={setName} />;
+  return (
+    <ColorSchemeContext value={isDark ? 'dark' : 'light'}>
+      <TextInput label="Name" value={name} onChangeText={setName} />
+    </ColorSchemeContext>
+  );
 }
 
 async function renderEditedInput() {
@@ -16,8 +21,6 @@ async function renderEditedInput() {
 }
 
 const getNativeProps = () => screen.getByLabelText('Name').props;
-
-afterEach(() => void jest.mocked(useColorScheme).mockReturnValue('light'));
 
 test('typing writes no text back to the native input, which would end Japanese composition', async () => {
   await renderEditedInput();
@@ -29,8 +32,7 @@ test('typing writes no text back to the native input, which would end Japanese c
 test('typed text survives a switch to dark mode', async () => {
   await renderEditedInput();
 
-  jest.mocked(useColorScheme).mockReturnValue('dark');
-  screen.rerender(<NameInput />);
+  screen.rerender(<NameInput isDark />);
 
   expect(getNativeProps().defaultValue).toBe('見本 花子');
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TONES, useColors, type ColorName, type Tone } from './theme';
 
@@ -10,14 +10,18 @@ interface IconProps {
 }
 
 /** A decorative icon. The text or accessibility label beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'ink', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'ink',
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});
 
 interface IconCircleProps {
   icon: LucideIcon;

@@ -2,8 +2,8 @@ import { createContext, use } from 'react';
 import {
   Platform,
   StyleSheet,
-  useColorScheme,
   useWindowDimensions,
+  type ColorSchemeName,
   type TextStyle,
 } from 'react-native';
 
@@ -109,12 +109,11 @@ export const TEXT_STYLES = StyleSheet.create({
   caption: defineTextStyle(12, 16, '400'),
 });
 
-/** Fixes the color scheme of a subtree, whatever the system's setting is. */
-export const ColorSchemeOverride = createContext<'light' | 'dark' | null>(null);
+/** The root provides the system's setting, so that each component need not subscribe to it. */
+export const ColorSchemeContext = createContext<ColorSchemeName>('light');
 
 function useIsDarkScheme(): boolean {
-  const systemScheme = useColorScheme();
-  return (use(ColorSchemeOverride) ?? systemScheme) === 'dark';
+  return use(ColorSchemeContext) === 'dark';
 }
 
 export function useColors(): Colors {

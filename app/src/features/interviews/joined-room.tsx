@@ -2,7 +2,7 @@ import type { Application } from '@stylist/domain/applications/schema';
 import type { Interview } from '@stylist/domain/interviews/schema';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from '../../core/store';
-import { ColorSchemeOverride } from '../../ui/theme';
+import { ColorSchemeContext } from '../../ui/theme';
 import { CallEndedScreen } from './call-ended-screen';
 import { CallScreen } from './call-screen';
 import { useVideoRoom } from './use-video-room';
@@ -35,13 +35,13 @@ export function JoinedRoom({ interview, application, isClosed }: JoinedRoomProps
     );
   }
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <CallScreen
         interview={interview}
         application={application}
         room={room}
         isAudioOnly={isAudioOnly}
       />
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
