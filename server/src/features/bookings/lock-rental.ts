@@ -8,7 +8,6 @@ import type { Transaction } from '../../core/db/database';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { isPairActive } from '../salons/pair-status';
 import { selectOpeningCalendar } from '../salons/salon-columns';
-import { lockSeats } from '../salons/seats';
 
 /** A hairdresser's standing to take time on one seat, with the salon's current conditions. */
 export interface Rental extends Parties, SalonConditions {
