@@ -50,6 +50,7 @@ export const DateStrip = memo(function DateStrip({
   const dates = listDates(firstDate, lastDate);
   const dayWidth = fitDayWidth(width);
   const selectedOffset = dates.indexOf(value) * dayWidth;
+  const todayOffset = Math.max(0, dates.indexOf(today)) * dayWidth;
 
   useEffect(() => {
     const distance = selectedOffset - scrollOffset.current;
@@ -57,9 +58,12 @@ export const DateStrip = memo(function DateStrip({
       Math.round(distance) >= 0 && Math.floor(distance + dayWidth) <= width;
     if (width === 0 || (isSelectionVisible && width === alignedWidth.current)) return;
     alignedWidth.current = width;
-    scrollOffset.current = selectedOffset + dayWidth / 2 < width ? 0 : selectedOffset - dayWidth;
+    const previousDayOffset = Math.max(0, selectedOffset - dayWidth);
+    const isVisibleFromToday =
+      selectedOffset > todayOffset && selectedOffset + dayWidth / 2 < todayOffset + width;
+    scrollOffset.current = isVisibleFromToday ? todayOffset : previousDayOffset;
     scrollView.current?.scrollTo({ x: scrollOffset.current, animated: false });
-  }, [selectedOffset, dayWidth, width]);
+  }, [selectedOffset, todayOffset, dayWidth, width]);
 
   function getCaption(date: IsoDate): string {
     if (date === today) return t('today');
