@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useColors } from './theme';
 
@@ -7,16 +7,11 @@ const STATION_CENTERS = [-180, -90, 0, 90, 180];
 const LAMP_CENTERS = [-135, -45, 45, 135];
 
 /** A row of styling stations in the theme's colors. It stands in for a missing salon photo. */
-export function SalonIllustration({ height }: { height: number }): ReactNode {
+export function SalonIllustration({ height }: { height: DimensionValue }): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={{ backgroundColor: colors.primarySoft, height }}>
-      <Svg
-        width="100%"
-        height={height}
-        viewBox="-400 0 800 132"
-        preserveAspectRatio="xMidYMax slice"
-      >
+      <Svg width="100%" height="100%" viewBox="-400 0 800 132" preserveAspectRatio="xMidYMax slice">
         <Rect
           transform="translate(-400 108)"
           width={800}

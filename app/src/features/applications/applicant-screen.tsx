@@ -4,10 +4,12 @@ import { canScheduleInterview } from '@stylist/domain/interviews/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
+import { ButtonRow } from '../../ui/controls/button-row';
 import { CardList } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/flex';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
+import { SPACE } from '../../ui/theme';
 import { ChatRow } from '../chat/chat-links';
 import { ContractPdfRow, ContractRow } from '../contracts/contract-rows';
 import { VoidContractRow } from '../contracts/void-contract-row';
@@ -30,14 +32,14 @@ export function ApplicantScreen({ applicationId }: { applicationId: string }): R
         <Screen
           title={application.resumeSnapshot?.name ?? t('applicants.deletedName')}
           actions={
-            <Row padding="sm">
+            <Row style={{ paddingHorizontal: SPACE.md }}>
               <ApplicationStatusBadge application={application} />
             </Row>
           }
           onRefresh={query.refetch}
           footer={
             canTransition(application.status, 'offered') && (
-              <>
+              <ButtonRow>
                 {canScheduleInterview(application.status, application.interview) && (
                   <ScheduleInterviewButton applicationId={applicationId} />
                 )}
@@ -46,7 +48,7 @@ export function ApplicantScreen({ applicationId }: { applicationId: string }): R
                   label={t('offer.title')}
                   onPress={() => router.push(`/applications/${applicationId}/offer`)}
                 />
-              </>
+              </ButtonRow>
             )
           }
         >

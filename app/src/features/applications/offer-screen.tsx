@@ -15,13 +15,15 @@ import { UnsavedChangesGuard } from '../../ui/forms/unsaved-changes-guard';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../../ui/layout/screen-header';
+import { hasFinePointer } from '../../ui/pointer';
+import { useIsWideLayout } from '../../ui/theme';
 import { useOfferContract } from '../contracts/queries';
 import { useSalon } from '../salons/queries';
 import { useApplication } from './queries';
 import { useApplicationsTranslation } from './translations';
 
-// A taller field would not fit between the header and the keyboard.
-const TERMS_HEIGHT_RATIO = 0.36;
+// On a touch screen, a taller field would not fit between the header and the keyboard.
+const TERMS_HEIGHT_RATIOS = { touch: 0.36, desktop: 0.62 };
 
 export function OfferScreen({ applicationId }: { applicationId: string }): ReactNode {
   const t = useApplicationsTranslation();
@@ -56,6 +58,7 @@ interface OfferFormProps {
 function OfferForm({ application, salonTerms }: OfferFormProps): ReactNode {
   const t = useApplicationsTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const isDesktop = useIsWideLayout() && hasFinePointer();
   const offerContract = useOfferContract(application.id);
   const form = useSchemaForm({
     schema: OfferInput,
@@ -91,7 +94,7 @@ function OfferForm({ application, salonTerms }: OfferFormProps): ReactNode {
         label={t('offer.terms')}
         multiline
         characterLimit={CONTRACT_TERMS_MAX_LENGTH}
-        style={{ height: windowHeight * TERMS_HEIGHT_RATIO }}
+        style={{ height: windowHeight * TERMS_HEIGHT_RATIOS[isDesktop ? 'desktop' : 'touch'] }}
       />
       {isDirty && (
         <Button

@@ -2,7 +2,7 @@ import type { BookingEvent } from '@stylist/domain/bookings/change-schema';
 import type { Booking } from '@stylist/domain/bookings/schema';
 import { formatDateTime, formatDateTimeRange, formatYen } from '@stylist/domain/text/format';
 import { parseRange } from '@stylist/domain/time/ranges';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState, type ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
 import { QueryView } from '../../ui/feedback/query-view';
@@ -20,7 +20,7 @@ export function HistoryRow({ booking }: { booking: Booking }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={ScrollText} label={t('history.title')} onPress={() => setIsOpen(true)} />
+      <ListRow icon={RotateCcwClock} label={t('history.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('history.title')} onClose={() => setIsOpen(false)}>
           <EventList booking={booking} />

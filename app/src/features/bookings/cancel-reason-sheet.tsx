@@ -10,6 +10,8 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { useBookingsTranslation } from './translations';
 
 const StaffCancelInput = CancelInput.pick('reason').required();
+// Leaves room for the bookings above the field on a small phone.
+const REASON_HEIGHT = 88;
 
 interface CancelReasonSheetProps {
   title: string;
@@ -58,7 +60,9 @@ export function CancelReasonSheet({
         name="reason"
         label={t('cancel.reason')}
         hint={t('cancel.reasonHint')}
+        placeholder={t('cancel.reasonPlaceholder')}
         multiline
+        style={{ height: REASON_HEIGHT }}
       />
     </Sheet>
   );

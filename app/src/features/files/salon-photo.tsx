@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
 import { useRuntime } from '../../core/runtime';
 import { SalonIllustration } from '../../ui/salon-illustration';
 import { useColors } from '../../ui/theme';
@@ -10,7 +11,7 @@ export function SalonPhoto({
   height,
 }: {
   photoUrl: string | undefined;
-  height: number;
+  height: DimensionValue;
 }): ReactNode {
   const { apiOrigin } = useRuntime().services;
   const colors = useColors();

@@ -7,7 +7,7 @@ import { useLanguage } from '../../core/i18n/language';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
-import { TONES, useColors } from '../../ui/theme';
+import { SPACE, TONES, useColors } from '../../ui/theme';
 import { formatInterviewTime } from './format-interview';
 import { useInterviewsTranslation } from './translations';
 
@@ -23,14 +23,16 @@ export function InterviewBanner({ interview }: { interview: Interview }): ReactN
   return (
     <Row gap="sm" padding="md" style={{ backgroundColor: colors[background] }}>
       <Icon icon={Video} color={foreground} size={18} />
-      <Text variant="support" color={foreground} bold fill>
-        {formatInterviewTime(interview, language)}
-      </Text>
-      {phase === 'open' && (
-        <Text variant="caption" color={foreground} bold>
-          {t('roomOpen')}
+      <Row fill justify="space-between" wrap style={{ columnGap: SPACE.md }}>
+        <Text variant="support" color={foreground} bold>
+          {formatInterviewTime(interview, language)}
         </Text>
-      )}
+        {phase === 'open' && (
+          <Text variant="caption" color={foreground} bold>
+            {t('roomOpen')}
+          </Text>
+        )}
+      </Row>
     </Row>
   );
 }

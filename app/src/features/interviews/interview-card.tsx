@@ -2,8 +2,8 @@ import type { Interview } from '@stylist/domain/interviews/schema';
 import { useState, type ReactNode } from 'react';
 import { useLanguage } from '../../core/i18n/language';
 import { Button } from '../../ui/controls/button';
+import { ButtonRow } from '../../ui/controls/button-row';
 import { showToast } from '../../ui/feedback/toast';
-import { FieldRow } from '../../ui/forms/field-row';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/flex';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
@@ -32,10 +32,10 @@ export function InterviewCard({ interview }: { interview: Interview }): ReactNod
         <Text variant="heading">{time}</Text>
       </Column>
       <JoinInterviewButton interview={interview} />
-      <FieldRow>
+      <ButtonRow>
         <Button variant="text" label={t('move.action')} onPress={() => setOpenSheet('move')} />
         <Button variant="text" label={t('cancel.action')} onPress={() => setOpenSheet('cancel')} />
-      </FieldRow>
+      </ButtonRow>
       {openSheet === 'move' && (
         <InterviewSheet
           interview={interview}

@@ -20,7 +20,7 @@ const ja = {
     leave: '退出',
   },
   status: {
-    waiting: '{{name}}の入室を待っています',
+    waiting: '{{name}}さんの入室を待っています',
     connecting: '接続中…',
     reconnecting: '再接続中…',
     peerMuted: '相手はミュート中です',

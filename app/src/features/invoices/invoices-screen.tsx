@@ -13,6 +13,7 @@ import { useCurrentUser } from '../../core/session/user-scope';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { ListDetail } from '../../ui/layout/list-detail';
@@ -69,6 +70,7 @@ export function InvoicesScreen(): ReactNode {
           <PagedList
             key={filter}
             query={query}
+            skeleton={<CardSkeleton lineCount={3} />}
             renderItem={(invoice) => (
               <Card highlighted={invoice.id === selectedId} onPress={() => openItem(invoice.id)}>
                 <InvoiceCardContent invoice={invoice} isStaff={isStaff} />
@@ -100,15 +102,15 @@ function InvoiceCardContent({
   const month = formatMonth(invoice.month, useLanguage());
   return (
     <>
-      <Row gap="sm" align="flex-start">
-        <Column fill>
+      <Column>
+        <Row gap="xs" justify="space-between" wrap>
           <Text bold>{isStaff ? invoice.recipient.legalName : invoice.issuer.salonName}</Text>
-          <Text variant="support" color="muted">
-            {t('monthAndNumber', { month, number: formatInvoiceNumber(invoice.number) })}
-          </Text>
-        </Column>
-        <InvoiceStatusBadge status={invoice.status} />
-      </Row>
+          <InvoiceStatusBadge status={invoice.status} />
+        </Row>
+        <Text variant="support" color="muted">
+          {t('monthAndNumber', { month, number: formatInvoiceNumber(invoice.number) })}
+        </Text>
+      </Column>
       <Row gap="sm" justify="space-between" wrap>
         <InvoiceStatusDate invoice={invoice} />
         <InvoiceTotal invoice={invoice} variant="heading" />

@@ -14,6 +14,7 @@ import { CardList } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
 import { useRosterTranslation } from './translations';
 
 interface RosterCardProps {
@@ -96,11 +97,15 @@ function SignedContractRow({ contract }: { contract: RosterContract }): ReactNod
 function ValueRow({ label, value }: { label: string; value: string | null }): ReactNode {
   const t = useRosterTranslation();
   return (
-    <Row gap="md">
-      <Text variant="support" color="muted" fill>
+    <Row wrap style={{ columnGap: SPACE.md }}>
+      <Text variant="support" color="muted">
         {label}
       </Text>
-      <Text variant="support" color={value === null ? 'muted' : 'ink'}>
+      <Text
+        variant="support"
+        color={value === null ? 'muted' : 'ink'}
+        style={{ marginLeft: 'auto' }}
+      >
         {value ?? t('notRecorded')}
       </Text>
     </Row>

@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Notice } from '../../ui/feedback/notice';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { PagedList } from '../../ui/layout/paged-list';
 import { Screen } from '../../ui/layout/screen';
 import { useRoster } from './queries';
@@ -21,6 +22,7 @@ export function RosterScreen(): ReactNode {
     <Screen layout="fixed" title={t('title')} subtitle={t('subtitle')}>
       <PagedList
         query={query}
+        skeleton={<CardSkeleton lineCount={6} />}
         header={dueCount > 0 && <Notice tone="warn" message={t('warning', { count: dueCount })} />}
         renderItem={(entry) => (
           <RosterCard entry={entry} onEditRecord={() => setEditedId(entry.id)} />

@@ -1,20 +1,21 @@
 import { formatArea } from '@stylist/domain/salons/address';
 import type { SalonSummary } from '@stylist/domain/salons/schema';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { CheckboxMark } from '../../ui/controls/checkbox';
 import { Touchable } from '../../ui/controls/touchable';
 import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
+import { useWrappingStyle } from '../../ui/layout/use-wrapping-style';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE } from '../../ui/theme';
 import { SalonPhoto } from '../files/salon-photo';
 import { SlotPrice } from './slot-price';
 
-const PHOTO_HEIGHT = 132;
-const MIN_TEXT_WIDTH = 110;
+const SKELETON_PHOTO_HEIGHT = 132;
+const MIN_TEXT_WIDTH = 120;
 
 export interface SalonCardProps {
   salon: SalonSummary;
@@ -42,10 +43,12 @@ export function SalonCard({
   const language = useLanguage();
   const styles = useStyles();
   // With large text, the badge and the price wrap below the text instead of narrowing it.
-  const textStyle = { flexBasis: MIN_TEXT_WIDTH * useWindowDimensions().fontScale, flexGrow: 1 };
+  const textStyle = useWrappingStyle(MIN_TEXT_WIDTH);
   const content = (
     <>
-      <SalonPhoto photoUrl={salon.photos[0]} height={PHOTO_HEIGHT} />
+      <View style={styles.photo}>
+        <SalonPhoto photoUrl={salon.photos[0]} height="100%" />
+      </View>
       {isChecked !== undefined && (
         <View style={styles.checkbox}>
           <CheckboxMark isChecked={isChecked} />
@@ -88,10 +91,12 @@ export function SalonCard({
 }
 
 export function SalonCardSkeleton({ cardCount }: { cardCount?: number }): ReactNode {
-  return <CardSkeleton cardCount={cardCount} photoHeight={PHOTO_HEIGHT} />;
+  return <CardSkeleton cardCount={cardCount} photoHeight={SKELETON_PHOTO_HEIGHT} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A fixed ratio crops the cover alike at every width.
+  photo: { aspectRatio: 2.7 },
   // The background keeps the checkbox visible on any photo.
   checkbox: {
     backgroundColor: colors.surface,

@@ -14,7 +14,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, disabled && styles.disabled]}
     >
       <View style={[styles.track, value && styles.activeTrack]}>
         <View style={styles.thumb} />
@@ -25,6 +25,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  disabled: { opacity: 0.5 },
   track: { backgroundColor: colors.edge, borderRadius: RADIUS.pill, padding: 3, width: 48 },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.track },
   thumb: { backgroundColor: colors.thumb, borderRadius: RADIUS.pill, height: 22, width: 22 },

@@ -90,7 +90,7 @@ export function FieldFrame({
             {label}
           </Text>
           {isOptional && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" style={{ flexShrink: 0 }}>
               {t('optional')}
             </Text>
           )}

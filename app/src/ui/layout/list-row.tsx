@@ -6,7 +6,10 @@ import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { CONTROL_HEIGHT, SPACE } from '../theme';
-import { Column } from './flex';
+import { Column, Row } from './flex';
+import { useWrappingStyle } from './use-wrapping-style';
+
+const MIN_TEXT_WIDTH = 96;
 
 interface ListRowProps {
   label: string;
@@ -27,18 +30,21 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const color = destructive ? 'danger' : 'ink';
+  const textStyle = useWrappingStyle(MIN_TEXT_WIDTH);
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
-      <Column fill>
-        <Text color={color}>{label}</Text>
-        {description !== undefined && (
-          <Text variant="support" color="muted">
-            {description}
-          </Text>
-        )}
-      </Column>
-      {accessory}
+      <Row fill wrap style={styles.textAndAccessory}>
+        <Column style={textStyle}>
+          <Text color={color}>{label}</Text>
+          {description !== undefined && (
+            <Text variant="support" color="muted">
+              {description}
+            </Text>
+          )}
+        </Column>
+        {accessory}
+      </Row>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -59,4 +65,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
+  textAndAccessory: { columnGap: SPACE.md, rowGap: SPACE.xs },
 });
