@@ -41,6 +41,35 @@ test('a front desk shows the day’s totals and opens a booking beside the grid'
   await expect(page.getByText('2 bookings · ¥4,000')).toBeVisible();
 });
 
+test('a front desk’s date strip shows the coming week', async ({ server, openAppAs }) => {
+  const salon = await createSalon(server);
+
+  const page = await openAppAs(salon.staff, '/schedule', {
+    viewport: { width: 1440, height: 900 },
+  });
+
+  await expect(page.getByRole('radio', { name: 'Thu, Jan 14' })).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'Thu, Jan 7' })).toBeInViewport();
+});
+
+test('a schedule without seats leads to the list of seats', async ({ server, openAppAs }) => {
+  const salon = await createSalon(server, { seatLabels: [] });
+  const page = await openAppAs(salon.staff, '/schedule');
+
+  await page.getByRole('button', { name: 'Add a seat' }).click();
+
+  await expect(page).toHaveURL('/salon/seats');
+});
+
+test('Clear removes the selection and its actions', async ({ server, openAppAs }) => {
+  const page = await openAppAs((await createSalon(server)).staff, SCHEDULE_PATH);
+  await getCell(page, 'A', '10:00').click();
+
+  await page.getByRole('button', { name: 'Clear' }).click();
+
+  await expect(page.getByRole('button', { name: 'Block this time' })).toBeHidden();
+});
+
 test('a booking shows its renter’s bookings this month, and follows new ones', async ({
   server,
   openAppAs,

@@ -5,15 +5,16 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../core/clock/use-now';
 import { Button } from '../../ui/controls/button';
-import { IconButton } from '../../ui/controls/icon-button';
+import { ButtonRow } from '../../ui/controls/button-row';
 import { DateStrip } from '../../ui/dates/date-strip';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Row } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
+import { SPACE } from '../../ui/theme';
 import { EnterBookingSheet } from '../booking-changes/enter-booking-sheet';
 import { useBookingChangesTranslation } from '../booking-changes/translations';
 import { useSalon } from '../salons/queries';
@@ -98,19 +99,22 @@ export function DaySchedule({
     setTimeToBlock(selection ?? { seatId: firstSeat.id, range: suggestBlockRange(day, now) });
   }
 
+  function renderHeaderButton(): ReactNode {
+    if (selection) return <Button icon={X} label={t('clearSelection')} onPress={clearSelection} />;
+    if (!query.isLoading && activeSeats.length === 0) return null;
+    return (
+      <Button
+        icon={Ban}
+        label={t('block.action')}
+        isLoading={query.isLoading}
+        onPress={openBlockSheet}
+      />
+    );
+  }
+
   function renderGrid(): ReactNode {
     if (!day) return <QueryFallback query={query} skeleton={<SeatGridSkeleton />} />;
-    if (day.seats.length === 0) {
-      const action = { label: t('noSeats.action'), onPress: () => router.navigate('/salon') };
-      return (
-        <EmptyState
-          icon={Armchair}
-          title={t('noSeats.title')}
-          body={t('noSeats.body')}
-          action={action}
-        />
-      );
-    }
+    if (day.seats.length === 0) return <NoSeatsState />;
     return (
       <SeatGrid
         key={day.date}
@@ -137,18 +141,11 @@ export function DaySchedule({
       {...heading}
       isRoot
       layout="full"
-      toolbar={isStripInHeader && dateStrip}
+      toolbar={isStripInHeader && <View style={styles.headerStrip}>{dateStrip}</View>}
       actions={
         <Row>
           <CalendarButton value={date} onSelect={onDateChange} />
-          {(query.isLoading || activeSeats.length > 0) && (
-            <Button
-              icon={Ban}
-              label={t('block.action')}
-              isLoading={query.isLoading}
-              onPress={openBlockSheet}
-            />
-          )}
+          {renderHeaderButton()}
         </Row>
       }
       footer={
@@ -160,18 +157,12 @@ export function DaySchedule({
               selection={selection}
               onSelectionAction={dispatch}
             />
-            <Row gap="sm" wrap>
-              <IconButton
-                icon={X}
-                tone="neutral"
-                label={t('block.clearSelection')}
-                onPress={clearSelection}
-              />
+            <ButtonRow>
               {salon && (
                 <Button label={tChanges('enter.action')} onPress={() => setTimeToBook(selection)} />
               )}
-              <Button variant="filled" fill label={t('block.selection')} onPress={openBlockSheet} />
-            </Row>
+              <Button variant="filled" label={t('block.selection')} onPress={openBlockSheet} />
+            </ButtonRow>
           </>
         )
       }
@@ -200,3 +191,18 @@ export function DaySchedule({
     </Screen>
   );
 }
+
+function NoSeatsState(): ReactNode {
+  const t = useScheduleTranslation();
+  return (
+    <EmptyState
+      icon={Armchair}
+      title={t('noSeats.title')}
+      body={t('noSeats.body')}
+      action={{ label: t('noSeats.action'), onPress: () => router.push('/salon/seats') }}
+    />
+  );
+}
+
+// The strip has the same padding at its bottom.
+const styles = StyleSheet.create({ headerStrip: { paddingTop: SPACE.sm } });

@@ -19,6 +19,7 @@ export function RemoveBlockSheet({ day, block, onClose }: RemoveBlockSheetProps)
   const t = useScheduleTranslation();
   const language = useLanguage();
   const removal = useRemoveBlock();
+  const seat = findSeat(day, block.seatId)?.label ?? '';
 
   async function removeBlock(): Promise<void> {
     await removal.mutateAsync(block.id);
@@ -27,7 +28,7 @@ export function RemoveBlockSheet({ day, block, onClose }: RemoveBlockSheetProps)
 
   return (
     <ConfirmSheet
-      title={block.description ?? block.title}
+      title={t('block.removeTitle')}
       message={t('block.removeBody')}
       confirmLabel={t('block.remove')}
       onConfirm={removeBlock}
@@ -36,7 +37,7 @@ export function RemoveBlockSheet({ day, block, onClose }: RemoveBlockSheetProps)
       <CardList>
         <ListRow
           label={formatDateTimeRange(block.range, language)}
-          description={findSeat(day, block.seatId)?.label}
+          description={t('block.seatAndNote', { seat, note: block.title })}
         />
       </CardList>
     </ConfirmSheet>
