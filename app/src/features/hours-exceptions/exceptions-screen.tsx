@@ -39,7 +39,6 @@ function SalonExceptions({ title, salon }: { title: string; salon: Salon }): Rea
   return (
     <Screen
       title={title}
-      subtitle={salon.name}
       footer={
         <Button
           variant="filled"

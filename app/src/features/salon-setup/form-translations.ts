@@ -8,7 +8,8 @@ const ja = {
   addressText: '町名・番地・建物名',
   photos: {
     title: '写真',
-    description: '検索結果にはカバー写真が表示されます。☆でカバーを変更できます。',
+    description: '1枚目が検索結果に表示されます。',
+    coverHint: '検索結果に出すカバーを☆で選べます。',
     add: '写真を追加',
     cover: 'カバー',
     makeCover: '{{number}}枚目をカバーにする',
@@ -63,7 +64,8 @@ const en: EnglishTranslation<typeof ja> = {
   addressText: 'Street address',
   photos: {
     title: 'Photos',
-    description: 'Search shows the cover. Star a photo to make it the cover.',
+    description: 'Search shows the first photo.',
+    coverHint: 'Star a photo to make it the cover in search.',
     add: 'Add a photo',
     cover: 'Cover',
     makeCover: 'Make photo {{number}} the cover',

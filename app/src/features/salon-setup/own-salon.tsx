@@ -1,11 +1,11 @@
 import type { Salon } from '@stylist/domain/salons/schema';
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../ui/layout/query-screen';
-import type { ScreenHeaderProps } from '../../ui/layout/screen-header';
 import { useSalon } from '../salons/queries';
 import { SalonRequired } from './salon-required';
 
-interface OwnSalonProps extends ScreenHeaderProps {
+interface OwnSalonProps {
+  title: string;
   /** Renders the whole `Screen`. */
   children: (salon: Salon) => ReactNode;
 }

@@ -48,7 +48,7 @@ export function PhotosField({ form, upload }: PhotosFieldProps): ReactNode {
           <SalonPhoto photoUrl={photoUrl} height={THUMBNAIL_HEIGHT} />
           <Row justify="space-between">
             {index === 0 ? (
-              <Row padding="sm" fill>
+              <Row fill style={styles.coverBadge}>
                 <StatusBadge label={t('photos.cover')} tone="primary" />
               </Row>
             ) : (
@@ -71,7 +71,10 @@ export function PhotosField({ form, upload }: PhotosFieldProps): ReactNode {
 
   const isFull = photoUrls.length >= MAX_SALON_PHOTOS;
   return (
-    <Section title={t('photos.title')} description={t('photos.description')}>
+    <Section
+      title={t('photos.title')}
+      description={t(photoUrls.length > 1 ? 'photos.coverHint' : 'photos.description')}
+    >
       <FieldFrame ref={ref} error={fieldState.error?.message}>
         <Row wrap align="flex-start" style={styles.grid}>
           {photoUrls.map(renderThumbnail)}
@@ -93,4 +96,5 @@ export function PhotosField({ form, upload }: PhotosFieldProps): ReactNode {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.xs, marginTop: -SPACE.xs },
   cell: { padding: SPACE.xs, width: '50%' },
+  coverBadge: { paddingLeft: SPACE.sm },
 });

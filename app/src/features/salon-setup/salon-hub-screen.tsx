@@ -1,86 +1,97 @@
 import type { Salon } from '@stylist/domain/salons/schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import Armchair from 'lucide-react-native/icons/armchair';
-import Clock from 'lucide-react-native/icons/clock';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { invalidateTopics } from '../../core/query/topics';
 import { StatusBadge } from '../../ui/feedback/badge';
-import { NextStepCard } from '../../ui/feedback/next-step-card';
+import { QueryView } from '../../ui/feedback/query-view';
+import { useRefreshControl } from '../../ui/feedback/use-refresh-control';
 import { CardList } from '../../ui/layout/card';
+import { Column } from '../../ui/layout/flex';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
+import { MAX_CONTENT_WIDTH, SPACE, useIsWideLayout } from '../../ui/theme';
 import { ConfirmEmailPrompt } from '../account/confirm-email-prompt';
 import { ExceptionsRow } from '../hours-exceptions/exceptions-row';
 import { BillingMenu } from '../invoices/billing-menu';
-import { SalonCard } from '../salons/salon-card';
+import { useSalon } from '../salons/queries';
+import { SalonCard, SalonCardSkeleton } from '../salons/salon-card';
 import { getSalonPath } from '../salons/salon-paths';
 import { SettingsButton } from '../settings/settings-button';
 import { TeamRow } from '../teams/team-row';
 import { ListingSwitch } from './listing-switch';
 import { OutsideHoursNotice } from './outside-hours-notice';
-import { OwnSalon } from './own-salon';
-import { findSetupStep, type SetupStep } from './setup-step';
+import { SetupPrompt } from './setup-prompt';
 import { useSalonSetupTranslation } from './translations';
 
-const SETUP_STEPS: Record<SetupStep, { icon: LucideIcon; path: string }> = {
-  seats: { icon: Armchair, path: '/salon/seats' },
-  hours: { icon: Clock, path: '/salon/edit' },
-  photos: { icon: ImagePlus, path: '/salon/edit' },
-};
-
-/** The Salon tab of staff who belong to a salon. */
-export function SalonHubScreen(): ReactNode {
+/** The Salon tab of staff who belong to a salon. A wide layout puts the menus beside the listing. */
+export function SalonHubScreen({ salonId }: { salonId: string }): ReactNode {
   const t = useSalonSetupTranslation();
+  const isWide = useIsWideLayout();
+  const query = useSalon(salonId);
   const queryClient = useQueryClient();
-  const headerProps = { title: t('hub.title'), isRoot: true, actions: <SettingsButton /> };
+  const refreshControl = useRefreshControl(() => invalidateTopics(queryClient, ['salon']));
+
   return (
-    <OwnSalon {...headerProps}>
-      {(salon) => (
-        <Screen {...headerProps} onRefresh={() => invalidateTopics(queryClient, ['salon'])}>
-          <OutsideHoursNotice salonId={salon.id} />
-          <SetupPrompt salon={salon} />
-          <SalonCard
-            salon={salon}
-            badge={
-              <StatusBadge
-                label={t(salon.active ? 'hub.listed' : 'hub.unlisted')}
-                tone={salon.active ? 'good' : 'warn'}
-              />
-            }
-            onPress={() => router.push(getSalonPath(salon.id))}
-          />
-          <SalonMenu salon={salon} />
-          <BillingMenu />
-          <ListingSwitch salon={salon} />
+    <Screen
+      title={t('hub.title')}
+      isRoot
+      layout={isWide ? 'full' : 'fixed'}
+      actions={<SettingsButton />}
+    >
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      >
+        <Column gap="lg" fill={isWide} style={styles.column}>
+          <OutsideHoursNotice salonId={salonId} />
+          <QueryView query={query} skeleton={<SalonCardSkeleton cardCount={1} />}>
+            {(salon) => <SalonListing salon={salon} />}
+          </QueryView>
+        </Column>
+        <Column gap="xl" fill={isWide} style={styles.column}>
+          <Section title={t('hub.setup')}>
+            <SalonMenu salon={query.data} />
+          </Section>
+          <Section title={t('hub.records')}>
+            <BillingMenu />
+          </Section>
           <ConfirmEmailPrompt />
-        </Screen>
-      )}
-    </OwnSalon>
+        </Column>
+      </ScrollView>
+    </Screen>
   );
 }
 
-function SetupPrompt({ salon }: { salon: Salon }): ReactNode {
+function SalonListing({ salon }: { salon: Salon }): ReactNode {
   const t = useSalonSetupTranslation();
-  const step = findSetupStep(salon);
-  if (!step) return null;
-  const { icon, path } = SETUP_STEPS[step];
   return (
-    <NextStepCard
-      icon={icon}
-      title={t(`steps.${step}.title`)}
-      body={t(`steps.${step}.body`)}
-      onPress={() => router.push(path)}
-    />
+    <>
+      <SetupPrompt salon={salon} />
+      <SalonCard
+        salon={salon}
+        badge={
+          <StatusBadge
+            label={t(salon.active ? 'hub.listed' : 'hub.unlisted')}
+            tone={salon.active ? 'good' : 'warn'}
+          />
+        }
+        onPress={() => router.push(getSalonPath(salon.id))}
+      />
+      <ListingSwitch salon={salon} />
+    </>
   );
 }
 
-function SalonMenu({ salon }: { salon: Salon }): ReactNode {
+/** `salon` is undefined until it has loaded. */
+function SalonMenu({ salon }: { salon: Salon | undefined }): ReactNode {
   const t = useSalonSetupTranslation();
-  const activeSeatCount = salon.seats.filter((seat) => seat.active).length;
+  const activeSeats = salon?.seats.filter((seat) => seat.active);
   return (
     <CardList>
       <ListRow
@@ -92,7 +103,7 @@ function SalonMenu({ salon }: { salon: Salon }): ReactNode {
       <ListRow
         icon={Armchair}
         label={t('seats.title')}
-        description={t('hub.seatCount', { count: activeSeatCount })}
+        description={activeSeats && t('hub.seatCount', { count: activeSeats.length })}
         onPress={() => router.push('/salon/seats')}
       />
       <ExceptionsRow />
@@ -100,3 +111,14 @@ function SalonMenu({ salon }: { salon: Salon }): ReactNode {
     </CardList>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACE.xl,
+    paddingBottom: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
+  wideContent: { flexDirection: 'row' },
+  column: { maxWidth: MAX_CONTENT_WIDTH },
+});

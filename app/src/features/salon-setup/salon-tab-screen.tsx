@@ -4,5 +4,6 @@ import { CreateOrJoinScreen } from '../teams/create-or-join-screen';
 import { SalonHubScreen } from './salon-hub-screen';
 
 export function SalonTabScreen(): ReactNode {
-  return useCurrentUser().salonId ? <SalonHubScreen /> : <CreateOrJoinScreen />;
+  const { salonId } = useCurrentUser();
+  return salonId ? <SalonHubScreen salonId={salonId} /> : <CreateOrJoinScreen />;
 }

@@ -1,6 +1,5 @@
 import type { Booking } from '@stylist/domain/bookings/schema';
 import type { Seat } from '@stylist/domain/salons/schema';
-import Armchair from 'lucide-react-native/icons/armchair';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -40,7 +39,6 @@ export function SeatRow({ seat }: { seat: Seat }): ReactNode {
       <Row style={styles.row}>
         <Column fill>
           <SwitchRow
-            icon={Armchair}
             label={seat.label}
             description={t(seat.active ? 'seats.active' : 'seats.inactive')}
             value={toggleSeat.isPending ? Boolean(toggleSeat.variables.active) : seat.active}

@@ -26,7 +26,6 @@ function SeatList({ salon }: { salon: Salon }): ReactNode {
   return (
     <Screen
       title={t('seats.title')}
-      subtitle={salon.name}
       footer={
         <Button
           variant="filled"

@@ -21,18 +21,21 @@ const ja = {
     title: 'サロン',
     listed: '掲載中',
     unlisted: '掲載停止中',
-    editDescription: '写真・営業時間・料金・契約条項',
+    setup: 'サロンの設定',
+    records: '請求と記録',
+    editDescription: '写真・営業時間・料金など',
     seatCount: '予約できる席：{{count}}席',
   },
   listing: {
     label: '検索に掲載',
-    active: 'オフにすると、新しい応募の受付を一時停止できます。',
+    active: 'オフの間は新しい応募を停止',
     paused: '新しい応募を停止中です。契約中の美容師は引き続き予約できます。',
   },
   steps: {
     seats: { title: '次は、席を追加しましょう', body: '予約の受付には席が必要です。' },
     hours: { title: '営業時間を設定しましょう', body: 'すべての曜日が定休日になっています。' },
     photos: { title: '写真を追加しましょう', body: '店内の雰囲気が美容師に伝わります。' },
+    terms: { title: '契約条項を見直しましょう', body: 'サンプルのままです。' },
   },
   outsideHours: {
     message: '営業時間外の予約が{{count}}件あります。キャンセルしない限り、予約は有効です。',
@@ -76,7 +79,9 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Salon',
     listed: 'Listed',
     unlisted: 'Not listed',
-    editDescription: 'Photos, hours, price and terms',
+    setup: 'Set-up',
+    records: 'Billing and records',
+    editDescription: 'Photos, hours, price, terms',
     seatCount: '{{count}} seats open for booking',
     seatCount_one: '{{count}} seat open for booking',
   },
@@ -89,6 +94,7 @@ const en: EnglishTranslation<typeof ja> = {
     seats: { title: 'Next, add your seats', body: 'Hairdressers need a seat to book.' },
     hours: { title: 'Set your opening hours', body: 'Every day is marked as closed.' },
     photos: { title: 'Show your salon', body: 'Add photos for hairdressers to see.' },
+    terms: { title: 'Review your contract terms', body: 'They are still the sample text.' },
   },
   outsideHours: {
     message:
