@@ -176,3 +176,11 @@ test.describe('staff', () => {
     });
   }
 });
+
+test('a salon without applicants is led to its listing', async ({ salon, openAppAs }) => {
+  const page = await openAppAs(salon.staff, '/applicants');
+
+  await page.getByRole('button', { name: 'Check your listing' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Show in search' })).toBeVisible();
+});

@@ -83,6 +83,28 @@ test('an empty roster leads to Applicants without mounting the tabs again', asyn
   await expect(page.getByRole('tab', { name: 'Applicants', includeHidden: true })).toHaveCount(1);
 });
 
+test('a salon without revenue sees an explanation instead of charts', async ({
+  salon,
+  openAppAs,
+}) => {
+  const page = await openAppAs(salon.staff, '/salon/usage');
+
+  await expect(page.getByText('No revenue in this period')).toBeVisible();
+});
+
+test('the Salon tab leads to invoices even if the listing fails to load', async ({
+  salon,
+  openAppAs,
+}) => {
+  const page = await openAppAs(salon.staff, '/salon');
+  await page.route(`**/salons/${salon.id}`, (route) => route.abort());
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Invoices' }).click();
+
+  await expect(page).toHaveURL('/invoices');
+});
+
 test('the charts can be read as text', async ({ server, salon, openAppAs }) => {
   await enterBooking(salon, await createRenter(server, salon), '2026-12-10 10:00');
   const page = await openAppAs(salon.staff, '/salon/usage?month=2026-12');

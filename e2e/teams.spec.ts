@@ -37,6 +37,16 @@ test('an invited colleague answers a chat under their own name', async ({
   await expect(hairdresserPage.getByText('受付 見本')).toBeVisible();
 });
 
+test('an owner without colleagues is not told to hand over to one', async ({
+  salon,
+  openAppAs,
+}) => {
+  const page = await openAppAs(salon.staff, '/salon/team');
+
+  await expect(page.getByText(salon.staff.email)).toBeVisible();
+  await expect(page.getByText('hand over ownership')).toBeHidden();
+});
+
 test('a shared invitation states the code and its expiry', async ({ salon, openAppAs }) => {
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await openAppAs(salon.staff, '/salon/team', { permissions });

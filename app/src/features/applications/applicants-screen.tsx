@@ -1,4 +1,5 @@
 import type { ApplicationStage } from '@stylist/domain/applications/schema';
+import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -35,6 +36,10 @@ function ApplicantList({ selectedId, openItem }: ListDetailControls): ReactNode 
   const t = useApplicationsTranslation();
   const [stage, setStage] = useState<ApplicationStage>('pending');
   const query = useApplications(stage);
+  const listingAction = {
+    label: t('applicants.checkListing'),
+    onPress: () => router.navigate('/salon'),
+  };
   return (
     <Screen title={t('applicants.title')} isRoot layout="fixed">
       <PagedList
@@ -60,6 +65,7 @@ function ApplicantList({ selectedId, openItem }: ListDetailControls): ReactNode 
             icon={Users}
             title={t(`applicants.empty.${stage}.title`)}
             body={t(`applicants.empty.${stage}.body`)}
+            action={stage === 'pending' ? listingAction : undefined}
           />
         }
       />

@@ -51,6 +51,7 @@ const ja = {
     stageLabel: '応募の状況',
     stages: { pending: '選考中', contracted: '契約済み', closed: '終了' },
     experience: '経験{{count}}年',
+    checkListing: '掲載内容を確認',
     deletedName: '退会したユーザー',
     deletedNote: '応募者が退会したため、履歴書は削除されました。',
     empty: {
@@ -144,6 +145,7 @@ const en: EnglishTranslation<typeof ja> = {
     stages: { pending: 'In review', contracted: 'Contracted', closed: 'Closed' },
     experience: '{{count}} years’ experience',
     experience_one: '{{count}} year’s experience',
+    checkListing: 'Check your listing',
     deletedName: 'Deleted account',
     deletedNote: 'The applicant deleted their account, so the résumé has been erased.',
     empty: {

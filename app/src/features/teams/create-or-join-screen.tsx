@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { NextStepCard } from '../../ui/feedback/next-step-card';
 import { Card } from '../../ui/layout/card';
 import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { SalonIllustration } from '../../ui/salon-illustration';
 import { SettingsButton } from '../settings/settings-button';
 import { JoinSalonSheet } from './join-salon-sheet';
@@ -15,22 +16,24 @@ export function CreateOrJoinScreen(): ReactNode {
   const t = useTeamsTranslation();
   const [isJoining, setIsJoining] = useState(false);
   return (
-    <Screen title={t('createOrJoin')} isRoot actions={<SettingsButton />}>
+    <Screen title={t('welcome')} isRoot actions={<SettingsButton />}>
       <Card flush>
         <SalonIllustration height={132} />
       </Card>
-      <NextStepCard
-        icon={Store}
-        title={t('create.title')}
-        body={t('create.body')}
-        onPress={() => router.push('/salon/new')}
-      />
-      <NextStepCard
-        icon={Ticket}
-        title={t('join.title')}
-        body={t('join.body')}
-        onPress={() => setIsJoining(true)}
-      />
+      <Section title={t('createOrJoin')}>
+        <NextStepCard
+          icon={Store}
+          title={t('create.title')}
+          body={t('create.body')}
+          onPress={() => router.push('/salon/new')}
+        />
+        <NextStepCard
+          icon={Ticket}
+          title={t('join.title')}
+          body={t('join.body')}
+          onPress={() => setIsJoining(true)}
+        />
+      </Section>
       {isJoining && <JoinSalonSheet onClose={() => setIsJoining(false)} />}
     </Screen>
   );

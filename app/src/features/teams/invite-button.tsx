@@ -83,7 +83,7 @@ function InvitationSheet({
       }
     >
       <Column gap="xs" padding="lg" style={styles.codeBox}>
-        <Text variant="title" color="primary" align="center" selectable>
+        <Text variant="title" color="primary" align="center" maxFontSizeMultiplier={1.2} selectable>
           {code}
         </Text>
         <Text variant="support" color="primary" align="center">

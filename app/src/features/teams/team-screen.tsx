@@ -23,12 +23,11 @@ function SalonTeam({ salonName }: { salonName: string }): ReactNode {
   const t = useTeamsTranslation();
   const { isOwner } = useCurrentUser();
   const query = useTeam();
-  const headerProps = { title: t('title'), subtitle: salonName };
   return (
-    <QueryScreen {...headerProps} query={query}>
+    <QueryScreen title={t('title')} query={query}>
       {({ members, invitations }) => (
         <Screen
-          {...headerProps}
+          title={t('title')}
           onRefresh={query.refetch}
           footer={<InviteButton salonName={salonName} />}
         >
@@ -49,11 +48,12 @@ function SalonTeam({ salonName }: { salonName: string }): ReactNode {
               </CardList>
             </Section>
           )}
-          {isOwner ? (
+          {isOwner && members.length > 1 && (
             <Text variant="support" color="muted">
               {t('leave.ownerHint')}
             </Text>
-          ) : (
+          )}
+          {!isOwner && (
             <CardList>
               <LeaveSalonRow />
             </CardList>

@@ -5,6 +5,7 @@ const ja = {
   summary: { withName: 'メンバーと招待', withoutName: 'チャットの表示名が未設定です' },
   ownerOnly: 'スタッフを招待・削除できるのはオーナーのみです',
   membershipEnded: 'サロンへの所属が終了しました',
+  welcome: 'ようこそ',
   createOrJoin: 'サロンの登録・参加',
   create: {
     title: '新しくサロンを登録',
@@ -82,6 +83,7 @@ const en: EnglishTranslation<typeof ja> = {
   summary: { withName: 'Members and invitations', withoutName: 'Set the name that chat shows' },
   ownerOnly: 'Only the owner can invite or remove colleagues',
   membershipEnded: 'You no longer belong to the salon',
+  welcome: 'Welcome',
   createOrJoin: 'Create or join a salon',
   create: { title: 'Create a salon', body: 'For owners. List your seats and find hairdressers.' },
   join: {
@@ -95,7 +97,7 @@ const en: EnglishTranslation<typeof ja> = {
     label: 'Display name',
     title: 'Set your display name',
     hint: 'Hairdressers and colleagues see it in chat',
-    placeholder: 'For example: Mihon, front desk',
+    placeholder: 'For example: Mihon',
     missing: 'Not set',
     reason: 'Chat shows who wrote each message.',
   },

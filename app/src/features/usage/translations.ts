@@ -2,6 +2,10 @@ import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i
 
 const ja = {
   title: '売上と稼働',
+  empty: {
+    title: 'この期間の売上はありません',
+    body: '利用が終わった予約から、売上と席の稼働率を集計します。',
+  },
   revenue: {
     title: '月別の売上',
     description: '利用が終わった予約の合計（税込）。請求書の調整は含みません。',
@@ -19,6 +23,10 @@ const ja = {
 
 const en: EnglishTranslation<typeof ja> = {
   title: 'Revenue and seat use',
+  empty: {
+    title: 'No revenue in this period',
+    body: 'Revenue and seat use are charted from completed bookings.',
+  },
   revenue: {
     title: 'Revenue by month',
     description: 'Completed bookings, tax included, without invoice adjustments.',
