@@ -62,7 +62,7 @@ const en: EnglishTranslation<typeof ja> = {
     noteHint: 'Cleaning or repairs, for example. Hairdressers don’t see it.',
     submit: 'Block time',
     cancelAndSubmit: 'Cancel bookings and block',
-    overlapsBlock: 'Part of that time is already blocked.',
+    overlapsBlock: 'Part of that time is already blocked. Change the start or end.',
     created: 'Time blocked',
     state: 'Blocked',
     remove: 'Remove block',
