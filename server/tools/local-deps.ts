@@ -40,6 +40,7 @@ export function createLocalDeps(
       legalLinks: {
         termsUrl: 'https://example.com/terms',
         privacyUrl: 'https://example.com/privacy',
+        supportUrl: 'https://example.com/support',
       },
       stunUrls: [],
       turn: null,

@@ -1,7 +1,11 @@
 import { type } from 'arktype';
 
 /** A link is null if the operator has not configured it. */
-export const LegalLinks = type({ termsUrl: 'string | null', privacyUrl: 'string | null' });
+export const LegalLinks = type({
+  termsUrl: 'string | null',
+  privacyUrl: 'string | null',
+  supportUrl: 'string | null',
+});
 export type LegalLinks = typeof LegalLinks.infer;
 
 /** What deleting the account would do. Every count is 0 for staff whose salon continues. */

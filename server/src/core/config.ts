@@ -39,6 +39,7 @@ const Environment = type({
   'EXPO_ACCESS_TOKEN?': 'string',
   'TERMS_URL?': WebUrl,
   'PRIVACY_URL?': WebUrl,
+  'SUPPORT_URL?': WebUrl,
   // Not the private ranges: behind NAT, any client has such an address and could forge the header.
   TRUSTED_PROXIES: CommaSeparatedList.default('loopback'),
   STUN_URLS: CommaSeparatedList.default(''),
@@ -76,6 +77,7 @@ export function toConfig(environment: Environment, webDirectory: string | null):
     legalLinks: {
       termsUrl: environment.TERMS_URL ?? null,
       privacyUrl: environment.PRIVACY_URL ?? null,
+      supportUrl: environment.SUPPORT_URL ?? null,
     },
     stunUrls: environment.STUN_URLS,
     turn: turnUrls.length > 0 ? { urls: turnUrls, secret: turnSecret } : null,

@@ -98,6 +98,13 @@ describe('an email change', () => {
     expect(await listMailSubjects(server, user.email)).toEqual(['Your email address was changed']);
   });
 
+  test('names the contact page in the alert', async ({ server, user }) => {
+    await requireSuccess(user.post('/me/email/confirm', await receiveChangeCode(server, user)));
+    await server.runJobs();
+
+    expect(server.sentMails.at(-1)?.text).toContain('Contact: https://example.com/support');
+  });
+
   test('revokes a reset code sent to the old address', async ({ server, user }) => {
     const resetInput = await receiveResetCode(server, user.email);
     await requireSuccess(user.post('/me/email/confirm', await receiveChangeCode(server, user)));

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { isTransientError } from '../../core/api/errors';
+import { isRefusal, isTransientError } from '../../core/api/errors';
 import { ErrorNotice, Notice } from '../../ui/feedback/notice';
+import { SupportButton } from '../support/support-button';
 import { useAuthTranslation } from './translations';
 
 export function AuthErrorNotice({ error }: { error: unknown }): ReactNode {
   const t = useAuthTranslation();
-  return isTransientError(error) ? (
-    <Notice tone="danger" message={t('unreachable')} />
-  ) : (
-    <ErrorNotice error={error} />
+  if (isTransientError(error)) return <Notice tone="danger" message={t('unreachable')} />;
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {isRefusal(error, 'account_suspended') && <SupportButton />}
+    </>
   );
 }

@@ -12,6 +12,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { UnsavedChangesGuard } from '../../ui/forms/unsaved-changes-guard';
 import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../../ui/layout/screen-header';
+import { SupportButton } from '../support/support-button';
 import { PasswordField } from './credential-fields';
 import { EmailCodeField, ResendCodeButton, type SentCode } from './email-code';
 import { resetPassword, signIn } from './queries';
@@ -104,6 +105,7 @@ export function NewPasswordStep({
         />
       )}
       <ResendCodeButton onResend={() => onResend().then(() => form.setValue('code', ''))} />
+      {requiredFact && <SupportButton />}
       <UnsavedChangesGuard form={form} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Section } from '../../ui/layout/section';
 import { ExportDataRow } from '../account/export-data-row';
 import { LegalDocumentList } from '../auth/legal-links';
 import { useModerationTranslation } from '../moderation/translations';
+import { SupportButton } from '../support/support-button';
 import { useSettingsTranslation } from './translations';
 
 export function PrivacySection(): ReactNode {
@@ -28,6 +29,7 @@ export function PrivacySection(): ReactNode {
         <ExportDataRow />
       </CardList>
       <LegalDocumentList />
+      <SupportButton />
     </Section>
   );
 }

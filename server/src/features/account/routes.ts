@@ -10,7 +10,7 @@ export const accountRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     path: '/legal-links',
-    summary: 'Get the addresses of the terms of service and the privacy policy',
+    summary: 'Get the URLs of the terms of service, the privacy policy and the contact page',
     access: 'public',
     response: LegalLinks,
     handle: ({ deps }) => deps.config.legalLinks,

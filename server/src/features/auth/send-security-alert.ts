@@ -41,6 +41,8 @@ const ALERT_MAILS: Record<Language, Record<SecurityAlertKind, MailContent>> = {
   },
 };
 
+const CONTACT_LABELS: Record<Language, string> = { ja: 'お問い合わせ：', en: 'Contact:' };
+
 export const sendSecurityAlertJob: Job<{ alertId: string }> = {
   name: 'send_security_alert',
   maxAttempts: MAIL_MAX_ATTEMPTS,
@@ -52,7 +54,10 @@ export const sendSecurityAlertJob: Job<{ alertId: string }> = {
       .where('securityAlerts.id', '=', alertId)
       .executeTakeFirst();
     if (!alert) return;
-    await sendMail(deps, alert, ALERT_MAILS[alert.language][alert.kind]);
+    const { subject, paragraphs } = ALERT_MAILS[alert.language][alert.kind];
+    const { supportUrl } = deps.config.legalLinks;
+    const contactParagraphs = supportUrl ? [`${CONTACT_LABELS[alert.language]} ${supportUrl}`] : [];
+    await sendMail(deps, alert, { subject, paragraphs: [...paragraphs, ...contactParagraphs] });
     await deps.db.deleteFrom('securityAlerts').where('id', '=', alertId).execute();
   },
 };
