@@ -43,6 +43,9 @@ test('two browsers hold a conversation', async ({ chat, openAppAs }) => {
   await expect(getComposer(staffPage)).toHaveValue('');
 });
 
+test.describe('with an intercepted socket', () => {
+test.use({ requiresNewPages: true });
+
 test('a message whose acknowledgement is lost has one bubble', async ({ chat, openAppAs }) => {
   const page = await openAppAs(chat.hairdresser, chat.path);
   const socket = await interceptSocket(page);
@@ -56,6 +59,7 @@ test('a message whose acknowledgement is lost has one bubble', async ({ chat, op
 
   await expect(page.getByText('sent', { exact: true })).toHaveCount(2);
   await expectBubbles(page, ['Hello', 'Once']);
+});
 });
 
 test('a failed message can be retried after a restart', async ({ server, chat, openAppAs }) => {

@@ -9,6 +9,7 @@ import {
 } from '@stylist/server/test/support/builders';
 import { SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
 import { expectContractPdf, submitSignature } from './support/contract-screens';
+import { submitSignIn } from './support/fixtures';
 import { test } from './support/party-fixtures';
 
 const SIGNED_NOTICE = 'This contract is signed';
@@ -130,7 +131,7 @@ test.describe('PDF', () => {
     server,
     hairdresser,
     salon,
-    openAppAs,
+    openApp,
   }) => {
     await createSignedContract(hairdresser, salon);
     const findLink = () =>
@@ -138,8 +139,11 @@ test.describe('PDF', () => {
         .find(({ to, subject }) => to === hairdresser.email && subject.includes(salon.name))
         ?.text.match(/http\S+/)?.[0];
     await expect.poll(findLink).toBeDefined();
+    const page = await openApp(findLink());
 
-    await expectContractPdf(await openAppAs(hairdresser, findLink()));
+    await submitSignIn(page, hairdresser.email);
+
+    await expectContractPdf(page);
   });
 
   test('another hairdresser cannot open it', async ({ server, hairdresser, salon, openAppAs }) => {

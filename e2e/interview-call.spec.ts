@@ -32,7 +32,7 @@ test('video flows again after a reload', async ({ call: { hairdresserPage, staff
   await expectVideoFlow(hairdresserPage, staffPage);
 });
 
-test('a call outlasts a server restart, and delivers a mute made during it', async ({
+test('a call continues through a server restart, and delivers a mute made during it', async ({
   server,
   call: { hairdresserPage, staffPage },
 }) => {
@@ -45,9 +45,9 @@ test('a call outlasts a server restart, and delivers a mute made during it', asy
 });
 
 test.describe('on a failing network', () => {
-  test.use({ hasPageClock: true });
+  test.use({ hasPageClock: true, requiresNewPages: true });
 
-  test('a connection that dies shows “Reconnecting…” and is rebuilt', async ({
+  test('a connection that fails shows “Reconnecting…” and is rebuilt', async ({
     call: { hairdresserPage, staffPage },
   }) => {
     const isStaffOfferer = await staffPage.evaluate(

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { devices, expect, type Page } from '@playwright/test';
 import { PASSWORD, SAMPLE_PROFILE } from '@stylist/server/test/support/sample-inputs';
 import { confirmWithPassword, getSignInStatus, waitForMailedCode } from './support/account-screens';
-import { submitSignIn } from './support/fixtures';
+import { downloadFile } from './support/download';
+import { interceptOpenedUrls } from './support/external-apps';
 import { test } from './support/party-fixtures';
 
 async function submitEmailCode(page: Page, code: string) {
@@ -10,8 +10,8 @@ async function submitEmailCode(page: Page, code: string) {
   await page.getByRole('dialog').getByRole('button', { name: 'Confirm' }).click();
 }
 
-test('the language can be changed before sign-in', async ({ page }) => {
-  await page.goto('/');
+test('the language can be changed before sign-in', async ({ openApp }) => {
+  const page = await openApp();
 
   await page.getByRole('button', { name: '日本語' }).click();
 
@@ -19,16 +19,13 @@ test('the language can be changed before sign-in', async ({ page }) => {
 });
 
 for (const path of ['/sign-up', '/settings']) {
-  test(`${path} links to the terms of service`, async ({ page, server, hairdresser }) => {
-    const termsUrl = `${server.origin}/healthz`;
-    server.deps.config.legalLinks = { termsUrl, privacyUrl: null };
-    await page.goto(path);
-    if (path === '/settings') await submitSignIn(page, hairdresser.email);
-    const popup = page.context().waitForEvent('page');
+  test(`${path} links to the terms of service`, async ({ server, hairdresser, openApp, openAppAs }) => {
+    const page = await (path === '/settings' ? openAppAs(hairdresser, path) : openApp(path));
+    const listOpenedUrls = await interceptOpenedUrls(page);
 
     await page.getByRole('button', { name: 'Terms of service' }).click();
 
-    await expect(await popup).toHaveURL(termsUrl);
+    await expect.poll(listOpenedUrls).toEqual([server.deps.config.legalLinks.termsUrl]);
   });
 }
 
@@ -111,10 +108,8 @@ test('all other sessions can be ended at once', async ({ hairdresser, openAppAs 
 
 test('the downloaded data contains the résumé', async ({ hairdresser, openAppAs }) => {
   const page = await openAppAs(hairdresser, '/settings');
-  const download = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'Download my data' }).click();
+  const { content } = await downloadFile(page, /^Download my data/);
 
-  const data = JSON.parse(await readFile(await (await download).path(), 'utf8'));
-  expect(data.profile.name).toBe(SAMPLE_PROFILE.name);
+  expect(JSON.parse(content.toString()).profile.name).toBe(SAMPLE_PROFILE.name);
 });

@@ -5,10 +5,10 @@ import { test } from '../support/fixtures';
 
 test('a new hairdresser lands in an empty editor, and Search shows no applications', async ({
   server,
-  page,
+  openApp,
 }) => {
   const salon = await createSalon(server);
-  await page.goto('/');
+  const page = await openApp();
   await page.getByRole('button', { name: 'Create an account' }).click();
   await page.getByRole('radio', { name: 'Hairdresser' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill('mihon@example.com');
@@ -16,6 +16,7 @@ test('a new hairdresser lands in an empty editor, and Search shows no applicatio
 
   await page.getByRole('button', { name: 'Sign up' }).click();
 
+  await expect(page).toHaveURL('/profile');
   await expect(page.getByLabel('Name', { exact: true })).toBeEmpty();
   await expect(page.getByLabel('Beautician licence number')).toBeEmpty();
   await page.getByRole('tab', { name: 'Search' }).click();

@@ -1,5 +1,6 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
-import { submitSignIn } from '../support/fixtures';
+import { test, type Locator, type Page } from '@playwright/test';
+import { storeSession } from '../support/fixtures';
+import { EMPTY_PAGE_PATH } from '../support/page-pool';
 import type { CatalogueEntry, CatalogueSection } from './entry';
 import type { Scenario } from './scenario';
 import {
@@ -24,12 +25,10 @@ export async function visitSection(
   visitor: Visitor,
 ) {
   await page.context().grantPermissions(['camera', 'microphone']);
-  await page.addInitScript(countPendingRequests);
-  if (section.user) {
-    await page.goto('/sign-in');
-    await submitSignIn(page, scenario.users[section.user].email);
-    await expect(page).not.toHaveURL(/sign-in/);
-  }
+  const initScript = await page.addInitScript(countPendingRequests);
+  await page.goto(EMPTY_PAGE_PATH);
+  await page.evaluate(() => localStorage.clear());
+  if (section.user) await storeSession(page, scenario.users[section.user].email);
 
   for (const entry of section.entries) {
     const entryName = `${section.name}-${entry.name}`;
@@ -48,4 +47,5 @@ export async function visitSection(
       }
     });
   }
+  await initScript.dispose();
 }

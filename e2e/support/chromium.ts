@@ -39,8 +39,11 @@ export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
     args: [
-      '--use-fake-device-for-media-stream',
+      '--use-fake-device-for-media-stream=fps=10',
       '--allow-loopback-in-peer-connection',
+      // A page is too short-lived for optimizing compilers to save CPU time. Bytecode is kept for
+      // the next start of the app.
+      '--js-flags=--max-opt=1 --no-flush-bytecode --min-semi-space-size=32',
       `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };

@@ -4,7 +4,7 @@ import { test as partyTest } from './party-fixtures';
 import { expectVideoFlow, recordWebRtcObjects } from './webrtc';
 
 interface Fixtures {
-  /** Installs `page.clock`. It runs in real time, and a test can also advance it. */
+  /** Installs `page.clock`, which runs in real time and can be advanced. Needs `requiresNewPages`. */
   hasPageClock: boolean;
   /** Starts 5 minutes after the server's time. */
   interview: { id: string; applicationId: string };
@@ -26,6 +26,7 @@ export const test = partyTest.extend<Fixtures>({
   async openApplicationAs({ openAppAs, interview, hasPageClock }, use, testInfo) {
     // Two browsers encode and decode video in software.
     testInfo.slow();
+    const initScripts = [];
     await use(async (user, options = {}) => {
       const page = await openAppAs(user, `/applications/${interview.applicationId}`, {
         permissions: ['camera', 'microphone'],
@@ -33,9 +34,10 @@ export const test = partyTest.extend<Fixtures>({
       });
       if (hasPageClock) await page.clock.install();
       await page.evaluate(recordWebRtcObjects);
-      await page.addInitScript(recordWebRtcObjects);
+      initScripts.push(await page.addInitScript(recordWebRtcObjects));
       return page;
     });
+    for (const initScript of initScripts) await initScript.dispose();
   },
 
   async call({ openApplicationAs, hairdresser, salon }, use) {
