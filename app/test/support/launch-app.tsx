@@ -1,8 +1,9 @@
+import { readdirSync } from 'node:fs';
+import { jest } from '@jest/globals';
 import type { TestUser } from '@stylist/server/test/support/builders';
 import { PASSWORD } from '@stylist/server/test/support/sample-inputs';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot, usePathname } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { useEffect, type PropsWithChildren } from 'react';
 import { createServices } from '../../src/adapters/create-services';
 import { readData } from '../../src/core/api/create-api';
@@ -10,8 +11,19 @@ import { initializeI18n } from '../../src/core/i18n/language';
 import { createRuntime, RuntimeContext } from '../../src/core/runtime';
 import type { TestServer } from './test-server';
 
-/** The real files of src/app, in the form that Metro's `require.context` returns. */
-export const routeModules = getMockContext(`${__dirname}/../../src/app`);
+const ROUTE_DIRECTORY = `${__dirname}/../../src/app`;
+const ROUTE_FILES = readdirSync(ROUTE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  .filter((file) => /\.tsx?$/.test(file))
+  .map((file) => `./${file.replaceAll('\\', '/')}`);
+
+/**
+ * The real files of src/app, in the form that Metro's `require.context` returns. expo-router's
+ * `getMockContext` is not used because its module loads all of Reanimated.
+ */
+export const routeModules = Object.assign(
+  (file: string) => jest.requireActual(`${ROUTE_DIRECTORY}/${file}`),
+  { keys: () => ROUTE_FILES },
+);
 
 let currentPath: string;
 

@@ -2,11 +2,9 @@ import { expect, test } from '@jest/globals';
 import { enterBooking, saveBillingDetails } from '@stylist/server/test/support/billing-builders';
 import { createRenter, createSalon } from '@stylist/server/test/support/builders';
 import { screen } from '@testing-library/react-native';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { fillField, pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { fillField, pressButton } from '../support/user-actions';
 
 test('issuing one month keeps the adjustments of another month', async () => {
   const salon = await createSalon(server);

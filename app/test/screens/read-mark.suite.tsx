@@ -2,11 +2,9 @@ import { expect, jest, test } from '@jest/globals';
 import { createRenter, createSalon } from '@stylist/server/test/support/builders';
 import { sendMessages } from '@stylist/server/test/support/chat';
 import { waitFor } from '@testing-library/react-native';
-import { ExpoFetchModule } from './native-mocks/fetch';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-
-const server = setUpTestServer();
+import { ExpoFetchModule } from '../native-mocks/fetch';
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
 
 function failNextReadMark() {
   const { prototype } = ExpoFetchModule.NativeRequest;

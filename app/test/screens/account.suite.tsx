@@ -9,12 +9,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { secureItems } from './native-mocks/secure-store';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { fillField, findHeading, pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { secureItems } from '../native-mocks/secure-store';
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { fillField, findHeading, pressButton } from '../support/user-actions';
 
 test('the personal data reaches the share sheet as UTF-8', async () => {
   await launchAppAs(server, await createHairdresser(server), '/settings');

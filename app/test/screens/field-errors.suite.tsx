@@ -1,11 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { launchApp } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { launchApp } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { pressButton } from '../support/user-actions';
 
 test('a screen reader announces only the first invalid field of a submission', async () => {
   const { announceForAccessibility } = AccessibilityInfo;

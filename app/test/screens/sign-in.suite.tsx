@@ -5,14 +5,12 @@ import { PASSWORD } from '@stylist/server/test/support/sample-inputs';
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { AccessibilityInfo } from 'react-native';
-import { getTemporaryFileUri, writeTemporaryFile } from '../src/adapters/temporary-files';
-import { mmkvFiles } from './native-mocks/mmkv';
-import { secureItems } from './native-mocks/secure-store';
-import { launchApp, launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { fillField, findHeading, pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { getTemporaryFileUri, writeTemporaryFile } from '../../src/adapters/temporary-files';
+import { mmkvFiles } from '../native-mocks/mmkv';
+import { secureItems } from '../native-mocks/secure-store';
+import { launchApp, launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { fillField, findHeading, pressButton } from '../support/user-actions';
 
 async function submitSignIn(password: string) {
   const user = await signUpUser(server, 'hairdresser');

@@ -2,12 +2,12 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { createChatPair, sendMessages } from '@stylist/server/test/support/chat';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { notificationSystem } from './native-mocks/notifications';
-import { getCurrentPath, launchAppAs } from './support/launch-app';
-import { setUpTestServer, waitForNetworkIdle } from './support/test-server';
-import { fillField, findHeading, pressButton } from './support/user-actions';
+import { notificationSystem } from '../native-mocks/notifications';
+import { getCurrentPath, launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { waitForNetworkIdle } from '../support/test-server';
+import { fillField, findHeading, pressButton } from '../support/user-actions';
 
-const server = setUpTestServer();
 let staff;
 let pushData;
 

@@ -11,12 +11,13 @@ import { TODAY, toJst } from '@stylist/server/test/support/test-clock';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import Pdf from 'react-native-pdf';
-import { launchApp } from './support/launch-app';
-import { mockPickedPhoto } from './support/photo-library';
-import { layOutSeatGrid, pressCell } from './support/seat-grid';
-import { setUpTestServer } from './support/test-server';
-import { fillField, pressButton, pressControl } from './support/user-actions';
+import { launchApp } from '../support/launch-app';
+import { mockPickedPhoto } from '../support/photo-library';
+import { layOutSeatGrid, pressCell } from '../support/seat-grid';
+import { setUpTestServer } from '../support/test-server';
+import { fillField, pressButton, pressControl } from '../support/user-actions';
 
+// The search must list only this test's salon.
 const server = setUpTestServer();
 
 async function signUp() {
@@ -27,7 +28,7 @@ async function signUp() {
 }
 
 async function writeResume() {
-  mockPickedPhoto({ content: readFileSync(`${__dirname}/../assets/icon.png`) });
+  mockPickedPhoto({ content: readFileSync(`${__dirname}/../../assets/icon.png`) });
   await pressButton('Add a photo');
   await screen.findByText('Change photo');
   await fillField('Name', SAMPLE_PROFILE.name);

@@ -2,11 +2,9 @@ import { expect, test } from '@jest/globals';
 import { createHairdresser } from '@stylist/server/test/support/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { fillField, findHeading, pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { fillField, findHeading, pressButton } from '../support/user-actions';
 
 /** Android sends the button to an open modal's window, and otherwise to the activity. */
 function pressBackButton() {

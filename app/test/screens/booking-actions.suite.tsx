@@ -4,11 +4,9 @@ import { createBooking, createRenter, createSalon } from '@stylist/server/test/s
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { pressButton } from '../support/user-actions';
 
 async function openBooking() {
   const salon = await createSalon(server, { phone: '03-0000-0000' });

@@ -5,15 +5,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 import { RTCView } from 'react-native-webrtc';
-import { device } from './native-mocks/webrtc';
-import { launchAppAs } from './support/launch-app';
-import { setUpTestServer } from './support/test-server';
-import { pressButton } from './support/user-actions';
-import { setUpVideoDevice } from './support/video-device';
+import { device } from '../native-mocks/webrtc';
+import { launchAppAs } from '../support/launch-app';
+import { server } from '../support/shared-server';
+import { pressButton } from '../support/user-actions';
+import { setUpVideoDevice } from '../support/video-device';
 
-jest.mock('expo-keep-awake');
-
-const server = setUpTestServer();
 setUpVideoDevice();
 let openRoom: () => Promise<void>;
 
@@ -39,8 +36,6 @@ test('the local stream is shown mirrored, above the remote surface', async () =>
 });
 
 test('the room keeps the screen awake', async () => {
-  jest.mocked(useKeepAwake).mockClear();
-
   await joinRoom();
 
   expect(useKeepAwake).toHaveBeenCalled();

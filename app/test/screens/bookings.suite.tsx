@@ -2,12 +2,10 @@ import { expect, test } from '@jest/globals';
 import { createBooking, createRenter, createSalon } from '@stylist/server/test/support/builders';
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { screen } from '@testing-library/react-native';
-import { launchAppAs } from './support/launch-app';
-import { layOutSeatGrid, pressCell } from './support/seat-grid';
-import { setUpTestServer } from './support/test-server';
-import { fillField, pressButton } from './support/user-actions';
-
-const server = setUpTestServer();
+import { launchAppAs } from '../support/launch-app';
+import { layOutSeatGrid, pressCell } from '../support/seat-grid';
+import { server } from '../support/shared-server';
+import { fillField, pressButton } from '../support/user-actions';
 
 async function createBookedSalon() {
   const salon = await createSalon(server);
