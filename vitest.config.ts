@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const PUSH_TEST = 'server/test/notifications/push.test.ts';
@@ -13,10 +14,12 @@ const DATABASE_TEST_OPTIONS = {
 
 export default defineConfig({
   test: {
+    // The default leaves one core unused, which is half of a two-core machine.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], isolate: false } },
       // App modules without React Native imports. Jest runs the `.test.tsx` files.
-      { test: { name: 'app', include: ['app/src/**/*.test.ts'] } },
+      { test: { name: 'app', include: ['app/src/**/*.test.ts'], isolate: false } },
       {
         test: {
           ...DATABASE_TEST_OPTIONS,
