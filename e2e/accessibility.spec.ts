@@ -1,48 +1,71 @@
 import { readdirSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { MINUTE_MS } from '@stylist/domain/time/jst';
 import { requireSuccess } from '@stylist/server/test/support/api-client';
 import { PASSWORD, SAMPLE_CONTRACT_DETAILS } from '@stylist/server/test/support/sample-inputs';
 import { TODAY, toJst } from '@stylist/server/test/support/test-clock';
-import { CATALOGUE } from './catalogue/catalogue';
+import type { TestServer } from '@stylist/server/test/support/test-server';
+import { CATALOGUE, SECTION_GROUPS } from './catalogue/catalogue';
+import type { CatalogueSection } from './catalogue/entry';
 import { createScenario } from './catalogue/scenario';
 import { visitSection } from './catalogue/visit-section';
+import { listColorViolations, listViolations } from './support/axe';
+import { test } from './support/interview-fixtures';
 import { activateByKeyboard, tabTo, typeByKeyboard } from './support/keyboard';
-import { test } from './support/party-fixtures';
 import { getCell, getConfirmButton } from './support/seat-grid';
+import { DESKTOP } from './support/viewports';
 
-const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** The routes that have the side rail or a detail pane in the wide layout. */
+const WIDE_LAYOUT_ROUTE =
+  /^\/(search|bookings|applications|chat|profile|schedule|applicants|salon|statements|invoices)(\?|$)/;
 
-async function listViolations(page: Page) {
-  // The default mode opens a blank page for every analysis, only to support cross-origin frames.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_22_AA_TAGS)
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
-  );
+/** Leaves the page in the other color scheme, because each switch renders the whole screen again. */
+async function expectNoViolations(page: Page, stateName: string) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [scheme, otherScheme] = isDark ? ['dark', 'light'] : ['light', 'dark'];
+  expect.soft(await listViolations(page), `${stateName}, ${scheme}`).toEqual([]);
+  await page.emulateMedia({ colorScheme: otherScheme });
+  expect.soft(await listColorViolations(page), `${stateName}, ${otherScheme}`).toEqual([]);
 }
 
-for (const section of CATALOGUE) {
-  test(`the ${section.name} screens meet WCAG 2.2 AA in light and dark`, async ({
-    page,
-    server,
-  }) => {
-    test.setTimeout(10 * 60_000);
-    await visitSection(page, section, await createScenario(server), {
-      async onState(stateName) {
-        for (const colorScheme of ['light', 'dark'] as const) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(() => new Promise(requestAnimationFrame));
-          expect.soft(await listViolations(page), `${stateName}, ${colorScheme}`).toEqual([]);
-        }
-      },
+async function checkSections(page: Page, server: TestServer, sections: CatalogueSection[]) {
+  test.setTimeout(10 * MINUTE_MS);
+  const scenario = await createScenario(server);
+  for (const section of sections) {
+    await visitSection(page, section, scenario, {
+      onState: (stateName) => expectNoViolations(page, stateName),
       onSheetClose: (opener) => expect.soft(opener).toBeFocused(),
     });
-  });
+  }
 }
+
+test.describe('WCAG 2.2 AA in light and dark', () => {
+  for (const [groupName, sections] of Object.entries(SECTION_GROUPS)) {
+    test(`the ${groupName} screens`, async ({ server, openPage }) => {
+      await checkSections(await openPage(), server, sections);
+    });
+  }
+
+  test('the wide layout, in Japanese', async ({ server, openPage }) => {
+    const page = await openPage({ locale: 'ja-JP', viewport: DESKTOP });
+    const sections = [...SECTION_GROUPS.hairdresser, ...SECTION_GROUPS.salon].map((section) => ({
+      ...section,
+      entries: section.entries.filter(({ route }) => WIDE_LAYOUT_ROUTE.test(route)),
+    }));
+
+    await checkSections(page, server, sections);
+  });
+
+  test('a video call', async ({ call: { hairdresserPage, staffPage } }) => {
+    await expectNoViolations(hairdresserPage, 'call');
+
+    await hairdresserPage.getByRole('button', { name: 'Mute' }).click();
+    await hairdresserPage.getByRole('button', { name: 'Stop video' }).click();
+    await expect(staffPage.getByText('Their camera is off')).toBeVisible();
+
+    await expectNoViolations(staffPage, 'call-muted');
+  });
+});
 
 test('the catalogue has every route', () => {
   const routeFiles = readdirSync(new URL('../app/src/app', import.meta.url), {
@@ -62,17 +85,17 @@ test('the catalogue has every route', () => {
 });
 
 test('a hairdresser signs in, applies, signs and books by keyboard alone', async ({
-  page,
   server,
   hairdresser,
   salon,
+  openApp,
 }) => {
   server.clock.setTime(toJst(`${TODAY} 09:05`));
+  const page = await openApp();
   const details = SAMPLE_CONTRACT_DETAILS;
   const getButton = (name: string | RegExp) => page.getByRole('button', { name });
   const getField = (name: string) => page.getByRole('textbox', { name });
   const sheet = page.getByRole('dialog');
-  await page.goto('/');
 
   await test.step('sign in', async () => {
     await typeByKeyboard(getField('Email'), hairdresser.email);

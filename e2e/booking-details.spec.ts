@@ -2,7 +2,12 @@ import { expect } from '@playwright/test';
 import { createBooking } from '@stylist/server/test/support/builders';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
 import { countTaps, tapButton } from './support/count-taps';
-import { CLIPBOARD_ACCESS, interceptOpenedUrls, readClipboard } from './support/external-apps';
+import {
+  CLIPBOARD_ACCESS,
+  interceptOpenedUrls,
+  readClipboard,
+  removeWebShareApi,
+} from './support/external-apps';
 import { restartOffline } from './support/offline';
 import { test as baseTest } from './support/rental-fixture';
 
@@ -59,8 +64,7 @@ test('one tap shares the time and place, without the price or the memo', async (
 }) => {
   await renter.put(`${bookingPath}/memo`, { memo: '見本様 カラー' });
   const page = await openAppAs(renter, bookingPath, CLIPBOARD_ACCESS);
-  // Chromium has the Web Share API on some operating systems only.
-  await page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+  await removeWebShareApi(page);
 
   expect(await countTaps(page, () => tapButton(page, 'Share time and place'))).toBe(1);
 

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createBooking, createRenter, createSalon } from '@stylist/server/test/support/builders';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/fixtures';
+import { DESKTOP } from './support/viewports';
 
 test('upcoming bookings start with the one in progress and continue by week', async ({
   server,
@@ -31,7 +32,7 @@ test('a booking cancelled before the cutoff moves to the past bookings', async (
   const salon = await createSalon(server);
   const renter = await createRenter(server, salon);
   await createBooking(renter, salon.seatId, `${TOMORROW} 15:00`);
-  const page = await openAppAs(renter, '/bookings', { viewport: { width: 1280, height: 800 } });
+  const page = await openAppAs(renter, '/bookings', { viewport: DESKTOP });
 
   await page.getByRole('button', { name: '15:00–16:00' }).click();
   await page.getByRole('button', { name: 'Cancel', exact: true }).click();

@@ -8,6 +8,7 @@ import {
   sendText,
   test,
 } from './support/chat-fixture';
+import { DESKTOP } from './support/viewports';
 
 function setVisibility(page: Page, state: 'hidden' | 'visible') {
   return page.evaluate((value) => {
@@ -25,9 +26,7 @@ async function scrollUpTo(page: Page, text: string) {
 }
 
 test('two browsers hold a conversation', async ({ chat, openAppAs }) => {
-  const staffPage = await openAppAs(chat.staff, '/chat', {
-    viewport: { width: 1280, height: 800 },
-  });
+  const staffPage = await openAppAs(chat.staff, '/chat', { viewport: DESKTOP });
   const page = await openAppAs(chat.hairdresser, `/salons/${chat.salon.id}`);
   await page.getByRole('button', { name: 'Chat' }).click();
 
@@ -44,22 +43,22 @@ test('two browsers hold a conversation', async ({ chat, openAppAs }) => {
 });
 
 test.describe('with an intercepted socket', () => {
-test.use({ requiresNewPages: true });
+  test.use({ requiresNewPages: true });
 
-test('a message whose acknowledgement is lost has one bubble', async ({ chat, openAppAs }) => {
-  const page = await openAppAs(chat.hairdresser, chat.path);
-  const socket = await interceptSocket(page);
-  await page.waitForLoadState('networkidle');
-  socket.discardServerFrames();
-  await sendText(page, 'Once');
-  await expect(page.getByText('sending…')).toBeVisible();
-  await expect.poll(async () => (await chat.staff.get(chat.path)).body.lastSequence).toBe(2);
+  test('a message whose acknowledgement is lost has one bubble', async ({ chat, openAppAs }) => {
+    const page = await openAppAs(chat.hairdresser, chat.path);
+    const socket = await interceptSocket(page);
+    await page.waitForLoadState('networkidle');
+    socket.discardServerFrames();
+    await sendText(page, 'Once');
+    await expect(page.getByText('sending…')).toBeVisible();
+    await expect.poll(async () => (await chat.staff.get(chat.path)).body.lastSequence).toBe(2);
 
-  await socket.close();
+    await socket.close();
 
-  await expect(page.getByText('sent', { exact: true })).toHaveCount(2);
-  await expectBubbles(page, ['Hello', 'Once']);
-});
+    await expect(page.getByText('sent', { exact: true })).toHaveCount(2);
+    await expectBubbles(page, ['Hello', 'Once']);
+  });
 });
 
 test('a failed message can be retried after a restart', async ({ server, chat, openAppAs }) => {

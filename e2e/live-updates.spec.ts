@@ -8,12 +8,12 @@ test('the picker says "That time was just taken" before confirming', async ({
   server,
   openPicker,
 }) => {
-  const { page, salon } = await openPicker();
-  await getCell(page, 'A', '10:00').click();
+  const { page, salon } = await openPicker({ params: { start: '10:00', slots: '5' } });
+  await expect(getConfirmButton(page)).toBeEnabled();
 
-  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 10:00`);
+  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 11:00`);
 
-  await expect(page.getByText('That time was just taken')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('That time was just taken');
   await expect(getConfirmButton(page)).toBeDisabled();
 });
 

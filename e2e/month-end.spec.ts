@@ -28,7 +28,7 @@ test('a month is invoiced, paid and corrected', async ({ server, salon, openAppA
   const staffPage = await openAppAs(salon.staff, '/salon');
   const renterPage = await openAppAs(renter, '/bookings');
 
-  await test.step('the stylist reads the statement', async () => {
+  await test.step('the hairdresser reads the statement', async () => {
     await renterPage.getByRole('button', { name: 'Statements' }).click();
     await renterPage.getByRole('button', { name: 'Previous month' }).click();
     await expect(renterPage.getByRole('button', { name: salon.name })).toContainText('¥6,000');
@@ -45,7 +45,7 @@ test('a month is invoiced, paid and corrected', async ({ server, salon, openAppA
     await expect(staffPage.getByRole('button', { name: /No\.\d+.*Unpaid/ })).toHaveCount(2);
   });
 
-  await test.step('the stylist opens the PDF', async () => {
+  await test.step('the hairdresser opens the PDF', async () => {
     await renterPage.getByRole('button', { name: 'Invoices Unpaid' }).click();
     await renterPage.getByRole('button', { name: 'No.000001' }).click();
     await expect(renterPage.getByText('みずほ銀行 渋谷支店 Ordinary 1234567')).toBeVisible();
@@ -73,7 +73,7 @@ test('a month is invoiced, paid and corrected', async ({ server, salon, openAppA
     await expect(getVisibleText(staffPage, 'No.000003')).toBeVisible();
   });
 
-  await test.step('the stylist is led from the old invoice to the new one', async () => {
+  await test.step('the hairdresser opens the new invoice from the old one', async () => {
     await renterPage.getByRole('button', { name: 'View the new invoice' }).click();
     await expect(renterPage.getByText('The salon refunds the difference of ¥2,000')).toBeVisible();
   });

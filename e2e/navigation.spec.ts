@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { API_PREFIX } from '@stylist/domain/api';
-import { CATALOGUE } from './catalogue/catalogue';
+import { CATALOGUE, SECTION_GROUPS } from './catalogue/catalogue';
 import type { CatalogueEntry } from './catalogue/entry';
 import { createScenario } from './catalogue/scenario';
 import { getEntryPath } from './catalogue/screen-driver';
@@ -22,38 +22,42 @@ function isFirstOfItsRoute(entry: CatalogueEntry) {
   );
 }
 
-for (const section of CATALOGUE) {
-  const entries = section.entries
-    .filter(isFirstOfItsRoute)
-    .map((entry) => ({ ...entry, states: {} }));
-  if (entries.length === 0) continue;
+/** `page` has loaded `path` as a deep link. */
+async function expectReloadAndBack(page: Page, path: string) {
+  const [pathname] = path.split('?');
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  await expect(page).toHaveTitle(/. \| Stylist Booking$/);
+  const title = await readScreenTitle(page);
+  const hasBackButton = await backButton.isVisible();
 
-  test(`deep links, reload and back work on the ${section.name} routes`, async ({
-    page,
+  await page.reload();
+
+  await expect.poll(() => readScreenTitle(page)).toBe(title);
+  await expect(page).toHaveURL((url) => decodeURIComponent(url.pathname) === pathname);
+  if (!hasBackButton) return;
+
+  await backButton.click();
+
+  await expect(page).toHaveURL(HOME_URL);
+}
+
+for (const [groupName, sections] of Object.entries(SECTION_GROUPS)) {
+  test(`deep links, reload and back work on the ${groupName} routes`, async ({
     server,
+    openPage,
   }) => {
     test.slow();
     const scenario = await createScenario(server);
-    const backButton = page.getByRole('button', { name: 'Back', exact: true });
+    const page = await openPage();
 
-    await visitSection(page, { ...section, entries }, scenario, {
-      async onState(_name, entry) {
-        const [pathname] = getEntryPath(entry, scenario).split('?');
-        await expect(page).toHaveTitle(/. \| Stylist Booking$/);
-        const title = await readScreenTitle(page);
-        const hasBackButton = await backButton.isVisible();
-
-        await page.reload();
-
-        await expect.poll(() => readScreenTitle(page)).toBe(title);
-        await expect(page).toHaveURL((url) => decodeURIComponent(url.pathname) === pathname);
-        if (!hasBackButton) return;
-
-        await backButton.click();
-
-        await expect(page).toHaveURL(HOME_URL);
-      },
-    });
+    for (const section of sections) {
+      const entries = section.entries
+        .filter(isFirstOfItsRoute)
+        .map((entry) => ({ ...entry, states: {} }));
+      await visitSection(page, { ...section, entries }, scenario, {
+        onState: (_name, entry) => expectReloadAndBack(page, getEntryPath(entry, scenario)),
+      });
+    }
   });
 }
 

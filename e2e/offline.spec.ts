@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import {
   createBooking,
+  createColleague,
   createRenter,
   createSalon,
-  signUpUser,
 } from '@stylist/server/test/support/builders';
 import {
   SAMPLE_CONTRACT_DETAILS,
@@ -22,60 +22,63 @@ const test = baseTest.extend({
     await use({ salon, renter, booking });
   },
 });
-test.use({ serviceWorkers: 'allow' });
 
 async function confirmSignOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
-test('a booking that was never opened is readable, but cannot be cancelled', async ({
-  rental,
-  openAppAs,
-}) => {
-  const page = await openAppAs(rental.renter);
+test.describe('after a restart without a network', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await restartOffline(page, `/bookings/${rental.booking.id}`, rental.booking.id);
+  test('a booking that was never opened is readable, but cannot be cancelled', async ({
+    rental,
+    openAppAs,
+  }) => {
+    const page = await openAppAs(rental.renter);
 
-  await expect(page.getByText('10:00–11:00')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Cancel/ })).toBeDisabled();
-});
+    await restartOffline(page, `/bookings/${rental.booking.id}`, rental.booking.id);
 
-test('the profile is readable without its contract details', async ({ rental, openAppAs }) => {
-  const page = await openAppAs(rental.renter);
+    await expect(page.getByText('10:00–11:00')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Cancel/ })).toBeDisabled();
+  });
 
-  await restartOffline(page, '/profile', SAMPLE_PROFILE.nameKana);
+  test('the profile is readable without its contract details', async ({ rental, openAppAs }) => {
+    const page = await openAppAs(rental.renter);
 
-  await expect(page.getByText(SAMPLE_PROFILE.nameKana)).toBeVisible();
-  expect(await readLocalStorage(page)).not.toContain(SAMPLE_CONTRACT_DETAILS.bankName);
-});
+    await restartOffline(page, '/profile', SAMPLE_PROFILE.nameKana);
 
-test('an editor that opened offline gets the contract details and keeps its edits', async ({
-  rental,
-  openAppAs,
-}) => {
-  const page = await openAppAs(rental.renter);
-  await restartOffline(page, '/profile/edit', SAMPLE_PROFILE.nameKana);
-  await page.getByLabel(/licence number/i).fill('999');
+    await expect(page.getByText(SAMPLE_PROFILE.nameKana)).toBeVisible();
+    expect(await readLocalStorage(page)).not.toContain(SAMPLE_CONTRACT_DETAILS.bankName);
+  });
 
-  await page.context().setOffline(false);
+  test('an editor that opened offline gets the contract details and keeps its edits', async ({
+    rental,
+    openAppAs,
+  }) => {
+    const page = await openAppAs(rental.renter);
+    await restartOffline(page, '/profile/edit', SAMPLE_PROFILE.nameKana);
+    await page.getByLabel(/licence number/i).fill('999');
 
-  await expect(page.getByLabel('Account number')).toHaveValue(SAMPLE_CONTRACT_DETAILS.accountNo);
-  await expect(page.getByLabel(/licence number/i)).toHaveValue('999');
-});
+    await page.context().setOffline(false);
 
-test("staff can open a booking from tomorrow's schedule", async ({ rental, openAppAs }) => {
-  const page = await openAppAs(rental.salon.staff);
+    await expect(page.getByLabel('Account number')).toHaveValue(SAMPLE_CONTRACT_DETAILS.accountNo);
+    await expect(page.getByLabel(/licence number/i)).toHaveValue('999');
+  });
 
-  await restartOffline(page, `/schedule?date=${TOMORROW}`, rental.booking.id);
-  await getCell(page, 'A', '10:00').click();
+  test("staff can open a booking from tomorrow's schedule", async ({ rental, openAppAs }) => {
+    const page = await openAppAs(rental.salon.staff);
 
-  await expect(page.getByText('Confirmed')).toBeVisible();
+    await restartOffline(page, `/schedule?date=${TOMORROW}`, rental.booking.id);
+    await getCell(page, 'A', '10:00').click();
+
+    await expect(page.getByText('Confirmed')).toBeVisible();
+  });
 });
 
 for (const status of [500, 503]) {
   test(`a ${status} keeps the stored data under a retry banner`, async ({ rental, openAppAs }) => {
-    const page = await openAppAs(rental.renter, '/bookings', { serviceWorkers: 'block' });
+    const page = await openAppAs(rental.renter, '/bookings');
     await expect.poll(() => readLocalStorage(page)).toContain(rental.booking.id);
     await page.route('**/v1/bookings?*', (route) => route.fulfill({ status }));
 
@@ -101,7 +104,7 @@ test('a sign-out that did not reach the server is reported as failed', async ({
   rental,
   openAppAs,
 }) => {
-  const page = await openAppAs(rental.renter, '/settings', { serviceWorkers: 'block' });
+  const page = await openAppAs(rental.renter, '/settings');
   await page.route('**/auth/sign-out', (route) => route.abort());
 
   await confirmSignOut(page);
@@ -115,9 +118,7 @@ test("removal from a salon wipes the salon's data from the device", async ({
   rental,
   openAppAs,
 }) => {
-  const colleague = await signUpUser(server, 'salon_staff');
-  const { code } = (await rental.salon.staff.post('/team/invitations')).body;
-  await colleague.post('/team/join', { code, displayName: '受付 見本' });
+  const colleague = await createColleague(server, rental.salon);
   const page = await openAppAs(colleague, `/schedule?date=${TOMORROW}`);
   await expect.poll(() => readLocalStorage(page)).toContain(rental.booking.id);
 

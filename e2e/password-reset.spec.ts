@@ -5,8 +5,7 @@ import { test } from './support/party-fixtures';
 
 const NEW_PASSWORD = 'another sample passphrase';
 
-async function requestCode(page: Page, email: string, path = '/') {
-  await page.goto(path);
+async function requestCode(page: Page, email: string) {
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Forgot your password?' }).click();
   await page.getByRole('button', { name: 'Send code' }).click();
@@ -24,11 +23,12 @@ async function submitFact(page: Page, label: string, value: string) {
 }
 
 test('the mailed code sets a new password and opens the requested screen', async ({
-  page,
+  openApp,
   server,
 }) => {
   const { email } = await signUpUser(server, 'hairdresser');
-  await requestCode(page, email, '/bookings');
+  const page = await openApp('/bookings');
+  await requestCode(page, email);
 
   await submitCode(page, await waitForMailedCode(server, email));
 
@@ -37,10 +37,11 @@ test('the mailed code sets a new password and opens the requested screen', async
 });
 
 test('an unconfirmed hairdresser also needs the birth date on file', async ({
-  page,
+  openApp,
   server,
   hairdresser,
 }) => {
+  const page = await openApp();
   await requestCode(page, hairdresser.email);
   await submitCode(page, await waitForMailedCode(server, hairdresser.email));
 
@@ -51,7 +52,8 @@ test('an unconfirmed hairdresser also needs the birth date on file', async ({
   await expect(page).toHaveURL('/search');
 });
 
-test('unconfirmed staff also need the salon name', async ({ page, server, salon }) => {
+test('unconfirmed staff also need the salon name', async ({ openApp, server, salon }) => {
+  const page = await openApp();
   await requestCode(page, salon.staff.email);
   await submitCode(page, await waitForMailedCode(server, salon.staff.email));
 
@@ -60,8 +62,9 @@ test('unconfirmed staff also need the salon name', async ({ page, server, salon 
   await expect(page).toHaveURL('/schedule');
 });
 
-test('a resent code is accepted', async ({ page, server }) => {
+test('a resent code is accepted', async ({ openApp, server }) => {
   const { email } = await signUpUser(server, 'salon_staff');
+  const page = await openApp();
   await requestCode(page, email);
   await waitForMailedCode(server, email);
 
@@ -72,7 +75,8 @@ test('a resent code is accepted', async ({ page, server }) => {
   await expect(page).toHaveURL('/salon');
 });
 
-test('an address without an account leads to the same step', async ({ page }) => {
+test('an address without an account leads to the same step', async ({ openApp }) => {
+  const page = await openApp();
   await requestCode(page, 'nobody@example.com');
   await expect(page.getByText('If nobody@example.com has an account')).toBeVisible();
 
@@ -81,8 +85,12 @@ test('an address without an account leads to the same step', async ({ page }) =>
   await expect(page.getByRole('alert')).toContainText('That code is wrong or has expired.');
 });
 
-test('a failed sign-in after the reset returns to the sign-in screen', async ({ page, server }) => {
+test('a failed sign-in after the reset returns to the sign-in screen', async ({
+  openApp,
+  server,
+}) => {
   const { email } = await signUpUser(server, 'hairdresser');
+  const page = await openApp();
   await requestCode(page, email);
   await page.route('**/auth/sign-in', (route) => route.abort());
 
@@ -92,7 +100,8 @@ test('a failed sign-in after the reset returns to the sign-in screen', async ({ 
   await expect(page).toHaveURL('/sign-in');
 });
 
-test('going back from a typed code asks first, and can keep it', async ({ page }) => {
+test('going back from a typed code asks first, and can keep it', async ({ openApp }) => {
+  const page = await openApp();
   await requestCode(page, 'nobody@example.com');
   await page.getByLabel('Confirmation code').fill('12345678');
 
@@ -102,7 +111,8 @@ test('going back from a typed code asks first, and can keep it', async ({ page }
   await expect(page.getByLabel('Confirmation code')).toHaveValue('12345678');
 });
 
-test('the email typed at sign-in stays out of the URL', async ({ page }) => {
+test('the email typed at sign-in stays out of the URL', async ({ openApp }) => {
+  const page = await openApp();
   await requestCode(page, 'nobody@example.com');
 
   await expect(page).toHaveURL('/reset-password');

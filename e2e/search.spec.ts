@@ -13,6 +13,7 @@ import { TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/fixtures';
 import { selectOption } from './support/select-option';
 import { submitTimeFilter } from './support/time-filter';
+import { DESKTOP } from './support/viewports';
 
 function getSalonCards(page: Page) {
   return page.getByRole('button', { name: '/15 min' });
@@ -81,7 +82,7 @@ test.describe('salon detail', () => {
     });
     const page = await openAppAs(await createHairdresser(server), '/search', {
       locale: 'ja-JP',
-      viewport: { width: 1280, height: 800 },
+      viewport: DESKTOP,
     });
 
     await page.getByRole('button', { name: salon.name }).click();

@@ -19,7 +19,12 @@ test('the language can be changed before sign-in', async ({ openApp }) => {
 });
 
 for (const path of ['/sign-up', '/settings']) {
-  test(`${path} links to the terms of service`, async ({ server, hairdresser, openApp, openAppAs }) => {
+  test(`${path} links to the terms of service`, async ({
+    server,
+    hairdresser,
+    openApp,
+    openAppAs,
+  }) => {
     const page = await (path === '/settings' ? openAppAs(hairdresser, path) : openApp(path));
     const listOpenedUrls = await interceptOpenedUrls(page);
 

@@ -47,7 +47,8 @@ test.describe('sign-in', () => {
   test('an unreachable server is reported, and a retry succeeds', async ({
     server,
     hairdresser,
- openApp }) => {
+    openApp,
+  }) => {
     const page = await openApp('/profile');
     await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
     await server.stopListening();

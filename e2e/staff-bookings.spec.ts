@@ -8,6 +8,7 @@ import { countTaps, tapButton } from './support/count-taps';
 import { test } from './support/rental-fixture';
 import { getCell } from './support/seat-grid';
 import { selectOption } from './support/select-option';
+import { DESKTOP } from './support/viewports';
 
 test('staff enter a renter’s past time in six taps, and the renter sees who entered it', async ({
   server,
@@ -102,9 +103,7 @@ test('staff move a booking to another seat from its pane in four taps', async ({
   openAppAs,
 }) => {
   await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
-  const page = await openAppAs(salon.staff, `/schedule?date=${TOMORROW}`, {
-    viewport: { width: 1280, height: 800 },
-  });
+  const page = await openAppAs(salon.staff, `/schedule?date=${TOMORROW}`, { viewport: DESKTOP });
   await getCell(page, 'A', '10:00').click();
 
   const tapCount = await countTaps(page, async () => {

@@ -9,8 +9,8 @@ export interface CatalogueEntry {
   route: string;
   /** Replaces `[id]` in `route`. */
   getId?: (scenario: Scenario) => string;
-  /** Holds the screen in a state by stalling or failing requests, or by going offline once loaded. */
-  network?: 'stalled' | 'failing' | 'offline';
+  /** Holds the screen in a state by interfering with the search request, or by going offline. */
+  network?: 'stalled' | 'failing' | 'malformed' | 'offline';
   /** Text to type once the screen has loaded, by the translation key of the field's label. */
   fields?: Record<string, string>;
   /** Further states, entered in order by pressing their controls. Sheets close after each. */

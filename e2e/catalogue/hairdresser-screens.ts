@@ -16,7 +16,23 @@ export const NEW_HAIRDRESSER_SCREENS: CatalogueEntry[] = [
   { name: 'statements', route: '/statements' },
   { name: 'loading', route: '/search', network: 'stalled' },
   { name: 'error', route: '/search', network: 'failing' },
+  { name: 'render-error', route: '/search', network: 'malformed' },
   { name: 'other-role', route: '/salon/seats' },
+  {
+    name: 'salon-to-block',
+    route: '/salons/[id]',
+    getId: ({ unappliedSalon }) => unappliedSalon.id,
+    states: {
+      menu: ['moderation:menu'],
+      confirm: ['moderation:menu', 'moderation:block.action'],
+      blocked: ['moderation:menu', 'moderation:block.action', 'moderation:block.confirm'],
+    },
+  },
+  {
+    name: 'blocked',
+    route: '/settings/blocked',
+    states: { unblock: ['moderation:unblock.shortAction'] },
+  },
 ];
 
 export const HAIRDRESSER_SCREENS: CatalogueEntry[] = [
@@ -38,7 +54,12 @@ export const HAIRDRESSER_SCREENS: CatalogueEntry[] = [
     getId: ({ salon }) => salon.id,
     states: { calendar: ['common:chooseDate'], watch: [/^個室.*, 10:45–/] },
   },
-  { name: 'bookings', route: '/bookings', states: { past: ['bookings:past.label'] } },
+  {
+    name: 'bookings',
+    route: '/bookings?selected=[id]',
+    getId: ({ booking }) => booking.id,
+    states: { past: ['bookings:past.label'] },
+  },
   {
     name: 'booking',
     route: '/bookings/[id]',
@@ -64,7 +85,11 @@ export const HAIRDRESSER_SCREENS: CatalogueEntry[] = [
   },
   { name: 'booking-change', route: '/bookings/[id]/change', getId: ({ booking }) => booking.id },
   { name: 'watches', route: '/seat-watches' },
-  { name: 'applications', route: '/applications' },
+  {
+    name: 'applications',
+    route: '/applications?selected=[id]',
+    getId: ({ offer }) => offer.applicationId,
+  },
   {
     name: 'application',
     route: '/applications/[id]',
@@ -101,11 +126,41 @@ export const HAIRDRESSER_SCREENS: CatalogueEntry[] = [
     getId: ({ pairId }) => pairId,
     states: { report: ['moderation:menu', 'moderation:report.action', 'moderation:report.submit'] },
   },
-  { name: 'profile', route: '/profile' },
-  { name: 'profile-editor', route: '/profile/edit' },
+  {
+    name: 'profile',
+    route: '/profile',
+    states: { 'confirm-email': ['account:confirmEmail.title'] },
+  },
+  {
+    name: 'profile-editor',
+    route: '/profile/edit',
+    states: { 'new-job': ['profiles:history.add'], discard: ['common:back'] },
+  },
   {
     name: 'calendar-feed',
     route: '/settings/calendar',
-    states: { enabled: ['calendarFeed:off.action'] },
+    states: { enabled: ['calendarFeed:off.action'], replace: ['calendarFeed:replace.action'] },
+  },
+  // These two come last, because they send an application and store a search filter.
+  {
+    name: 'salon-to-apply',
+    route: '/salons/[id]',
+    getId: ({ unappliedSalon }) => unappliedSalon.id,
+    states: { sent: ['salons:actions.apply', /^(1件のサロン|Send to 1 salon)/] },
+  },
+  {
+    name: 'search-by-time',
+    route: '/search?selected=[id]',
+    getId: ({ salon }) => salon.id,
+    states: {
+      results: [
+        'search:time.title',
+        'search:time.startModes.exact',
+        'search:time.lengthen',
+        'search:filter.submit',
+      ],
+      'quick-booking': ['quickBooking:action'],
+      'nearest-times': [/10:00/, /1月19日|Jan 19/, 'search:filter.submit'],
+    },
   },
 ];

@@ -16,6 +16,10 @@ export const NEW_OWNER_SCREENS: CatalogueEntry[] = [
   { name: 'issue-invoices', route: '/invoices/issue' },
 ];
 
+export const COLLEAGUE_SCREENS: CatalogueEntry[] = [
+  { name: 'team', route: '/salon/team', states: { leave: ['teams:leave.action'] } },
+];
+
 export const OWNER_SCREENS: CatalogueEntry[] = [
   {
     name: 'schedule',
@@ -52,6 +56,7 @@ export const OWNER_SCREENS: CatalogueEntry[] = [
     name: 'interviewee',
     route: '/applications/[id]',
     getId: ({ openInterview }) => openInterview.applicationId,
+    states: { move: ['interviews:move.action'], cancel: ['interviews:cancel.action'] },
   },
   { name: 'room', route: '/interviews/[id]', getId: ({ openInterview }) => openInterview.id },
   { name: 'offer', route: '/applications/[id]/offer', getId: ({ applicationId }) => applicationId },
@@ -67,24 +72,46 @@ export const OWNER_SCREENS: CatalogueEntry[] = [
   {
     name: 'seats',
     route: '/salon/seats',
-    states: { add: ['salonSetup:seats.add'], conflict: [/^窓側 A/] },
+    states: {
+      add: ['salonSetup:seats.add'],
+      rename: ['salonSetup:seats.rename'],
+      conflict: [/^窓側 A/],
+    },
   },
-  { name: 'exceptions', route: '/salon/exceptions', states: { add: ['hoursExceptions:add'] } },
+  {
+    name: 'exceptions',
+    route: '/salon/exceptions',
+    states: { add: ['hoursExceptions:add'], remove: ['hoursExceptions:remove.action'] },
+  },
   {
     name: 'team',
     route: '/salon/team',
-    states: { member: [/受付 見本/], invitation: ['teams:invitation.create'] },
+    states: {
+      member: [/受付 見本/],
+      handover: [/受付 見本/, 'teams:handover.action'],
+      remove: [/受付 見本/, 'teams:remove.action'],
+      'display-name': ['teams:displayName.title'],
+      invitation: ['teams:invitation.create'],
+      revoke: ['teams:revoke.action'],
+    },
   },
   { name: 'roster', route: '/salon/roster', states: { record: [/見本 花子/] } },
   { name: 'usage', route: '/salon/usage' },
   { name: 'billing-details', route: '/salon/billing' },
-  { name: 'statements', route: '/statements?month=2026-12' },
+  {
+    name: 'statements',
+    route: '/statements?month=2026-12&selected=[id]',
+    getId: ({ pairId }) => pairId,
+  },
   {
     name: 'issue-invoices',
     route: '/invoices/issue',
-    states: { adjustment: ['issuing:adjustment.add'] },
+    states: {
+      adjustment: ['issuing:adjustment.add'],
+      confirm: [/件の請求書を発行|^Issue \d+ invoice/],
+    },
   },
-  { name: 'invoices', route: '/invoices' },
+  { name: 'invoices', route: '/invoices?selected=[id]', getId: ({ invoice }) => invoice.id },
   {
     name: 'invoice',
     route: '/invoices/[id]',

@@ -138,7 +138,7 @@ export async function createScenario(server: TestServer, nameLength: NameLength 
       await createSignedContract(renter, salon, { ...SAMPLE_BANK, legalName: renter.name }),
     );
   }
-  await createColleague(server, salon);
+  const colleague = await createColleague(server, salon);
   const invoicedBooking = await createPastBookings(salon, renters);
 
   server.clock.setTime(toJst('2027-01-05 10:30'));
@@ -161,6 +161,7 @@ export async function createScenario(server: TestServer, nameLength: NameLength 
     users: {
       hairdresser,
       owner: salon.staff,
+      colleague,
       newHairdresser: await signUpUser(server, 'hairdresser'),
       newStaff: await signUpUser(server, 'salon_staff'),
       newOwner: (await createSalon(server, { seatLabels: [] })).staff,

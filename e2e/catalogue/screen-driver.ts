@@ -54,6 +54,9 @@ export async function openEntry(page: Page, entry: CatalogueEntry, scenario: Sce
   await page.unroute(SEARCH_URL);
   if (entry.network === 'stalled') await page.route(SEARCH_URL, () => {});
   if (entry.network === 'failing') await page.route(SEARCH_URL, (route) => route.abort());
+  if (entry.network === 'malformed') {
+    await page.route(SEARCH_URL, (route) => route.fulfill({ json: { items: [null] } }));
+  }
 
   await page.goto(getEntryPath(entry, scenario));
   await waitUntilSettled(page, entry);

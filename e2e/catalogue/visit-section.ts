@@ -14,6 +14,7 @@ import {
 interface Visitor {
   /** Called in each state, with a name such as `hairdresser-booking-cancel`. */
   onState: (name: string, entry: CatalogueEntry) => Promise<void>;
+  /** Called with the first control of a state after its sheets close, if that control remains. */
   onSheetClose?: (opener: Locator) => Promise<void>;
 }
 
@@ -43,7 +44,8 @@ export async function visitSection(
         }
         await visitor.onState(`${entryName}-${stateName}`, entry);
         const hadSheet = await closeSheets(page);
-        if (hadSheet) await visitor.onSheetClose?.(await findControl(page, controls[0]));
+        const opener = await findControl(page, controls[0]);
+        if (hadSheet && (await opener.isVisible())) await visitor.onSheetClose?.(opener);
       }
     });
   }

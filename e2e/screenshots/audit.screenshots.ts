@@ -4,8 +4,8 @@ import { createScenario } from '../catalogue/scenario';
 import { waitUntilSettled } from '../catalogue/screen-driver';
 import { visitSection } from '../catalogue/visit-section';
 import { test } from '../support/fixtures';
+import { DESKTOP, PHONE, SMALL_PHONE } from '../support/viewports';
 import { enableFontScaling, setFontScale } from './font-scale';
-import { DESKTOP, PHONE, SMALL_PHONE } from './viewports';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.cache/screenshots', import.meta.url));
 

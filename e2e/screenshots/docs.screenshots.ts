@@ -4,7 +4,7 @@ import type { CatalogueSection } from '../catalogue/entry';
 import { createScenario } from '../catalogue/scenario';
 import { visitSection } from '../catalogue/visit-section';
 import { test } from '../support/fixtures';
-import { DESKTOP, PHONE } from './viewports';
+import { DESKTOP, PHONE } from '../support/viewports';
 import { writeFigure } from './write-figure';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../docs/images', import.meta.url));

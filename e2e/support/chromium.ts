@@ -12,6 +12,8 @@ const DISABLED_FEATURES = [
   // Rendering the address bar's pop-ups costs a second of CPU time per browser context.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // A spare process is discarded and started again whenever another context navigates.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's, so it repeats the features that disturb input or navigation,
   // and those that contact outside servers.
   'AimEnabled',

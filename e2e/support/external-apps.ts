@@ -6,6 +6,11 @@ export function readClipboard(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
+/** Makes sharing use the clipboard. Chromium has the Web Share API on some operating systems only. */
+export function removeWebShareApi(page: Page) {
+  return page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+}
+
 /** Keeps the page from opening links, and returns a function that lists their URLs. */
 export async function interceptOpenedUrls(page: Page) {
   const openedUrls = await page.evaluateHandle(() => {

@@ -46,10 +46,7 @@ export const test = serverTest.extend<Fixtures, { pagePool: PagePool }>({
 
   requiresNewPages: [false, { option: true }],
 
-  async openPage(
-    { browser, pagePool, requiresNewPages, serviceWorkers, viewport },
-    use,
-  ) {
+  async openPage({ browser, pagePool, requiresNewPages, serviceWorkers, viewport }, use) {
     const teardowns: (() => Promise<void>)[] = [];
     const uncaughtErrors: Error[] = [];
     const recordError = (error: Error) => uncaughtErrors.push(error);

@@ -3,15 +3,18 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 /** A document without the app. `about:blank` has another origin, so it would end the renderer process. */
 export const EMPTY_PAGE_PATH = '/healthz';
 
-const ANIMATION_PLAYBACK_RATE = 100;
+/** Runs in the page. Every frame of an animation would be composited in software. */
+function shortenAnimations() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('* { animation-duration: 1ms !important; }');
+  document.adoptedStyleSheets = [styleSheet];
+}
 
 /** Opens `EMPTY_PAGE_PATH` in a new browser context. */
 export async function createPage(browser: Browser, options: BrowserContextOptions = {}) {
   const context = await browser.newContext(options);
+  await context.addInitScript(shortenAnimations);
   const page = await context.newPage();
-  // Every frame of an animation is composited in software.
-  const devTools = await context.newCDPSession(page);
-  await devTools.send('Animation.setPlaybackRate', { playbackRate: ANIMATION_PLAYBACK_RATE });
   await page.goto(EMPTY_PAGE_PATH);
   return page;
 }
