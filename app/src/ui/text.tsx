@@ -24,6 +24,8 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Takes the remaining width of a `Row`, and wraps within it. */
   fill?: boolean;
+  /** Lets Japanese break between any characters, as suits running text. The default for `prose`. */
+  breaksAnywhere?: boolean;
 }
 
 export function Text({
@@ -32,6 +34,7 @@ export function Text({
   bold,
   align,
   fill,
+  breaksAnywhere = variant === 'prose',
   style,
   ...props
 }: TextProps): ReactNode {
@@ -46,7 +49,7 @@ export function Text({
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
-        variant !== 'prose' && styles.phraseBreaks,
+        !breaksAnywhere && styles.phraseBreaks,
         align === 'center' && styles.balanced,
         bold && { fontWeight: '700' },
         fill && { flex: 1 },

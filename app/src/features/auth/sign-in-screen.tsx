@@ -1,6 +1,7 @@
 import { SignInInput } from '@stylist/domain/auth/schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useRuntime } from '../../core/runtime';
 import { useStore } from '../../core/store';
@@ -18,11 +19,16 @@ import { useEmailDraft } from './email-draft';
 import { signIn } from './queries';
 import { useAuthTranslation } from './translations';
 
+// On a smaller phone, the illustration would push the buttons off the screen. The width decides,
+// because the keyboard can change the height.
+const MIN_ILLUSTRATED_WIDTH = 360;
+
 export function SignInScreen(): ReactNode {
   const t = useAuthTranslation();
   const runtime = useRuntime();
   const wasEndedRemotely = useStore(runtime.session.wasEndedRemotely);
   const emailDraft = useEmailDraft();
+  const hasIllustration = useWindowDimensions().width >= MIN_ILLUSTRATED_WIDTH;
   const params = useLocalSearchParams<{ next?: string }>();
   const form = useSchemaForm({
     schema: SignInInput,
@@ -44,7 +50,7 @@ export function SignInScreen(): ReactNode {
     >
       {wasEndedRemotely && <Notice tone="warn" message={t('signIn.endedRemotely')} />}
       <Card flush>
-        <SalonIllustration height={132} />
+        {hasIllustration && <SalonIllustration height={132} />}
         <Column gap="xs" padding="lg">
           <Text variant="heading">{t('tagline')}</Text>
           <Text variant="support" color="muted">

@@ -56,7 +56,7 @@ const ja = {
 } as const;
 
 const en: EnglishTranslation<typeof ja> = {
-  tagline: 'A chair where you want it, from 15 minutes.',
+  tagline: 'Your chair, from 15 minutes.',
   introduction:
     'Apply to salons across Japan with one résumé. Interview, sign and book, all in the app.',
   email: 'Email',

@@ -62,7 +62,7 @@ export function InProgressCard({ booking, now, onPress }: BookingCardProps): Rea
     <Card highlighted flush>
       <Touchable onPress={onPress}>
         <Column gap="xs" padding="lg">
-          <Row gap="sm" justify="space-between">
+          <Row gap="sm" justify="space-between" wrap>
             <BookingBadge booking={booking} now={now} />
             <Text>{formatYen(booking.priceYen)}</Text>
           </Row>

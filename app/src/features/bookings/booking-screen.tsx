@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { QueryView } from '../../ui/feedback/query-view';
+import { CardSkeleton } from '../../ui/feedback/skeleton';
 import { Screen } from '../../ui/layout/screen';
 import { HairdresserBookingDetails } from './hairdresser-booking-details';
 import { useBooking } from './queries';
@@ -15,7 +16,9 @@ export function BookingScreen({ bookingId }: { bookingId: string }): ReactNode {
   const Details = isStaff ? StaffBookingDetails : HairdresserBookingDetails;
   return (
     <Screen title={t('detail.title')} onRefresh={query.refetch}>
-      <QueryView query={query}>{(booking) => <Details booking={booking} />}</QueryView>
+      <QueryView query={query} skeleton={<CardSkeleton cardCount={2} lineCount={6} />}>
+        {(booking) => <Details booking={booking} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function MessageBubble({ row, today }: { row: MessageRow; today: IsoDate 
       )}
       <Row align="flex-end" style={isIncoming ? styles.incomingLine : styles.outgoingLine}>
         <View testID="message-bubble" style={[styles.bubble, styles[author]]}>
-          <Text selectable color={author === 'self' ? 'onPrimary' : 'ink'}>
+          <Text selectable breaksAnywhere color={author === 'self' ? 'onPrimary' : 'ink'}>
             {message.text}
           </Text>
         </View>

@@ -59,7 +59,12 @@ export function ThreadCard({ thread, now, isSelected, onPress }: ThreadCardProps
           </Row>
           <Row gap="sm">
             <Column fill>
-              <Text variant="support" color={unreadCount > 0 ? 'ink' : 'muted'} numberOfLines={2}>
+              <Text
+                variant="support"
+                color={unreadCount > 0 ? 'ink' : 'muted'}
+                numberOfLines={2}
+                breaksAnywhere
+              >
                 {lastMessageText}
               </Text>
             </Column>

@@ -15,7 +15,7 @@ import { useNavigationTranslation } from './translations';
 function CenteredPage({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   return (
-    <Column fill justify="center" style={{ backgroundColor: colors.canvas }}>
+    <Column fill justify="center" padding="lg" style={{ backgroundColor: colors.canvas }}>
       {children}
     </Column>
   );

@@ -72,7 +72,7 @@ export function NotificationCard({ notification, now, onOpen }: NotificationCard
             </Text>
           )}
           {detail !== '' && (
-            <Text variant="support" numberOfLines={2}>
+            <Text variant="support" numberOfLines={2} breaksAnywhere>
               {detail}
             </Text>
           )}

@@ -10,6 +10,7 @@ import { ErrorNotice } from '../../ui/feedback/notice';
 import { FieldFrame } from '../../ui/forms/field-frame';
 import { Row } from '../../ui/layout/flex';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
 import { Avatar } from '../files/avatar';
 import type { ProfileControl } from './profile-form';
 import { useProfilesTranslation } from './translations';
@@ -28,24 +29,26 @@ export function PhotoField({ control, upload }: PhotoFieldProps): ReactNode {
   } = useController({ control, name: 'photoUrl' });
   return (
     <FieldFrame ref={ref} error={fieldState.error?.message}>
-      <Row gap="xs" wrap>
+      <Row gap="xs">
         <Avatar photoUrl={photoUrl} size={64} />
-        <Button
-          variant="text"
-          label={t(photoUrl ? 'photo.change' : 'photo.add')}
-          isLoading={upload.isPending}
-          requiresConnection
-          onPress={() =>
-            upload.mutate(undefined, { onSuccess: (photo) => onChange(photo?.url ?? photoUrl) })
-          }
-        />
-        {photoUrl ? (
-          <IconButton icon={Trash} label={t('photo.remove')} onPress={() => onChange(null)} />
-        ) : (
-          <Text variant="support" color="muted">
-            {tCommon('optional')}
-          </Text>
-        )}
+        <Row fill wrap>
+          <Button
+            variant="text"
+            label={t(photoUrl ? 'photo.change' : 'photo.add')}
+            isLoading={upload.isPending}
+            requiresConnection
+            onPress={() =>
+              upload.mutate(undefined, { onSuccess: (photo) => onChange(photo?.url ?? photoUrl) })
+            }
+          />
+          {photoUrl ? (
+            <IconButton icon={Trash} label={t('photo.remove')} onPress={() => onChange(null)} />
+          ) : (
+            <Text variant="caption" color="muted" style={{ marginLeft: SPACE.md }}>
+              {tCommon('optional')}
+            </Text>
+          )}
+        </Row>
       </Row>
       <ErrorNotice error={upload.error} />
     </FieldFrame>

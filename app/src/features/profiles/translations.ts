@@ -73,7 +73,7 @@ const en: EnglishTranslation<typeof ja> = {
     createTitle: 'Write your résumé',
     createSubtitle: 'Write it once and send it to any salon',
     editTitle: 'Edit résumé',
-    editSubtitle: 'Version {{version}} · Sent applications stay as they are',
+    editSubtitle: 'Version {{version}} · Sent copies won’t change',
     created: 'Résumé saved. Now find a salon',
   },
   photo: {

@@ -35,7 +35,7 @@ const ja = {
     apply: '応募する',
     signContract: '契約書に署名する',
     book: '席を予約する',
-    viewApplication: '応募の状況を見る',
+    viewApplication: '応募の状況',
   },
   hints: {
     apply: '応募して契約すると、席を予約できます',
@@ -89,8 +89,8 @@ const en: EnglishTranslation<typeof ja> = {
     viewApplication: 'View application',
   },
   hints: {
-    apply: 'Seats can be booked once you have a contract',
-    awaitReply: 'You’ve applied. The salon’s offer comes next',
+    apply: 'Apply and sign a contract to book',
+    awaitReply: 'Waiting for the salon’s reply',
     blocked: 'Unblock this salon to apply',
     unavailable: 'This salon isn’t taking applications right now',
   },

@@ -32,7 +32,8 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 
 const styles = StyleSheet.create({
   status: {
-    borderRadius: RADIUS.pill,
+    // A pill on one line. A larger radius would cut into a label that wraps.
+    borderRadius: RADIUS.card,
     flexShrink: 1,
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,

@@ -38,7 +38,7 @@ export function EmptyState({ icon, tone, title, body, action }: EmptyStateProps)
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACE.lg, paddingVertical: 48 },
+  container: { paddingHorizontal: SPACE.sm, paddingVertical: 48 },
   text: { alignSelf: 'stretch' },
-  action: { minWidth: 200, paddingTop: SPACE.xs },
+  action: { maxWidth: '100%', minWidth: 200, paddingTop: SPACE.xs },
 });

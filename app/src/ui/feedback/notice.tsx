@@ -8,8 +8,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useErrorFormatter } from '../../core/i18n/error-translations';
 import { Icon } from '../icon';
 import { Row } from '../layout/flex';
+import { useWrappingStyle } from '../layout/use-wrapping-style';
 import { Text } from '../text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TONES, useColors, type Tone } from '../theme';
+
+const MIN_MESSAGE_WIDTH = 140;
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -37,6 +40,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const messageWidthStyle = useWrappingStyle(MIN_MESSAGE_WIDTH);
   const isAlert = tone === 'danger';
   useEffect(() => {
     // Unlike a browser, VoiceOver and TalkBack do not announce a view because of its role.
@@ -50,10 +54,12 @@ export function Notice({
     >
       <Row gap="sm" style={isBanner && styles.bannerContent}>
         <Icon icon={icon} color={foreground} size={18} />
-        <Text variant="support" color={foreground} fill style={styles.message}>
-          {message}
-        </Text>
-        {action}
+        <Row fill wrap justify="flex-end">
+          <Text variant="support" color={foreground} style={[styles.message, messageWidthStyle]}>
+            {message}
+          </Text>
+          {action}
+        </Row>
       </Row>
     </View>
   );

@@ -10,6 +10,7 @@ import { Text } from '../text';
 import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACE, useIsWideLayout } from '../theme';
 
 const RAIL_WIDTH = 210;
+const BAR_PADDING = SPACE.xs;
 const LONGEST_LABEL_WIDTH = 84;
 
 interface TabItem {
@@ -26,7 +27,8 @@ interface TabBarProps extends BottomTabBarProps {
 }
 
 /** Bottom tabs are equally wide, unless that leaves too little room for the longest label. */
-function getMinTabWidth(barWidth: number, tabCount: number): number {
+function getMinTabWidth(windowWidth: number, tabCount: number): number {
+  const barWidth = windowWidth - 2 * BAR_PADDING;
   return Math.min(barWidth / tabCount, (barWidth - LONGEST_LABEL_WIDTH) / (tabCount - 1));
 }
 
@@ -118,6 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.line,
     borderTopWidth: 1,
     flexDirection: 'row',
+    paddingHorizontal: BAR_PADDING,
   },
   barTab: { alignItems: 'center', flexGrow: 1, gap: 2, paddingVertical: SPACE.sm },
   barBadge: { left: '54%', position: 'absolute', top: SPACE.xs },
@@ -133,7 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     borderRadius: RADIUS.control,
     flexDirection: 'row',
-    gap: SPACE.md,
+    gap: SPACE.sm,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.md,
   },
