@@ -1,9 +1,10 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 const routeModules = require.context('./app');
 
 // Separate from `startApp`, because Fast Refresh re-runs this module whenever a route changes.
-export function Routes(): ReactNode {
+// Memoized, because rendering `ExpoRoot` again resets the state of the open screens.
+export const Routes = memo(function Routes(): ReactNode {
   return <ExpoRoot context={routeModules} />;
-}
+});
