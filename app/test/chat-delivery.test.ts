@@ -20,7 +20,7 @@ test('1,000 messages cross two processes once and in order while sockets are cut
   server,
 }) => {
   const { staff, hairdresser, threadId } = await createChatPair(server);
-  const secondProcess = await startServerProcess(server, { runsJobs: false });
+  const secondProcess = await startServerProcess(server);
   onTestFinished(secondProcess.kill);
   await sendMessages(server, hairdresser, threadId, ['first']);
   const sender = await openChatClient(server, hairdresser, threadId);

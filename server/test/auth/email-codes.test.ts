@@ -29,7 +29,7 @@ const FLOWS = [
   },
 ];
 
-function withWrongCode({ challengeId, code }: { challengeId: string; code: string }) {
+function buildWrongGuess({ challengeId, code }: { challengeId: string; code: string }) {
   return { challengeId, code: code === '00000000' ? '00000001' : '00000000' };
 }
 
@@ -54,7 +54,7 @@ describe.for(FLOWS)('a code for $purpose', ({ getCode, submitCode }) => {
       const input = await getCode(server, user);
 
       const guesses = await Promise.all(
-        Array.from({ length: guessCount }, () => submitCode(server, user, withWrongCode(input))),
+        Array.from({ length: guessCount }, () => submitCode(server, user, buildWrongGuess(input))),
       );
 
       expect(countOutcomes(guesses)).toEqual({ invalid_code: guessCount });
@@ -112,7 +112,7 @@ test('a stranger who requests and exhausts a reset code does not invalidate that
   user,
 }) => {
   const input = await receiveResetCode(server, user.email);
-  const guess = withWrongCode(await receiveResetCode(server, user.email));
+  const guess = buildWrongGuess(await receiveResetCode(server, user.email));
   await Promise.all(Array.from({ length: 5 }, () => confirmReset(server, guess)));
 
   expect(getOutcome(await confirmReset(server, input))).toBe('success');

@@ -4,7 +4,7 @@ import {
   SAMPLE_BILLING_DETAILS,
   saveBillingDetails,
 } from '../support/billing-builders';
-import { createColleague, createSalon } from '../support/builders';
+import { createSalon } from '../support/builders';
 import { matchFieldError, matchRefusal } from '../support/responses';
 import { test } from './fixtures';
 
@@ -16,10 +16,10 @@ test('billing details are normalized on save', async ({ salon }) => {
   expect(body).toEqual({ ...SAMPLE_BILLING_DETAILS, dueDay: 10 });
 });
 
-test('a colleague cannot change where renters send their money', async ({ server, salon }) => {
-  const colleague = await createColleague(server, salon);
-
-  expect((await colleague.put('/billing-details', SAMPLE_BILLING_DETAILS)).status).toBe(403);
+test('a colleague cannot change where renters send their money', async ({ colleague }) => {
+  expect(await colleague.put('/billing-details', SAMPLE_BILLING_DETAILS)).toMatchObject(
+    matchRefusal(403, 'owner_required'),
+  );
 });
 
 test.for([

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { requestDeletion } from '../support/account-requests';
 import { requireSuccess } from '../support/api-client';
 import {
   cancelInvoice,
@@ -6,19 +7,18 @@ import {
   issueInvoices,
   requestInvoices,
 } from '../support/billing-builders';
-import { createColleague, createRenter, type TestUser } from '../support/builders';
+import { createRenter } from '../support/builders';
 import { interleaveRequests } from '../support/interleave-requests';
-import { PASSWORD } from '../support/sample-inputs';
 import { test } from './fixtures';
 
 const INTEGRITY_VIOLATION = { code: '23000' };
 
-function deleteAccount(user: TestUser) {
-  return requireSuccess(user.delete('/me', { password: PASSWORD }));
-}
-
-test('two colleagues issuing at once make one set', async ({ server, salon, renter }) => {
-  const colleague = await createColleague(server, salon);
+test('two colleagues issuing at once make one set', async ({
+  server,
+  salon,
+  colleague,
+  renter,
+}) => {
   await enterBooking(salon, renter, '2026-12-10 10:00');
   await enterBooking(salon, await createRenter(server, salon), '2026-12-11 10:00');
 
@@ -97,7 +97,7 @@ test.for([
     const users = { renter, staff: salon.staff };
     const expected = await requireSuccess(users[remaining].get(`/invoices/${invoice.id}`));
 
-    await deleteAccount(users[deleted]);
+    await requireSuccess(requestDeletion(users[deleted]));
     await server.runJobs();
 
     expect((await users[remaining].get(`/invoices/${invoice.id}`)).body).toEqual(expected);
@@ -105,28 +105,13 @@ test.for([
   },
 );
 
-test('both parties see the unbilled and unpaid totals before deleting', async ({
-  salon,
-  renter,
-  invoice,
-}) => {
-  await enterBooking(salon, renter, '2027-01-05 10:00', 1);
-
-  for (const user of [renter, salon.staff]) {
-    expect((await user.get('/me/deletion-preview')).body).toMatchObject({
-      unbilledYen: 500,
-      unpaidYen: invoice.totalYen,
-    });
-  }
-});
-
 test("a deleted renter is invoiced from the contract, with the PDF mailed to the signer's address", async ({
   server,
   salon,
   renter,
 }) => {
   await enterBooking(salon, renter, '2026-12-10 10:00');
-  await deleteAccount(renter);
+  await requireSuccess(requestDeletion(renter));
 
   const invoices = await issueInvoices(salon);
   await server.runJobs();

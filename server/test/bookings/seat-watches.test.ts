@@ -7,7 +7,7 @@ import {
   voidContract,
 } from '../support/booking-requests';
 import { createBooking, createRenter, type TestUser } from '../support/builders';
-import { listNotificationKinds } from '../support/database-state';
+import { discardPendingJobs, listNotificationKinds } from '../support/database-state';
 import { requestBlock, test as rentalTest, updateSalon } from '../support/rental-fixtures';
 import { getOutcome } from '../support/responses';
 import { buildDailyHours } from '../support/sample-inputs';
@@ -26,17 +26,14 @@ const test = rentalTest.extend<{
   runJobsAndCountNotifications: () => Promise<number>;
 }>({
   watcher: async ({ server, salon }, use) => use(await createRenter(server, salon)),
-  async booking({ salon, renter, watcher }, use) {
+  async booking({ server, salon, renter, watcher }, use) {
+    await discardPendingJobs(server);
     const booking = await createBooking(renter, salon.seatId, START);
     await requireSuccess(requestWatch(watcher, salon.seatId));
     await use(booking);
   },
   runJobsAndCountNotifications: ({ server, salon, watcher }, use) =>
     use(async () => {
-      // Rendering the PDFs of the fixtures' contracts would dominate the run time.
-      await server.pool.query(`
-        select from graphile_worker.complete_jobs(
-          array(select id from graphile_worker.jobs where task_identifier <> 'notify_watchers'))`);
       await server.runJobs();
       return (await listNotificationKinds(server, watcher, salon.seatId)).length;
     }),

@@ -1,11 +1,11 @@
 import { expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
+import { issueInvoices, saveBillingDetails } from '../support/billing-builders';
 import { requestCancellation, requestChange, requestStaffEntry } from '../support/booking-requests';
 import { createBooking, createColleague, createSalon } from '../support/builders';
 import { listNotificationKinds } from '../support/database-state';
 import { requestBlock, test } from '../support/rental-fixtures';
 import { countOutcomes, getOutcome } from '../support/responses';
-import { SAMPLE_CONTRACT_DETAILS } from '../support/sample-inputs';
 import { TEST_START, toJst } from '../support/test-clock';
 
 const START = '2027-01-15 10:00';
@@ -103,13 +103,8 @@ test('an invoiced booking cannot be changed, cancelled or blocked over', async (
   const { staff } = salon;
   const booking = await createBooking(renter, salon.seatId, START);
   server.clock.setTime(toJst('2027-02-01 09:00'));
-  const billingDetails = {
-    legalName: '見本株式会社',
-    bankAccount: SAMPLE_CONTRACT_DETAILS,
-    dueDay: 31,
-  };
-  await requireSuccess(staff.put('/billing-details', billingDetails));
-  await requireSuccess(staff.post('/invoices', { month: '2027-01' }));
+  await saveBillingDetails(salon);
+  await issueInvoices(salon, { month: '2027-01' });
 
   const responses = [
     await requestChange(staff, booking, { slots: 5 }),

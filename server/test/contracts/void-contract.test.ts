@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
+import { voidContract } from '../support/booking-requests';
 import {
   createBooking,
   createOffer,
   createSignedContract,
   requestBooking,
-  type TestSalon,
 } from '../support/builders';
 import { listNotificationKinds } from '../support/database-state';
 import { test } from '../support/rental-fixtures';
@@ -13,15 +13,11 @@ import { matchRefusal } from '../support/responses';
 
 const STATUS_CONFLICT = matchRefusal(409, 'contract_status_conflict');
 
-function voidContract(salon: TestSalon, contractId: string) {
-  return requireSuccess(salon.staff.post(`/contracts/${contractId}/void`));
-}
-
 describe('voiding an offer', () => {
   test('returns the application to sent', async ({ salon, hairdresser }) => {
     const offer = await createOffer(hairdresser, salon);
 
-    await voidContract(salon, offer.id);
+    await voidContract(salon, { contractId: offer.id });
 
     const { body } = await hairdresser.get(`/salons/${salon.id}`);
     expect(body.application).toMatchObject({
@@ -33,7 +29,7 @@ describe('voiding an offer', () => {
 
   test('twice does not void the offer that replaced it', async ({ salon, hairdresser }) => {
     const { id, applicationId } = await createOffer(hairdresser, salon);
-    await voidContract(salon, id);
+    await voidContract(salon, { contractId: id });
     const replacement = await requireSuccess(
       salon.staff.post(`/applications/${applicationId}/contract`),
     );
@@ -57,13 +53,13 @@ describe('voiding a signed contract', () => {
   test('keeps existing bookings', async ({ salon, renter }) => {
     const { id } = await createBooking(renter, salon.seatId, '2027-01-15 10:00');
 
-    await voidContract(salon, renter.contractId);
+    await voidContract(salon, renter);
 
     expect((await renter.get('/bookings')).body.items).toMatchObject([{ id, status: 'confirmed' }]);
   });
 
   test('prevents new bookings', async ({ salon, renter }) => {
-    await voidContract(salon, renter.contractId);
+    await voidContract(salon, renter);
 
     const response = await requestBooking(renter, salon.seatId, '2027-01-15 10:00');
 
@@ -71,13 +67,13 @@ describe('voiding a signed contract', () => {
   });
 
   test('leaves the salon as not applied', async ({ salon, renter }) => {
-    await voidContract(salon, renter.contractId);
+    await voidContract(salon, renter);
 
     expect((await renter.get(`/salons/${salon.id}`)).body.application).toBeNull();
   });
 
   test('lets the pair sign a new contract and book again', async ({ salon, renter }) => {
-    await voidContract(salon, renter.contractId);
+    await voidContract(salon, renter);
 
     await createSignedContract(renter, salon);
 

@@ -23,7 +23,7 @@ async function createScenario(server: TestServer) {
     booking: (await createBooking(renter, salon.seatId, '2027-01-15 10:00')).id,
     block: (await requireSuccess(requestBlock(salon, '2027-01-15 12:00'))).id,
   };
-  await server.runJobs();
+  let latestTables = await snapshotTables(server);
 
   const substituteIds = (text: string) => text.replace(/\{(\w+)\}/g, (_match, name) => ids[name]);
 
@@ -39,9 +39,10 @@ async function createScenario(server: TestServer) {
   ) => {
     const [method, path] = substituteIds(request).split(' ');
     const bodyText = typeof body === 'object' ? substituteIds(JSON.stringify(body)) : body;
-    const tablesBefore = await snapshotTables(server);
+    const tablesBefore = latestTables;
     const response = await clients[clientName].send(method, path, bodyText, headers);
-    expect(await snapshotTables(server)).toEqual(tablesBefore);
+    latestTables = await snapshotTables(server);
+    expect(latestTables).toEqual(tablesBefore);
     return response;
   };
 }

@@ -1,29 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { requireSuccess } from '../support/api-client';
-import {
-  createColleague,
-  createHairdresser,
-  createSalon,
-  type TestSalon,
-  type TestUser,
-} from '../support/builders';
-import { test as baseTest } from '../support/fixtures';
+import { type TestUser } from '../support/builders';
 import { createInterview } from '../support/interview-builders';
+import { test as rentalTest } from '../support/rental-fixtures';
 import { connectSocket } from '../support/socket-client';
 import { toJst, TOMORROW } from '../support/test-clock';
 
 export const TOMORROW_INPUT = { startAt: toJst(`${TOMORROW} 14:07`), durationMin: 45 };
 
-export const test = baseTest.extend<{
-  salon: TestSalon;
-  hairdresser: TestUser;
-  colleague: TestUser;
+export const test = rentalTest.extend<{
   /** Starts today at 09:05, so its room is open from 08:55 to 10:05. */
   interview: { id: string; applicationId: string; roomName: string };
 }>({
-  salon: async ({ server }, use) => use(await createSalon(server)),
-  hairdresser: async ({ server }, use) => use(await createHairdresser(server)),
-  colleague: async ({ server, salon }, use) => use(await createColleague(server, salon)),
   interview: async ({ hairdresser, salon }, use) => use(await createInterview(hairdresser, salon)),
 });
 

@@ -17,7 +17,6 @@ import {
   createSalon,
   type TestUser,
 } from '../support/builders';
-import { createCheckpoint } from '../support/database-rows';
 import { test as serverTest } from '../support/fixtures';
 import { createInterview } from '../support/interview-builders';
 import { extractPageTexts } from '../support/pdf-text';
@@ -35,6 +34,7 @@ import {
 } from '../support/populated-salon';
 import { PASSWORD } from '../support/sample-inputs';
 import type { TestServer } from '../support/test-server';
+import { createCheckpoint } from './checkpoint';
 
 export const SIGNED_OUT_OUTSIDERS = ['anonymous', 'deletedRenter', 'deletedColleague'] as const;
 /** `otherRenter` rents at the same salon, which is the closest that another hairdresser gets. */

@@ -8,29 +8,27 @@ import {
   requestDeletion,
 } from '../support/account-requests';
 import { requireSuccess } from '../support/api-client';
-import { createColleague, type TestSalon, type TestUser } from '../support/builders';
+import type { TestSalon, TestUser } from '../support/builders';
 import { test as rentalTest } from '../support/rental-fixtures';
 import { getOutcome } from '../support/responses';
 import { PASSWORD } from '../support/sample-inputs';
 import { startServerProcess } from '../support/server-process';
-import { connectSocket } from '../support/socket-client';
+import { connectSocket, type SocketClient } from '../support/socket-client';
 import type { TestServer } from '../support/test-server';
 
 const test = rentalTest.extend<{
   otherProcess: Awaited<ReturnType<typeof startServerProcess>>;
-  colleague: TestUser;
   /** One socket of `colleague` on each process. */
-  sockets: Awaited<ReturnType<typeof connectSocket>>[];
+  sockets: SocketClient[];
 }>({
   otherProcess: [
     async ({ fileServer }, use) => {
-      const otherProcess = await startServerProcess(fileServer, { runsJobs: false });
+      const otherProcess = await startServerProcess(fileServer);
       await use(otherProcess);
       await otherProcess.kill();
     },
     { scope: 'file' },
   ],
-  colleague: async ({ server, salon }, use) => use(await createColleague(server, salon)),
   sockets: async ({ server, otherProcess, colleague }, use) =>
     use([await connectSocket(server, colleague), await connectSocket(otherProcess, colleague)]),
 });

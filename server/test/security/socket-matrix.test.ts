@@ -4,7 +4,7 @@ import { describe, expect } from 'vitest';
 import { sendChatMessage } from '../support/account-requests';
 import { requireSuccess } from '../support/api-client';
 import { createBooking } from '../support/builders';
-import { connectSocket, openSocket } from '../support/socket-client';
+import { connectSocket, openSocket, type SocketClient } from '../support/socket-client';
 import { SIGNED_IN_OUTSIDERS, SIGNED_OUT_OUTSIDERS, test as scenarioTest } from './access-scenario';
 
 /** The outcome of each request for an outsider who is a party elsewhere, and for one without a salon. */
@@ -20,7 +20,7 @@ const EXPECTED_OUTCOMES = {
 
 /** `owner` is the salon's owner, in the interview room. `requestData` is valid for that socket. */
 const test = scenarioTest.extend<{
-  room: { owner: Awaited<ReturnType<typeof connectSocket>>; requestData: Record<string, object> };
+  room: { owner: SocketClient; requestData: Record<string, object> };
 }>({
   room: [
     async ({ fileServer, scenario }, use) => {

@@ -1,6 +1,9 @@
 import { API_PREFIX } from '@stylist/domain/api';
 
-async function readBody(response: Response) {
+/** `any`, because tests assert on the shape of a body. Typed callers name the type instead. */
+type ResponseBody = any;
+
+async function readBody(response: Response): Promise<ResponseBody> {
   const isJson = response.headers.get('content-type')?.includes('json');
   return isJson ? response.json() : Buffer.from(await response.arrayBuffer());
 }
@@ -36,9 +39,12 @@ export function createApiClient(origin: string, getAccessToken?: () => string | 
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
+export type ApiResponse = Awaited<ReturnType<ApiClient['send']>>;
 
 /** Returns the body of a 2xx response, and throws otherwise. For the set-up part of a test. */
-export async function requireSuccess(request: ReturnType<ApiClient['send']>) {
+export async function requireSuccess<Body = ResponseBody>(
+  request: Promise<ApiResponse>,
+): Promise<Body> {
   const { status, body } = await request;
   if (status >= 300) throw new Error(`Expected 2xx, received ${status}: ${JSON.stringify(body)}`);
   return body;

@@ -37,7 +37,7 @@ export async function signUpUser(server: Server, role: string, fields = {}) {
     ...client,
     id: user.id as string,
     email: user.email as string,
-    refreshToken,
+    refreshToken: refreshToken as string,
     getAccessToken,
   };
 }
@@ -63,7 +63,7 @@ export async function createSalon(
     const seat = await requireSuccess(staff.post(`/salons/${id}/seats`, { label }));
     seatIds.push(seat.id);
   }
-  return { id: id as string, name: name as string, staff, seatIds, seatId: seatIds[0] };
+  return { id: id as string, name: name as string, staff, seatIds, seatId: seatIds[0] as string };
 }
 
 export type TestSalon = Awaited<ReturnType<typeof createSalon>>;

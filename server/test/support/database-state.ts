@@ -2,7 +2,11 @@ import pg from 'pg';
 import type { TestServer } from './test-server';
 
 /** Returns a checksum of each table, the job queue included, keyed by table name. */
-export async function snapshotTables({ pool }: TestServer) {
+export async function snapshotTables({
+  pool,
+}: {
+  pool: pg.Pool | pg.Client;
+}): Promise<Record<string, unknown>> {
   const tables = await pool.query(`
     select format('%I.%I', schemaname, tablename) as name
     from pg_tables where schemaname in ('public', 'graphile_worker')`);
@@ -25,6 +29,13 @@ export async function listNotificationKinds(
     [user.id, subjectId],
   );
   return rows.map(({ kind }) => kind);
+}
+
+/** Keeps a later `runJobs` from rendering PDFs that no assertion reads. */
+export async function discardPendingJobs({ pool }: TestServer) {
+  await pool.query(
+    'select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+  );
 }
 
 /** Runs the jobs that failed, without waiting for their back-off delay. */

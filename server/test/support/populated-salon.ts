@@ -1,6 +1,7 @@
 import { toPairId } from '@stylist/domain/parties';
 import { SAMPLE_JPEG, sendChatMessage } from './account-requests';
 import { requireSuccess } from './api-client';
+import { enterBooking, issueInvoices, saveBillingDetails } from './billing-builders';
 import {
   createBooking,
   createColleague,
@@ -10,7 +11,7 @@ import {
   type TestSalon,
   type TestUser,
 } from './builders';
-import { SAMPLE_CONTRACT_DETAILS, SAMPLE_PROFILE } from './sample-inputs';
+import { SAMPLE_PROFILE } from './sample-inputs';
 import { toJst } from './test-clock';
 import type { TestServer } from './test-server';
 
@@ -60,19 +61,12 @@ async function createRenterWithPhoto(server: TestServer, salon: TestSalon) {
 }
 
 /** Adds a ¥2,000 booking in November, which is invoiced, and an unbilled ¥3,000 one in December. */
-async function createBillingHistory({ staff, seatId }: TestSalon, renter: TestUser) {
-  const enterBooking = (start: string, slots: number) =>
-    requireSuccess(
-      staff.post('/bookings', { hairdresserId: renter.id, seatId, startAt: toJst(start), slots }),
-    );
-  await enterBooking('2026-11-20 10:00', 4);
-  const pastBooking = await enterBooking('2026-12-10 10:00', 6);
-  const bankAccount = { ...SALON_BANK, accountType: SAMPLE_CONTRACT_DETAILS.accountType };
-  await requireSuccess(
-    staff.put('/billing-details', { legalName: '見本株式会社', bankAccount, dueDay: 25 }),
-  );
-  const { items } = await requireSuccess(staff.post('/invoices', { month: '2026-11' }));
-  return { pastBooking, invoice: items[0] };
+async function createBillingHistory(salon: TestSalon, renter: TestUser) {
+  await enterBooking(salon, renter, '2026-11-20 10:00', 4);
+  const pastBooking = await enterBooking(salon, renter, '2026-12-10 10:00', 6);
+  await saveBillingDetails(salon, { bankAccount: { ...SALON_BANK, accountType: 'ordinary' } });
+  const [invoice] = await issueInvoices(salon, { month: '2026-11' });
+  return { pastBooking, invoice };
 }
 
 /** Creates a salon with an owner, a colleague and a renter who have used every feature. Jobs are left pending. */

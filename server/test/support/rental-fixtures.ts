@@ -1,11 +1,13 @@
 import { requireSuccess } from './api-client';
 import {
+  createColleague,
   createHairdresser,
   createRenter,
   createSalon,
   type TestSalon,
   type TestUser,
 } from './builders';
+import { discardPendingJobs } from './database-state';
 import { test as serverTest } from './fixtures';
 import { toJst } from './test-clock';
 
@@ -17,10 +19,16 @@ export const test = serverTest.extend<{
   renter: Awaited<ReturnType<typeof createRenter>>;
   /** Has a résumé and no application. */
   hairdresser: TestUser;
+  /** Staff of `salon` who is not its owner. */
+  colleague: TestUser;
+  /** Discards the jobs that earlier tests of the file have left. */
+  emptyJobQueue: void;
 }>({
+  emptyJobQueue: [async ({ server }, use) => use(await discardPendingJobs(server)), { auto: true }],
   salon: async ({ server }, use) => use(await createSalon(server)),
   renter: async ({ server, salon }, use) => use(await createRenter(server, salon)),
   hairdresser: async ({ server }, use) => use(await createHairdresser(server)),
+  colleague: async ({ server, salon }, use) => use(await createColleague(server, salon)),
 });
 
 /** Blocks one hour of the first seat from `start`, unless `fields` differ. Returns the response. */

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { getPhotoId } from '@stylist/domain/files/schema';
 import { addDays, addMonths, getJstDate, getMonth } from '@stylist/domain/time/jst';
-import sharp from 'sharp';
+import { listItems, SAMPLE_JPEG } from './account-requests';
 import { requireSuccess, type ApiClient } from './api-client';
+import { enterBooking, issueInvoices, saveBillingDetails } from './billing-builders';
 import {
   createBooking,
   createColleague,
@@ -10,35 +11,16 @@ import {
   createSalon,
   createSignedContract,
   signUpUser,
-  type TestSalon,
   type TestUser,
 } from './builders';
 import { sendMessages } from './chat';
 import { createInterview } from './interview-builders';
-import { SAMPLE_CONTRACT_DETAILS, SAMPLE_PROFILE } from './sample-inputs';
+import { getIds } from './responses';
+import { SAMPLE_PROFILE } from './sample-inputs';
 import { toJst } from './test-clock';
 
-export function createSamplePhoto() {
-  return sharp({ create: { width: 32, height: 24, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-}
-
 async function uploadPhoto(user: TestUser, path: string): Promise<string> {
-  return (await requireSuccess(user.post(path, await createSamplePhoto()))).url;
-}
-
-async function createInvoice({ staff, seatId }: TestSalon, renter: TestUser, month: string) {
-  const { bankName, branch, accountType, accountNo } = SAMPLE_CONTRACT_DETAILS;
-  const bankAccount = { bankName, branch, accountType, accountNo };
-  const startAt = toJst(`${month}-25 10:00`);
-  await requireSuccess(
-    staff.put('/billing-details', { legalName: '株式会社見本', bankAccount, dueDay: 25 }),
-  );
-  await requireSuccess(
-    staff.post('/bookings', { seatId, startAt, slots: 4, hairdresserId: renter.id }),
-  );
-  return (await requireSuccess(staff.post('/invoices', { month }))).items[0];
+  return (await requireSuccess(user.post(path, SAMPLE_JPEG))).url;
 }
 
 /** Creates one salon with a record for each kind of path. `ids` is keyed by the path segment. */
@@ -69,12 +51,13 @@ export async function createSampleRecords(server: Parameters<typeof createSalon>
   const block = await requireSuccess(owner.post('/blocks', { ...blockedTime, note: '清掃' }));
   const watch = await requireSuccess(renter.post('/seat-watches', blockedTime));
   const feed = await requireSuccess(renter.post('/me/calendar-feed'));
-  const invoice = await createInvoice(salon, renter, month);
+  await saveBillingDetails(salon);
+  await enterBooking(salon, renter, `${month}-25 10:00`);
+  const [invoice] = await issueInvoices(salon, { month });
   const pairId = `${salon.id}:${renter.id}`;
   await sendMessages(server, renter, pairId, ['よろしくお願いします。']);
-  const notifications = await requireSuccess(renter.get('/notifications'));
 
-  const ids = {
+  const ids: Record<string, string[]> = {
     applications: [contract.applicationId, offer.applicationId],
     'blocked-contacts': [pairId],
     blocks: [block.id],
@@ -85,7 +68,7 @@ export async function createSampleRecords(server: Parameters<typeof createSalon>
     invitations: [invitation.id],
     invoices: [invoice.id],
     members: [colleague.id],
-    notifications: notifications.items.map(({ id }) => id),
+    notifications: getIds(await listItems(renter, '/notifications')),
     'resume-photos': [getPhotoId(photoUrl)],
     roster: [renter.id],
     'salon-photos': [getPhotoId(salonPhotoUrl)],
@@ -95,7 +78,16 @@ export async function createSampleRecords(server: Parameters<typeof createSalon>
     statements: [pairId],
     threads: [pairId],
   };
-  return { owner, colleague, applicant, renter, ids, date, month, bookingStart: booking.startAt };
+  return {
+    owner,
+    colleague,
+    applicant,
+    renter,
+    ids,
+    date,
+    month,
+    bookingStart: booking.startAt as string,
+  };
 }
 
 export type SampleRecords = Awaited<ReturnType<typeof createSampleRecords>>;
@@ -103,7 +95,7 @@ export type SampleRecords = Awaited<ReturnType<typeof createSampleRecords>>;
 /** Returns the paths at which the renter and the owner read those records. */
 export function listReadPaths({ ids, date, month }: SampleRecords) {
   const fillId = (path: string) =>
-    path.replace(/([\w-]+)\/:id/, (_match, key) => `${key}/${ids[key][0]}`);
+    path.replace(/([\w-]+)\/:id/, (_match, key: string) => `${key}/${ids[key]?.[0]}`);
   const sharedPaths = [
     '/me',
     '/me/badges',
@@ -137,7 +129,7 @@ export function listReadPaths({ ids, date, month }: SampleRecords) {
 
 /** Returns the body of each of `paths`, with the SHA-256 hash in place of a photo or a PDF. */
 export async function readResponses(client: ApiClient, paths: string[]) {
-  const bodies = {};
+  const bodies: Record<string, unknown> = {};
   for (const path of paths) {
     const body = await requireSuccess(client.get(path));
     bodies[path] = Buffer.isBuffer(body) ? createHash('sha256').update(body).digest('hex') : body;

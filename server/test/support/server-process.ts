@@ -7,14 +7,11 @@ import type { TestServer } from './test-server';
 const ENTRY_POINT = new URL('server-process-main.ts', import.meta.url);
 
 /**
- * Starts a server, by default with its job worker, in a child process. It shares the database and
- * JWT secret of `server`, its clock is fixed at the time of `server.clock`, and it discards mail.
+ * Starts a server without a job worker in a child process. It shares the database and JWT secret of
+ * `server`, and its clock is fixed at the time of `server.clock`.
  */
-export async function startServerProcess(
-  { databaseUrl, jwtSecret, clock }: TestServer,
-  { runsJobs = true } = {},
-) {
-  const settings = JSON.stringify({ databaseUrl, jwtSecret, runsJobs, now: clock.now() });
+export async function startServerProcess({ databaseUrl, jwtSecret, clock }: TestServer) {
+  const settings = JSON.stringify({ databaseUrl, jwtSecret, now: clock.now() });
   const child = fork(ENTRY_POINT, {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, TEST_SERVER_SETTINGS: settings },

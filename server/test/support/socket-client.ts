@@ -2,10 +2,13 @@ import { once } from 'node:events';
 import { SOCKET_PATH } from '@stylist/domain/realtime/frames';
 import WebSocket from 'ws';
 
+/** `any`, because tests assert on the shape of a frame. */
+type Frame = any;
+
 /** Opens a socket without authenticating it. */
 export async function openSocket(origin: string) {
   const socket = new WebSocket(origin.replace('http', 'ws') + SOCKET_PATH);
-  const frames = [];
+  const frames: Frame[] = [];
   socket.on('message', (data) => frames.push(JSON.parse(String(data))));
   const closeCode = new Promise<number>((resolve) => socket.on('close', resolve));
   await once(socket, 'open');
@@ -13,8 +16,8 @@ export async function openSocket(origin: string) {
   socket.setMaxListeners(0);
 
   /** Resolves to the first frame, past or future, that matches. Rejects if the socket closes. */
-  function waitForFrame(isMatch: (frame) => boolean) {
-    return new Promise<(typeof frames)[number]>((resolve, reject) => {
+  function waitForFrame(isMatch: (frame: Frame) => boolean) {
+    return new Promise<Frame>((resolve, reject) => {
       function checkFrames() {
         const frame = frames.find(isMatch);
         if (!frame && socket.readyState !== WebSocket.CLOSED) return;
@@ -37,6 +40,8 @@ export async function openSocket(origin: string) {
 
   return { socket, frames, closeCode, waitForFrame, sendRequest };
 }
+
+export type SocketClient = Awaited<ReturnType<typeof openSocket>>;
 
 export async function connectSocket(
   server: { origin: string },

@@ -5,13 +5,15 @@ import type { Mail } from '../../src/core/mail/mailer';
 import { createTokenCodec } from '../../src/core/tokens';
 import { buildServer, JOBS } from '../../src/server';
 import { createLocalDeps, type DepsOverrides } from '../../tools/local-deps';
-import { createTemporaryDatabase } from '../../tools/local-postgres';
+import { createTemporaryDatabase, runAdminQuery } from '../../tools/local-postgres';
 import { createApiClient } from './api-client';
 import { createTestClock } from './test-clock';
 
 /** Starts the real server on loopback, on a database of its own, with a test clock and mailbox. */
 export async function startTestServer(overrides: DepsOverrides = {}) {
   const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
+  // No test that uses this server crashes PostgreSQL, so commits need not wait for the disk.
+  await runAdminQuery(`alter database ${database.name} set synchronous_commit = off`);
   const clock = createTestClock();
   const sentMails: Mail[] = [];
   const jwtSecret = generateSecret();

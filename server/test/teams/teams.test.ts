@@ -2,13 +2,7 @@ import { DAY_MS, SECOND_MS } from '@stylist/domain/time/jst';
 import { describe, expect } from 'vitest';
 import { listItems, sendChatMessage } from '../support/account-requests';
 import { requireSuccess } from '../support/api-client';
-import {
-  applyToSalon,
-  createColleague,
-  createSalon,
-  signUpUser,
-  type TestUser,
-} from '../support/builders';
+import { applyToSalon, createSalon, signUpUser, type TestUser } from '../support/builders';
 import { findTablesContaining } from '../support/database-rows';
 import { interleaveRequests } from '../support/interleave-requests';
 import { test as rentalTest } from '../support/rental-fixtures';
@@ -16,12 +10,10 @@ import { getOutcome } from '../support/responses';
 import { PASSWORD } from '../support/sample-inputs';
 
 const test = rentalTest.extend<{
-  colleague: TestUser;
   /** Staff without a salon. */
   newcomer: TestUser;
   invitation: { id: string; code: string };
 }>({
-  colleague: async ({ server, salon }, use) => use(await createColleague(server, salon)),
   newcomer: async ({ server }, use) => use(await signUpUser(server, 'salon_staff')),
   invitation: async ({ salon }, use) =>
     use(await requireSuccess(salon.staff.post('/team/invitations'))),
@@ -141,12 +133,12 @@ describe('removal', () => {
     expect(await listItems(colleague, '/notifications')).toEqual([]);
   });
 
-  test('of oneself is allowed for a colleague, but not for the owner', async ({
-    salon: { staff },
-    colleague,
-  }) => {
-    expect(getOutcome(await requestRemoval(staff, staff))).toBe('handover_required');
+  test('of oneself is allowed for a colleague', async ({ colleague }) => {
     expect(getOutcome(await requestRemoval(colleague, colleague))).toBe('success');
+  });
+
+  test('of oneself is refused for the owner', async ({ salon: { staff } }) => {
+    expect(getOutcome(await requestRemoval(staff, staff))).toBe('handover_required');
   });
 });
 
