@@ -2,14 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = [
-  '**/*.test.{ts,tsx}',
-  'server/test/**',
-  'app/test/**',
-  'e2e/**',
-  'bench/drills/**',
-  '*.config.ts',
-];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'server/test/**', 'app/test/**', 'e2e/**', '*.config.ts'];
 
 /** Server features, lowest layer first. A feature may import its own layer and those below. */
 const FEATURE_LAYERS = [
