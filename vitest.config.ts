@@ -5,6 +5,7 @@ const PUSH_TEST = 'server/test/notifications/push.test.ts';
 
 const DATABASE_TEST_OPTIONS = {
   globalSetup: 'server/test/support/create-template-database.ts',
+  setupFiles: 'server/test/support/reduce-hash-cost.ts',
   // A zone that is neither JST nor UTC exposes any use of the process time zone.
   env: { TZ: 'America/Los_Angeles' },
   testTimeout: 120_000,
