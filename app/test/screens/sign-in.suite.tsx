@@ -23,7 +23,7 @@ async function submitSignIn(password: string) {
 
 async function signIn() {
   const user = await submitSignIn(PASSWORD);
-  await findHeading('Write your résumé');
+  await findHeading('Your résumé');
   return user;
 }
 
@@ -70,7 +70,7 @@ test('the user stays signed in after a restart', async () => {
   screen.unmount();
   launchApp(server);
 
-  expect(await findHeading('Write your résumé')).toBeOnTheScreen();
+  expect(await findHeading('Your résumé')).toBeOnTheScreen();
 });
 
 test('signing out removes the refresh token and the stored data of the user', async () => {

@@ -50,7 +50,7 @@ const ja = {
     open: '請求書を見る',
   },
   cancel: {
-    action: 'キャンセル',
+    action: '予約をキャンセル',
     staffAction: '理由を添えてキャンセル',
     deadlinePassed: 'キャンセル期限を過ぎています。サロンにご相談ください。',
     title: 'この予約を取り消しますか？',

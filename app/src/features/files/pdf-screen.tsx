@@ -50,7 +50,7 @@ export function PdfScreen({ title, path, id, fileName }: PdfScreenProps): ReactN
       {(content) => (
         <Screen
           title={title}
-          layout="full"
+          layout="fixed"
           footer={
             <>
               <ErrorNotice error={fileExport.error} />

@@ -70,7 +70,7 @@ const en: EnglishTranslation<typeof ja> = {
   title: 'Profile',
   version: 'Résumé version {{version}}',
   editor: {
-    createTitle: 'Write your résumé',
+    createTitle: 'Your résumé',
     createSubtitle: 'Write it once and send it to any salon',
     editTitle: 'Edit résumé',
     editSubtitle: 'Version {{version}} · Sent copies won’t change',
