@@ -10,6 +10,7 @@ import {
 import { SAMPLE_PROFILE, SAMPLE_SALON } from '@stylist/server/test/support/sample-inputs';
 import { expectContractPdf } from './support/contract-screens';
 import { test } from './support/party-fixtures';
+import { DESKTOP } from './support/viewports';
 
 test.describe('hairdresser', () => {
   test('the sent résumé is unaffected by a later edit', async ({
@@ -73,9 +74,7 @@ test.describe('staff', () => {
   test('adjusted terms apply to one offer only', async ({ hairdresser, salon, openAppAs }) => {
     const terms = '第1条 乙は平日のみ席を利用できる。';
     const applicationId = await applyToSalon(hairdresser, salon);
-    const page = await openAppAs(salon.staff, '/applicants', {
-      viewport: { width: 1280, height: 800 },
-    });
+    const page = await openAppAs(salon.staff, '/applicants', { viewport: DESKTOP });
 
     await page.getByRole('button', { name: '見本 花子' }).click();
     await page.getByRole('button', { name: 'Offer contract' }).click();

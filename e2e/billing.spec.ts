@@ -10,7 +10,7 @@ import { addAdjustment } from './support/billing-screens';
 import { downloadFile } from './support/download';
 import { test } from './support/party-fixtures';
 
-test("a stylist exports a year's bookings as CSV", async ({ server, salon, openAppAs }) => {
+test("a hairdresser exports a year's bookings as CSV", async ({ server, salon, openAppAs }) => {
   const renter = await createRenter(server, salon);
   await enterBooking(salon, renter, '2026-11-20 10:00');
   const page = await openAppAs(renter, '/statements?month=2026-12');

@@ -9,6 +9,7 @@ import { buildDailyHours } from '@stylist/server/test/support/sample-inputs';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/fixtures';
 import { getCell } from './support/seat-grid';
+import { DESKTOP } from './support/viewports';
 
 const SCHEDULE_PATH = `/schedule?date=${TOMORROW}`;
 
@@ -24,16 +25,14 @@ async function submitMorningBlock(page: Page) {
   await page.getByRole('button', { name: 'Block time' }).click();
 }
 
-test('a front desk shows the day’s totals and opens a booking beside the grid', async ({
+test('the wide layout shows the day’s totals and opens a booking beside the grid', async ({
   server,
   openAppAs,
 }) => {
   const salon = await createSalon(server);
   const renter = await createRenter(server, salon);
   for (const seatId of salon.seatIds) await createBooking(renter, seatId, `${TOMORROW} 10:00`);
-  const page = await openAppAs(salon.staff, SCHEDULE_PATH, {
-    viewport: { width: 1280, height: 800 },
-  });
+  const page = await openAppAs(salon.staff, SCHEDULE_PATH, { viewport: DESKTOP });
 
   await getCell(page, 'B', '10:00').click();
 

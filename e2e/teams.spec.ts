@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { applyToSalon, createColleague, signUpUser } from '@stylist/server/test/support/builders';
 import { SAMPLE_PROFILE } from '@stylist/server/test/support/sample-inputs';
 import { sendText } from './support/chat-fixture';
+import { CLIPBOARD_ACCESS, readClipboard, removeWebShareApi } from './support/external-apps';
 import { test } from './support/party-fixtures';
 
 /** Returns the code that the team screen shows. */
@@ -48,18 +49,17 @@ test('an owner without colleagues is not told to hand over to one', async ({
 });
 
 test('a shared invitation states the code and its expiry', async ({ salon, openAppAs }) => {
-  const permissions = ['clipboard-read', 'clipboard-write'];
-  const page = await openAppAs(salon.staff, '/salon/team', { permissions });
+  const page = await openAppAs(salon.staff, '/salon/team', CLIPBOARD_ACCESS);
+  await removeWebShareApi(page);
   const code = await createInvitation(page);
 
   await page.getByRole('button', { name: 'Share invitation' }).click();
 
   await expect(page.getByText('Copied.')).toBeVisible();
-  const text = await page.evaluate(() => navigator.clipboard.readText());
-  expect(text).toContain(`${code}\n(Expires Sun, Jan 10 9:00)`);
+  expect(await readClipboard(page)).toContain(`${code}\n(Expires Sun, Jan 10 9:00)`);
 });
 
-test('a revoked code admits nobody', async ({ server, salon, openAppAs }) => {
+test('a revoked code is refused', async ({ server, salon, openAppAs }) => {
   const { code } = (await salon.staff.post('/team/invitations')).body;
   const ownerPage = await openAppAs(salon.staff, '/salon/team');
   await ownerPage.getByRole('button', { name: 'Revoke' }).click();
@@ -72,7 +72,7 @@ test('a revoked code admits nobody', async ({ server, salon, openAppAs }) => {
   await expect(page.getByRole('alert')).toContainText('That code is wrong or has expired.');
 });
 
-test('a removed colleague keeps nothing of the salon', async ({
+test('the salon’s data is deleted from a removed colleague’s device', async ({
   server,
   hairdresser,
   salon,

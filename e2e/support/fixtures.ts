@@ -46,7 +46,7 @@ export const test = serverTest.extend<Fixtures, { pagePool: PagePool }>({
 
   requiresNewPages: [false, { option: true }],
 
-  async openPage({ browser, pagePool, requiresNewPages, serviceWorkers, viewport }, use) {
+  async openPage({ browser, pagePool, requiresNewPages, serviceWorkers, viewport }, use, testInfo) {
     const teardowns: (() => Promise<void>)[] = [];
     const uncaughtErrors: Error[] = [];
     const recordError = (error: Error) => uncaughtErrors.push(error);
@@ -59,7 +59,9 @@ export const test = serverTest.extend<Fixtures, { pagePool: PagePool }>({
       page.on('pageerror', recordError);
       teardowns.push(() => {
         page.off('pageerror', recordError);
-        return isPooled ? pagePool.releasePage(page) : page.context().close();
+        // A reset would replace the screen that the report of a failed test shows.
+        const isReusable = isPooled && testInfo.status === 'passed';
+        return isReusable ? pagePool.releasePage(page) : page.context().close();
       });
       await page.setViewportSize(viewportSize);
       if (permissions.length > 0) await page.context().grantPermissions(permissions);
