@@ -33,5 +33,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/stop-server-host.ts',
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
+  // A worker that has run the app holds a large heap, and would exceed Jest's exit timeout.
+  workerIdleMemoryLimit: '300MB',
   testTimeout: 300_000,
 };
