@@ -10,6 +10,10 @@ class Placeholder {
   constructor(readonly name: string) {}
 }
 
+export function listDefinedNames(values: object): string[] {
+  return Object.keys(values).filter((name) => Reflect.get(values, name) !== undefined);
+}
+
 /**
  * Builds and compiles a query once instead of on every call, which otherwise costs as much CPU
  * time as the rest of a request. `build` runs once for each combination of defined values.
@@ -32,8 +36,7 @@ export function precompileQuery<Values extends object, Row>(
 
   return async (db, values) => {
     const valuesByName = values as Record<string, unknown>;
-    const names = Object.keys(values).filter((name) => valuesByName[name] !== undefined);
-    const query = getCompiledQuery(db, names);
+    const query = getCompiledQuery(db, listDefinedNames(values));
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? valuesByName[parameter.name] : parameter,
     );

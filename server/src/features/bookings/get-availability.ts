@@ -6,13 +6,15 @@ import { toInstant, type IsoDate } from '@stylist/domain/time/jst';
 import { mergeRanges, serializeRange, type InstantRange } from '@stylist/domain/time/ranges';
 import { MAX_SLOTS } from '@stylist/domain/time/slots';
 import type { Actor } from '../../core/actor';
-import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
+import { batchQuery } from '../../core/db/batch-query';
+import type { Placeholders } from '../../core/db/precompile-query';
 import type { Deps } from '../../core/deps';
 import { selectOpeningCalendar, selectSeats } from '../salons/salon-columns';
 import { limitToOpeningDay } from './seat-time-filters';
 import { selectTakenTimes } from './taken-times';
 
-const selectSalonDay = precompileQuery(
+const selectSalonDay = batchQuery(
+  { salonId: 'uuid', date: 'date', startAt: 'timestamptz', endAt: 'timestamptz' },
   (
     db,
     {

@@ -4,9 +4,10 @@ import type { Parties } from '@stylist/domain/parties';
 import { toInstant, type Instant } from '@stylist/domain/time/jst';
 import { sql } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
+import { batchQuery } from '../../core/db/batch-query';
 import type { Database } from '../../core/db/database';
 import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
-import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
+import type { Placeholders } from '../../core/db/precompile-query';
 import type { Deps } from '../../core/deps';
 import { endsAfter } from './seat-time-filters';
 import { selectBookings, toBooking, type BookingRow } from './select-bookings';
@@ -17,7 +18,8 @@ type ListValues = Partial<Parties> & { now: Instant; cursor?: string };
 function precompileListQuery(
   period: Period,
 ): (db: Database, values: ListValues) => Promise<BookingRow[]> {
-  return precompileQuery(
+  return batchQuery(
+    { hairdresserId: 'uuid', salonId: 'uuid', now: 'timestamptz', cursor: 'uuid' },
     (db, { hairdresserId, salonId, now, cursor }: Placeholders<ListValues>) => {
       const isUpcoming = sql<boolean>`(status = 'confirmed' and ${endsAfter(now)})`;
       const direction = period === 'upcoming' ? 'asc' : 'desc';

@@ -5,6 +5,7 @@ import { parsePairId, type Parties } from '@stylist/domain/parties';
 import { requireFound } from '@stylist/domain/refusals';
 import { sql, type Compilable, type Expression } from 'kysely';
 import { getPartyFilter, type PartyActor } from '../../core/actor';
+import { batchQuery } from '../../core/db/batch-query';
 import type { Database } from '../../core/db/database';
 import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
@@ -25,7 +26,7 @@ function describeThreads(
   db: Database,
   threadRows: Expression<ThreadRow>,
   userId: Expression<string>,
-): Compilable<Thread> {
+): Compilable<Thread> & Expression<Thread> {
   return db
     .selectFrom(sql<ThreadRow>`${threadRows}`.as('thread'))
     .innerJoin('salons', 'salons.id', 'thread.salonId')
@@ -49,7 +50,8 @@ function describeThreads(
     .orderBy('thread.id', 'desc');
 }
 
-const selectThreadPage = precompileQuery(
+const selectThreadPage = batchQuery(
+  { userId: 'uuid', hairdresserId: 'uuid', salonId: 'uuid', cursor: 'text' },
   (
     db,
     {
