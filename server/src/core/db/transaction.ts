@@ -1,12 +1,21 @@
 import { Refusal } from '@stylist/domain/refusals';
 import type { EpochMs } from '@stylist/domain/time/jst';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../actor';
 import type { Deps } from '../deps';
-import type { Transaction } from './database';
+import type { Database, Transaction } from './database';
+import type { DB } from './db-types.gen';
 import { precompileQuery, type Placeholders } from './precompile-query';
 
+export function buildSessionLock(
+  db: Database,
+  sessionId: Expression<string>,
+): SelectQueryBuilder<DB, 'sessions', { id: string }> {
+  return db.selectFrom('sessions').select('id').where('id', '=', sessionId).forKeyShare();
+}
+
 const lockSession = precompileQuery((db, { id }: Placeholders<{ id: string }>) =>
-  db.selectFrom('sessions').select('id').where('id', '=', id).forKeyShare(),
+  buildSessionLock(db, id),
 );
 
 /**

@@ -7,8 +7,7 @@ import { sql } from 'kysely';
 import type { HairdresserActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
 import { findProfile } from '../profiles/get-profile';
@@ -61,7 +60,7 @@ export function applyToSalons(
   { salonIds }: ApplyInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<ApplyResult[]> {
-  return runTransaction(deps, actor, async (tx, now) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
     const salons = await tx
       .selectFrom('salons')
       .select([
@@ -79,7 +78,7 @@ export function applyToSalons(
       .execute();
     const availableIds = salons.filter((salon) => salon.isAvailable).map((salon) => salon.id);
 
-    const applicationIds = await createOnce(tx, idempotencyKey, () =>
+    const applicationIds = await createOnce(() =>
       insertApplications(tx, actor.userId, availableIds, now),
     );
     const applications = await tx

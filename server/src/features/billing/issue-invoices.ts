@@ -17,8 +17,7 @@ import { sql } from 'kysely';
 import type { SalonActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { assertPrintable } from '../../core/pdf/font';
 import { notify } from '../notifications/notify';
@@ -109,8 +108,8 @@ export function issueInvoices(
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<InvoiceSummary[]> {
   const { salonId } = actor;
-  return runTransaction(deps, actor, async (tx, now) => {
-    const invoiceIds = await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    const invoiceIds = await createOnce(async () => {
       const salon = await lockSalon(tx, salonId);
       // No booking can change between being listed and being marked as invoiced.
       await lockAllSeats(tx, salonId);

@@ -11,8 +11,7 @@ import { serializeRange } from '@stylist/domain/time/ranges';
 import { createSlotRange } from '@stylist/domain/time/slots';
 import { getOtherSide, getSide, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
 import { assertExpectedTerms } from './assert-expected-terms';
@@ -80,8 +79,8 @@ export function changeBooking(
   patch: BookingPatch,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Booking> {
-  return runTransaction(deps, actor, async (tx, now) => {
-    await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    await createOnce(async () => {
       await applyPatch(tx, actor, bookingId, patch, now);
       return [bookingId];
     });

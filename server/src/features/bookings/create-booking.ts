@@ -2,8 +2,7 @@ import type { Booking, BookingInput } from '@stylist/domain/bookings/schema';
 import { Refusal } from '@stylist/domain/refusals';
 import { createSlotRange } from '@stylist/domain/time/slots';
 import { getOtherSide, type PartyActor } from '../../core/actor';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
 import { assertExpectedTerms } from './assert-expected-terms';
@@ -28,9 +27,9 @@ export function createBooking(
 ): Promise<Booking> {
   const { seatId, slots } = input;
   const range = createSlotRange(Date.parse(input.startAt), slots);
-  return runTransaction(deps, actor, async (tx, now) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
     let booking: Booking | undefined;
-    const [bookingId] = await createOnce(tx, idempotencyKey, async (id) => {
+    const [bookingId] = await createOnce(async (id) => {
       const hairdresserId = getRenterId(actor, input);
       const rental = await lockRental(tx, actor, { hairdresserId, seatId, range });
       booking = await insertBooking(tx, rental, { id, range }, toChangeAuthor(actor, now));

@@ -13,7 +13,7 @@ import { serializeRange, type TimeRange } from '@stylist/domain/time/ranges';
 import type { HairdresserActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { notify } from '../notifications/notify';
@@ -123,11 +123,9 @@ export function repeatBooking(
   input: RepeatInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Booking[]> {
-  return runTransaction(deps, actor, async (tx, now) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
     const booking = await getBooking(tx, actor, bookingId, now);
-    const ids = await createOnce(tx, idempotencyKey, () =>
-      insertRepeats(tx, actor, booking, input, now),
-    );
+    const ids = await createOnce(() => insertRepeats(tx, actor, booking, input, now));
     const rows = await selectBookings(tx).where(isAnyOf('id', ids)).orderBy('startAt').execute();
     return rows.map((row) => toBooking(row, now));
   });

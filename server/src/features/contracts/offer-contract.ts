@@ -2,8 +2,7 @@ import type { Contract, OfferInput } from '@stylist/domain/contracts/schema';
 import { formatAddress } from '@stylist/domain/salons/address';
 import { toInstant } from '@stylist/domain/time/jst';
 import type { SalonActor } from '../../core/actor';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { assertPrintable } from '../../core/pdf/font';
 import { lockApplication, transitionApplication } from '../applications/application-status';
@@ -18,8 +17,8 @@ export function offerContract(
   { terms }: OfferInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Contract> {
-  return runTransaction(deps, actor, async (tx, now) => {
-    const [contractId] = await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    const [contractId] = await createOnce(async () => {
       const { salonId, hairdresserId } = await lockApplication(tx, actor, applicationId);
       assertPrintable({ terms });
       await transitionApplication(tx, applicationId, 'offered', now);

@@ -3,8 +3,7 @@ import { Refusal } from '@stylist/domain/refusals';
 import { toInstant, type EpochMs } from '@stylist/domain/time/jst';
 import type { HairdresserActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { assertPrintable } from '../../core/pdf/font';
 import { lockApplication, transitionApplication } from '../applications/application-status';
@@ -64,8 +63,8 @@ export function signContract(
   input: SignatureInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Contract> {
-  return runTransaction(deps, actor, async (tx, now) => {
-    await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    await createOnce(async () => {
       await recordSignature(tx, actor, contractId, input, now);
       return [contractId];
     });

@@ -2,8 +2,7 @@ import { canScheduleInterview, findPastStartErrors } from '@stylist/domain/inter
 import type { Interview, InterviewInput } from '@stylist/domain/interviews/schema';
 import { assertNoFieldErrors, Refusal } from '@stylist/domain/refusals';
 import type { SalonActor } from '../../core/actor';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { lockApplication, transitionApplication } from '../applications/application-status';
 import { findPendingInterview, getInterview } from './get-interview';
@@ -17,8 +16,8 @@ export function scheduleInterview(
   input: InterviewInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Interview> {
-  return runTransaction(deps, actor, async (tx, now) => {
-    const [interviewId] = await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    const [interviewId] = await createOnce(async () => {
       const { salonId, hairdresserId, status } = await lockApplication(tx, actor, applicationId);
       assertNoFieldErrors(findPastStartErrors(input, now));
       if (!canScheduleInterview(status, await findPendingInterview(tx, applicationId, now))) {

@@ -6,8 +6,7 @@ import type { Selectable } from 'kysely';
 import type { PartyActor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { Reports } from '../../core/db/db-types.gen';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { getContactStatus } from '../chat/thread-access';
 
@@ -17,10 +16,10 @@ export function createReport(
   { pairId, ...report }: ReportInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<void> {
-  return runTransaction(deps, actor, async (tx, now) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
     // Refuses a pair that `actor` is not part of or has no contact with.
     await getContactStatus(tx, actor, pairId);
-    await createOnce(tx, idempotencyKey, async () => {
+    await createOnce(async () => {
       await tx
         .insertInto('reports')
         .values({

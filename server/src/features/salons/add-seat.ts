@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@stylist/domain/refusals';
 import { MAX_SEATS, type Seat, type SeatInput } from '@stylist/domain/salons/schema';
 import type { SalonActor } from '../../core/actor';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { assertOwnSalon } from '../../core/http/access';
 import { lockSalon } from './lock-salon';
@@ -16,9 +15,9 @@ export function addSeat(
   { label }: SeatInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Seat> {
-  return runTransaction(deps, actor, async (tx) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, _now, createOnce) => {
     assertOwnSalon(actor, salonId);
-    const [seatId] = await createOnce(tx, idempotencyKey, async () => {
+    const [seatId] = await createOnce(async () => {
       await lockSalon(tx, salonId);
       const seats = await tx
         .selectFrom('seats')

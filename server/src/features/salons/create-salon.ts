@@ -7,8 +7,7 @@ import {
 import { toInstant } from '@stylist/domain/time/jst';
 import type { Actor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { publishEvents } from '../../core/realtime/publish';
 import { getUser } from '../auth/get-user';
@@ -38,9 +37,9 @@ export function createSalon(
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Salon> {
   const { photos = [], cancelCutoffHours = DEFAULT_CANCEL_CUTOFF_HOURS, ...fields } = input;
-  return runTransaction(deps, actor, async (tx, now) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
     assertSalonPrintable(input);
-    const [salonId] = await createOnce(tx, idempotencyKey, async () => {
+    const [salonId] = await createOnce(async () => {
       const { id } = await tx
         .insertInto('salons')
         .values({

@@ -3,8 +3,7 @@ import { toInstant } from '@stylist/domain/time/jst';
 import { serializeRange } from '@stylist/domain/time/ranges';
 import { createSlotRange } from '@stylist/domain/time/slots';
 import type { SalonActor } from '../../core/actor';
-import { createOnce, type IdempotencyKey } from '../../core/db/idempotency';
-import { runTransaction } from '../../core/db/transaction';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../core/db/idempotency';
 import type { Deps } from '../../core/deps';
 import { claimSeatTime } from '../bookings/claim-seat-time';
 import { occupiesRange } from '../bookings/seat-time-filters';
@@ -24,8 +23,8 @@ export function createBlock(
   const { startAt, endAt } = serializeRange(createSlotRange(Date.parse(input.startAt), slots));
   const block = { seatId, startAt, endAt, note };
 
-  return runTransaction(deps, actor, async (tx, now) => {
-    const [id] = await createOnce(tx, idempotencyKey, async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+    const [id] = await createOnce(async () => {
       await lockSeat(tx, salonId, seatId);
       const conflicts = await selectBookings(tx)
         .where((eb) => eb.and({ salonId, seatId }))
