@@ -30,6 +30,13 @@
         display: flex;
         flex: 1;
       }
+      [data-slot-button] {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button[data-slot-button]:active {
+        background-color: #6680b84d;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121316;

@@ -29,7 +29,7 @@ const DISABLED_FEATURES = [
   'Translate',
 ];
 
-function findChromium() {
+export function findChromium() {
   const path =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);

@@ -112,6 +112,12 @@ export function Picker({
     [day, dispatch, setTimeToWatch],
   );
 
+  // Memoized, so that a change of the selection does not render the header.
+  const calendarButton = useMemo(
+    () => <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />,
+    [date, today, lastDate, changeDate],
+  );
+
   function getHeading(): { title: string; subtitle: string } {
     if (movedBooking) {
       const range = formatDateTimeRange(parseRange(movedBooking), language);
@@ -158,9 +164,7 @@ export function Picker({
       {...getHeading()}
       layout="full"
       offlineMessage={t('offline')}
-      actions={
-        <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />
-      }
+      actions={calendarButton}
       footer={
         <>
           <SelectionSummary

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@stylist/domain/time/jst';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { IconButton } from '../../ui/controls/icon-button';
 import { CalendarSheet, type DateBounds } from '../../ui/dates/calendar-sheet';
@@ -11,7 +11,7 @@ interface CalendarButtonProps extends DateBounds {
 }
 
 /** The header action that chooses the grid's date from a month view. */
-export const CalendarButton = memo(function CalendarButton(props: CalendarButtonProps): ReactNode {
+export function CalendarButton(props: CalendarButtonProps): ReactNode {
   const t = useCommonTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -22,4 +22,4 @@ export const CalendarButton = memo(function CalendarButton(props: CalendarButton
       )}
     </>
   );
-});
+}

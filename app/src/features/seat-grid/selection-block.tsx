@@ -25,13 +25,19 @@ export function SelectionBlock({
   rangeText: string;
 }): ReactNode {
   const styles = useStyles();
+  const isShort = bounds.height < ROW_HEIGHT;
   return (
     <View aria-hidden style={[styles.frame, bounds]}>
-      <View style={[styles.block, bounds.height < ROW_HEIGHT && styles.shortBlock]}>
-        <GridText color="onPrimary" bold numberOfLines={bounds.height < 2 * ROW_HEIGHT ? 1 : 2}>
+      <View style={[styles.block, isShort && styles.shortBlock]}>
+        <GridText
+          color="onPrimary"
+          bold
+          maxFontSizeMultiplier={1}
+          numberOfLines={bounds.height < 2 * ROW_HEIGHT ? 1 : 2}
+        >
           {rangeText}
         </GridText>
-        <View style={styles.grip} />
+        {!isShort && <View style={styles.grip} />}
       </View>
     </View>
   );
@@ -104,7 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 7,
     paddingVertical: 5,
   },
-  shortBlock: { paddingVertical: 0 },
+  shortBlock: { justifyContent: 'center', paddingVertical: 0 },
   grip: {
     alignSelf: 'center',
     backgroundColor: colors.onPrimary,

@@ -1,7 +1,7 @@
 import { formatDate, formatDuration, formatTimeRange } from '@stylist/domain/text/format';
 import { getJstDate, type IsoDate } from '@stylist/domain/time/jst';
 import { countSlots, SLOT_MINUTES } from '@stylist/domain/time/slots';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
 import { Stepper } from '../../ui/controls/stepper';
@@ -18,6 +18,35 @@ const FITTED_TEXT_PROPS = {
   minimumFontScale: 0.7,
   maxFontSizeMultiplier: 1.4,
 };
+
+interface LengthStepperProps {
+  /** 0 without a selection. */
+  slots: number;
+  onSelectionAction: (action: SelectionAction) => void;
+}
+
+const LengthStepper = memo(function LengthStepper({
+  slots,
+  onSelectionAction,
+}: LengthStepperProps): ReactNode {
+  const t = useSeatGridTranslation();
+  const language = useLanguage();
+  return (
+    <Stepper
+      valueText={formatDuration(slots * SLOT_MINUTES, language)}
+      decrement={{
+        label: t('summary.shorten'),
+        disabled: slots <= 1,
+        onPress: () => onSelectionAction({ type: 'resize', slots: slots - 1 }),
+      }}
+      increment={{
+        label: t('summary.extend'),
+        disabled: slots === 0,
+        onPress: () => onSelectionAction({ type: 'resize', slots: slots + 1 }),
+      }}
+    />
+  );
+});
 
 interface SelectionSummaryProps {
   date: IsoDate;
@@ -42,9 +71,6 @@ export function SelectionSummary({
 
   return (
     <Column role="group" aria-label={t('summary.label')}>
-      <Text {...FITTED_TEXT_PROPS} variant="support" color="muted">
-        {seat ? t('summary.details', { date: dateText, count: slots, seat: seat.label }) : dateText}
-      </Text>
       <Row gap="xs">
         <Text
           {...FITTED_TEXT_PROPS}
@@ -57,20 +83,11 @@ export function SelectionSummary({
         >
           {selection ? formatTimeRange(selection.range, language) : t('summary.empty')}
         </Text>
-        <Stepper
-          valueText={formatDuration(slots * SLOT_MINUTES, language)}
-          decrement={{
-            label: t('summary.shorten'),
-            disabled: slots <= 1,
-            onPress: () => onSelectionAction({ type: 'resize', slots: slots - 1 }),
-          }}
-          increment={{
-            label: t('summary.extend'),
-            disabled: !selection,
-            onPress: () => onSelectionAction({ type: 'resize', slots: slots + 1 }),
-          }}
-        />
+        <LengthStepper slots={slots} onSelectionAction={onSelectionAction} />
       </Row>
+      <Text {...FITTED_TEXT_PROPS} variant="support" color="muted">
+        {seat ? t('summary.details', { date: dateText, count: slots, seat: seat.label }) : dateText}
+      </Text>
     </Column>
   );
 }

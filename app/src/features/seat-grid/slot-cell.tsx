@@ -1,9 +1,10 @@
 import { memo, use, type ReactNode, type RefObject } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../ui/theme';
 import type { Obstacle } from './grid-day';
 import type { GridRow } from './grid-rows';
 import { RowHeightContext } from './row-height-context';
+import { SlotButton } from './slot-button';
 import { getFocusProps } from './use-roving-focus';
 
 export type SlotState = 'free' | 'selected' | Obstacle;
@@ -29,20 +30,18 @@ export const SlotCell = memo(function SlotCell({
   const rowHeight = use(RowHeightContext);
   const isFree = state === 'free' || state === 'selected';
   return (
-    <Pressable
+    <SlotButton
       {...getFocusProps(tabStopRef)}
-      role="button"
       aria-label={formatLabel(row, state)}
       onPress={() => onPress(row)}
-      style={({ pressed }) => [
+      style={[
         styles.cell,
         { top: row.index * rowHeight, height: rowHeight },
         !isFree && styles.unavailable,
-        pressed && styles.pressed,
       ]}
     >
       {!isFree && <View style={styles.dash} />}
-    </Pressable>
+    </SlotButton>
   );
 });
 
@@ -54,6 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     opacity: 0.7,
   },
-  pressed: { backgroundColor: colors.primary, opacity: 0.2 },
   dash: { backgroundColor: colors.muted, height: 1.5, width: 10 },
 }));

@@ -21,11 +21,6 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-const BackButton = memo(function BackButton(): ReactNode {
-  const t = useCommonTranslation();
-  return <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />;
-});
-
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -36,7 +31,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   isRoot,
@@ -58,7 +53,7 @@ export function ScreenHeader({
   return (
     <Column justify="center" style={[styles.header, hasBackButton && styles.withBackButton]}>
       <Row>
-        {hasBackButton && <BackButton />}
+        {hasBackButton && <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
         <Column
           fill={!hasToolbar}
           style={[hasToolbar && styles.titleBeforeToolbar, !actions && styles.titleAtEdge]}
@@ -76,7 +71,7 @@ export function ScreenHeader({
       {isSubtitleBelowRow && subtitleText}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
