@@ -70,3 +70,8 @@ export type DeviceInput = typeof DeviceInput.infer;
 /** The data of a push notification. The app ignores one whose `userId` is not signed in. */
 export const PushData = type({ notificationId: 'string', userId: 'string', path: 'string' });
 export type PushData = typeof PushData.infer;
+
+export const NotificationQuery = type({
+  'cursor?': type.string.matching(/^\d{1,15}$/).describe('a nextCursor'),
+});
+export type NotificationQuery = typeof NotificationQuery.infer;

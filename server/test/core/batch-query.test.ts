@@ -44,11 +44,11 @@ test('returns its own rows to each simultaneous call', async ({ server }) => {
 });
 
 test('sends one statement for simultaneous calls', async ({ server }) => {
-  const connect = vi.spyOn(server.pool, 'connect');
+  const executeQuery = vi.spyOn(server.deps.db, 'executeQuery');
 
   await Promise.all([1, 2, 3].map((last) => selectSeries(server.deps.db, { last })));
 
-  expect(connect).toHaveBeenCalledOnce();
+  expect(executeQuery).toHaveBeenCalledOnce();
 });
 
 test('separates calls that define different values', async ({ server }) => {

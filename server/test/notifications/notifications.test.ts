@@ -37,6 +37,24 @@ test('a thread has one notification, for its latest message', async ({ server })
   expect(await listNotifications(staff)).toMatchObject([{ messagePreview: 'second' }]);
 });
 
+test('paging continues after a message has replaced the last notification of a page', async ({
+  server,
+}) => {
+  const { salon, staff, hairdresser, threadId } = await createChatPair(server);
+  await applyToSalon(hairdresser, salon);
+  await sendMessages(server, hairdresser, threadId, ['first']);
+  // With the renter's application and signature, 19 newer notifications precede that message's.
+  const renter = await createRenter(server, salon);
+  for (let day = 10; day < 27; day++)
+    await createBooking(renter, salon.seatId, `2027-01-${day} 10:00`);
+  const { nextCursor } = (await staff.get('/notifications')).body;
+  await sendMessages(server, hairdresser, threadId, ['second']);
+
+  const { body } = await staff.get(`/notifications?cursor=${nextCursor}`);
+
+  expect(body.items).toMatchObject([{ kind: 'application_received' }]);
+});
+
 test('badges count messages, notifications and pending applications', async ({ server }) => {
   const { salon, staff, hairdresser, threadId } = await createChatPair(server);
   await applyToSalon(hairdresser, salon);

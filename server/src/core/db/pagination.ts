@@ -6,15 +6,19 @@ const PAGE_SIZE = 20;
 /** Queries fetch one row more than a page, to learn whether another page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
-/** The cursor is the id of the last item; the next query looks up that row's sort key. */
-export function toPage<Item extends { id: string }>(rows: Item[]): Page<Item> {
+/** By default the cursor is the id of the last item, and the next query looks up its sort key. */
+export function toPage<Item extends { id: string }>(
+  rows: Item[],
+  getCursor = (item: Item): string => item.id,
+): Page<Item> {
   const items = rows.slice(0, PAGE_SIZE);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? getCursor(lastItem) : null };
 }
 
 /** Matches the rows of `table` that follow the row `cursor` when ordered by `sort_order`. */
 export function followsCursor(
-  table: 'applications' | 'invoices' | 'notifications' | 'salons',
+  table: 'applications' | 'invoices' | 'salons',
   cursor: string | Expression<string>,
   direction: OrderByDirection,
 ): RawBuilder<boolean> {

@@ -1,10 +1,10 @@
-import type { Page, PageQuery } from '@stylist/domain/api';
-import type { Notification } from '@stylist/domain/notifications/schema';
+import type { Page } from '@stylist/domain/api';
+import type { Notification, NotificationQuery } from '@stylist/domain/notifications/schema';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../core/db/database';
 import type { DB } from '../../core/db/db-types.gen';
-import { followsCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
+import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 
 const COUNTERPART_NAME = sql<string | null>`
   case when notifications.user_id = notifications.hairdresser_id
@@ -20,7 +20,7 @@ const MESSAGE_PREVIEW = sql<string | null>`
 
 export function selectNotifications(
   db: Database,
-): SelectQueryBuilder<DB, 'notifications', Notification> {
+): SelectQueryBuilder<DB, 'notifications', Notification & { sortOrder: number }> {
   return db
     .selectFrom('notifications')
     .selectAll('notifications')
@@ -30,12 +30,13 @@ export function selectNotifications(
 export async function listNotifications(
   db: Database,
   actor: Actor,
-  { cursor }: PageQuery,
+  { cursor }: NotificationQuery,
 ): Promise<Page<Notification>> {
   let query = selectNotifications(db)
     .where('userId', '=', actor.userId)
     .orderBy('sortOrder', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (cursor) query = query.where(followsCursor('notifications', cursor, 'desc'));
-  return toPage(await query.execute());
+  if (cursor) query = query.where('sortOrder', '<', Number(cursor));
+  // The cursor is not an id, because a new message deletes the notification of the previous one.
+  return toPage(await query.execute(), ({ sortOrder }) => String(sortOrder));
 }

@@ -1,8 +1,9 @@
-import { definePage, IdParams, PageQuery } from '@stylist/domain/api';
+import { definePage, IdParams } from '@stylist/domain/api';
 import {
   Badges,
   DeviceInput,
   Notification,
+  NotificationQuery,
   NotificationReadInput,
 } from '@stylist/domain/notifications/schema';
 import { defineRoute, type Route } from '../../core/http/route';
@@ -17,7 +18,7 @@ export const notificationRoutes: Route[] = [
     path: '/notifications',
     summary: 'List notifications, newest first',
     access: 'user',
-    query: PageQuery,
+    query: NotificationQuery,
     response: definePage(Notification),
     handle: ({ deps, actor, query }) => listNotifications(deps.db, actor, query),
   }),
