@@ -55,7 +55,7 @@ const deleteMessageNotifications = precompileQuery((db, parties: Placeholders<Pa
 
 /** Resolves after the commit. A repeat of `input.id` returns the stored message. */
 export function sendMessage(deps: Deps, actor: PartyActor, input: MessageInput): Promise<Message> {
-  const { id, threadId } = input;
+  const { id, threadId, text } = input;
   const parties = parsePairId(threadId);
   return runTransaction(deps, actor, async (tx, now) => {
     const sentAt = toInstant(now);
@@ -67,7 +67,13 @@ export function sendMessage(deps: Deps, actor: PartyActor, input: MessageInput):
     if (stored) throw new Refusal('idempotency_key_reused');
     if (contactStatus !== 'open') throw new Refusal('contact_unavailable');
 
-    const [inserted] = await appendMessage(tx, { senderId: actor.userId, sentAt, ...input });
+    const [inserted] = await appendMessage(tx, {
+      id,
+      threadId,
+      text,
+      senderId: actor.userId,
+      sentAt,
+    });
     const message = requireFound(inserted);
     await advanceReadMark(tx, actor.userId, threadId, message.sequence);
     await publishEvents(tx, {

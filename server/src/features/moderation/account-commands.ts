@@ -66,8 +66,11 @@ export async function deleteUnconfirmedUser(
 ): Promise<void> {
   // Sessions come before users in the lock order. A refusal below rolls this back.
   await endUserSessions(tx, userId);
+  const { salonId } = requireFound(await findUser(tx, userId));
+  // Every change of a team locks the salon before it updates a member.
+  if (salonId) await lockSalon(tx, salonId);
   // The lock waits for a confirmation in progress, and holds back any later one.
-  const { salonId, emailConfirmedAt } = await tx
+  const user = await tx
     .selectFrom('users')
     .select(['salonId', 'emailConfirmedAt'])
     .where('id', '=', userId)
@@ -75,10 +78,10 @@ export async function deleteUnconfirmedUser(
     .forNoKeyUpdate()
     .executeTakeFirst()
     .then(requireFound);
-  if (emailConfirmedAt) {
+  if (user.emailConfirmedAt) {
     throw new SetupError(
-      `User ${userId} was not deleted: the email was confirmed at ${emailConfirmedAt}.`,
+      `User ${userId} was not deleted: the email was confirmed at ${user.emailConfirmedAt}.`,
     );
   }
-  await deleteUser(deps, tx, { userId, salonId }, now);
+  await deleteUser(deps, tx, { userId, salonId: user.salonId }, now);
 }
