@@ -42,7 +42,7 @@ test('a month is invoiced, paid and corrected', async ({ server, salon, openAppA
     await staffPage.getByRole('button', { name: 'Issue 2 invoices' }).click();
     await expect(staffPage.getByText('The total is ¥8,700, due on Feb 28, 2027')).toBeVisible();
     await staffPage.getByRole('button', { name: 'Issue and send' }).click();
-    await expect(staffPage.getByRole('button', { name: /No\.\d+.*Unpaid/ })).toHaveCount(2);
+    await expect(staffPage.getByRole('button', { name: /Unpaid.*No\.\d+/ })).toHaveCount(2);
   });
 
   await test.step('the hairdresser opens the PDF', async () => {

@@ -117,3 +117,14 @@ test('the email typed at sign-in stays out of the URL', async ({ openApp }) => {
 
   await expect(page).toHaveURL('/reset-password');
 });
+
+test('going back from the birth date also asks first', async ({ openApp, server, hairdresser }) => {
+  const page = await openApp();
+  await requestCode(page, hairdresser.email);
+  await submitCode(page, await waitForMailedCode(server, hairdresser.email));
+  await page.getByLabel('Birth date').waitFor();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+});

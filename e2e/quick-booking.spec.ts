@@ -157,6 +157,6 @@ test.describe('taken time', () => {
     await page.goto('/notifications');
     await tapButton(page, 'A time you wanted is free');
 
-    await expect(getSummary(page)).toContainText(/2 slots · B.*10:30–11:00/);
+    await expect(getSummary(page)).toContainText(/10:30–11:00.*2 slots · B/);
   });
 });

@@ -45,9 +45,11 @@ export function NewPasswordStep({
   const t = useAuthTranslation();
   const runtime = useRuntime();
   const [requiredFact, setRequiredFact] = useState<FactName | null>(null);
+  const [isPasswordReset, setIsPasswordReset] = useState(false);
 
   async function resetAndSignIn(input: PasswordResetInput): Promise<void> {
     await resetPassword(runtime, input);
+    setIsPasswordReset(true);
     showToast(t('reset.done'));
     // The code is used up, so a failed sign-in can be retried only on the sign-in screen.
     await signIn(runtime, { email, password: input.newPassword }).catch(goBack);
@@ -70,6 +72,10 @@ export function NewPasswordStep({
     }),
     onSubmit: (input) => resetAndSignIn(input).catch(askForRequiredFact),
   });
+
+  const { isDirty, isSubmitting } = form.formState;
+  // To the form, a submission that only reveals a required fact also counts as successful.
+  const formState = { isDirty, isSubmitting, isSubmitSuccessful: isPasswordReset };
 
   return (
     <Screen
@@ -106,7 +112,7 @@ export function NewPasswordStep({
       )}
       <ResendCodeButton onResend={() => onResend().then(() => form.setValue('code', ''))} />
       {requiredFact && <SupportButton />}
-      <UnsavedChangesGuard form={form} />
+      <UnsavedChangesGuard form={{ formState }} />
     </Screen>
   );
 }
