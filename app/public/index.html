@@ -35,11 +35,14 @@
         touch-action: manipulation;
       }
       button[data-slot-button]:active {
-        background-color: #6680b84d;
+        background-color: #22407a33;
       }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121316;
+        }
+        button[data-slot-button]:active {
+          background-color: #a9c0f533;
         }
       }
     </style>
