@@ -1,28 +1,54 @@
 import { requireFound } from '@stylist/domain/refusals';
 import type { RosterEntry, RosterRecordInput } from '@stylist/domain/roster/schema';
-import { getJstDate, getMonth, toInstant } from '@stylist/domain/time/jst';
+import { getJstDate, getMonth, getStartOfDay, toInstant } from '@stylist/domain/time/jst';
 import { sql, type NotNull } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SalonActor } from '../../core/actor';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
 import { createChangeEvent, publishEvents } from '../../core/realtime/publish';
-import { isInBusinessMonths } from '../billing/completed-bookings';
+import { isInBusinessMonths, toMonthRange } from '../billing/completed-bookings';
 
 /** Lists present renters first. */
 export function listRoster({ db, clock }: Deps, { salonId }: SalonActor): Promise<RosterEntry[]> {
   const now = clock.now();
   const month = getMonth(getJstDate(now));
-  const latestContracts = db
+  const signedContracts = db
     .selectFrom('contracts')
+    .where('salonId', '=', salonId)
+    .where('signedAt', 'is not', null);
+  const latestContracts = signedContracts
     .distinctOn('hairdresserId')
     .selectAll()
-    .where('salonId', '=', salonId)
-    .where('signedAt', 'is not', null)
     .orderBy('hairdresserId')
     .orderBy('sortOrder', 'desc');
+  // Both aggregates read one range of the salon's index, instead of one range for each renter.
+  const contractLists = signedContracts
+    .select([
+      'hairdresserId',
+      sql<RosterEntry['contracts']>`json_agg(
+        json_build_object('id', id, 'signedAt', signed_at, 'endedAt', voided_at)
+        order by sort_order desc)`.as('contracts'),
+    ])
+    .groupBy('hairdresserId');
+  const bookingSummaries = db
+    .selectFrom('seatTimes')
+    .select(({ fn }) => [
+      'hairdresserId',
+      fn.min('startAt').filterWhere('startAt', '>', toInstant(now)).as('nextBookingAt'),
+      fn
+        .countAll<number>()
+        .filterWhere(isInBusinessMonths(toMonthRange(month)))
+        .as('monthCount'),
+    ])
+    .where('salonId', '=', salonId)
+    .where('status', '=', 'confirmed')
+    .where('startAt', '>=', toInstant(getStartOfDay(`${month}-01`)))
+    .groupBy('hairdresserId');
+
   return db
     .selectFrom(latestContracts.as('contract'))
+    .innerJoin(contractLists.as('list'), 'list.hairdresserId', 'contract.hairdresserId')
+    .leftJoin(bookingSummaries.as('summary'), 'summary.hairdresserId', 'contract.hairdresserId')
     .innerJoin('applications', 'applications.id', 'contract.applicationId')
     .leftJoin('rosterRecords as record', (join) =>
       join
@@ -39,28 +65,10 @@ export function listRoster({ db, clock }: Deps, { salonId }: SalonActor): Promis
       sql<string>`details_snapshot ->> 'legalName'`.as('legalName'),
       sql<string | null>`resume_snapshot ->> 'name'`.as('name'),
       sql<string | null>`resume_snapshot ->> 'licenceNo'`.as('licenceNo'),
-      sql<string | null>`(
-        select min(start_at) from seat_times
-        where hairdresser_id = contract.hairdresser_id and salon_id = contract.salon_id
-          and status = 'confirmed' and start_at > ${toInstant(now)})`.as('nextBookingAt'),
-      sql<number>`(
-        select count(*) from seat_times
-        where hairdresser_id = contract.hairdresser_id and salon_id = contract.salon_id
-          and ${isInBusinessMonths({ firstMonth: month, lastMonth: month })}
-          and status = 'confirmed')`.as('monthBookingCount'),
+      'list.contracts',
+      'nextBookingAt',
+      sql<number>`coalesce(month_count, 0)`.as('monthBookingCount'),
     ])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('contracts as signed')
-          .select(['signed.id', 'signed.signedAt', 'signed.voidedAt as endedAt'])
-          .whereRef('signed.salonId', '=', 'contract.salonId')
-          .whereRef('signed.hairdresserId', '=', 'contract.hairdresserId')
-          .where('signed.signedAt', 'is not', null)
-          .orderBy('signed.sortOrder', 'desc')
-          .$narrowType<{ signedAt: NotNull }>(),
-      ).as('contracts'),
-    )
     .orderBy('voidedAt', 'desc')
     .orderBy('contract.sortOrder')
     .$narrowType<{ contractSignedAt: NotNull }>()
