@@ -88,9 +88,9 @@ function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
-        const name = values.length > 0 ? getStatementName(text) : undefined;
+        const statement = values.length > 0 ? { text, name: getStatementName(text) } : text;
         try {
-          return await client.query({ text, values, name });
+          return await client.query(statement, values);
         } catch (error) {
           if (isConnectionUnusable(error)) await client.end();
           throw error;

@@ -42,14 +42,13 @@ export function selectBookings(
     .$narrowType<Record<BookingOnlyColumn, NotNull>>();
 }
 
+/** Mutates `row`, because copying such wide rows takes a sixth of the time of a list request. */
 export function toBooking(row: BookingRow, now: EpochMs): Booking {
-  // Node 20 is many times slower at a literal that starts with a spread and then adds properties.
-  return {
+  return Object.assign(row, {
+    status: getBookingStatus(row, now),
     priceYen: calculatePriceYen(row.slots, row.pricePerSlotYen),
     cancelDeadlineAt: toInstant(getBookingCancelDeadline(Date.parse(row.startAt), row)),
-    ...row,
-    status: getBookingStatus(row, now),
-  };
+  });
 }
 
 const selectOwnBooking = precompileQuery(
