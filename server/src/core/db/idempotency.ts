@@ -6,7 +6,7 @@ import type { Actor } from '../actor';
 import type { Deps } from '../deps';
 import type { Transaction } from './database';
 import { precompileQuery, type Placeholders } from './precompile-query';
-import { buildSessionLock, runTransaction } from './transaction';
+import { buildSessionLock, runTransaction, runWithSessionLock } from './transaction';
 
 export interface IdempotencyKey {
   userId: string;
@@ -16,56 +16,65 @@ export interface IdempotencyKey {
   createdAt: Instant;
 }
 
-/**
- * Runs `create` and returns the ids of the rows that it created. For a repeated request, it only
- * returns those ids. `reservedId` is stored with the key, so using it for a single row saves a write.
- */
-type CreateOnce = <Ids extends string[]>(
-  create: (reservedId: string) => Promise<[...Ids]>,
-) => Promise<Ids>;
+interface IdempotentRequest {
+  /** Whether the same request has committed before. If so, `work` must not write. */
+  isRepeat: boolean;
+  /** The id of the row that the request creates, or that it created before. */
+  rowId: string;
+  /** For a request that creates several rows. A repeat skips `create` and gets the same ids. */
+  createRowsOnce: (create: () => Promise<string[]>) => Promise<string[]>;
+}
 
-type KeyValues = IdempotencyKey & { sessionId: string; reservedId: string };
+type KeyValues = IdempotencyKey & { sessionId: string; rowId: string };
 
 const lockSessionAndInsertKey = precompileQuery(
-  (db, { sessionId, reservedId, userId, key, requestHash, createdAt }: Placeholders<KeyValues>) =>
+  (db, { sessionId, rowId, userId, key, requestHash, createdAt }: Placeholders<KeyValues>) =>
     sql<{ isRepeat: boolean }>`
       with session as ${buildSessionLock(db, sessionId)},
         inserted as (
           insert into idempotency_keys (user_id, key, request_hash, result_ids, created_at)
-          select ${userId}, ${key}, ${requestHash}, array[${reservedId}::uuid], ${createdAt}
+          select ${userId}, ${key}, ${requestHash}, array[${rowId}::uuid], ${createdAt}
           from session
           on conflict do nothing
           returning key)
       select not exists (select from inserted) as is_repeat from session`,
 );
 
-async function readResultIds(
+async function loadRepeatedRequest(
   tx: Transaction,
-  { userId, key, requestHash }: IdempotencyKey,
-): Promise<string[]> {
+  { userId, key, requestHash, rowId }: KeyValues,
+): Promise<IdempotentRequest> {
   const stored = await tx
     .selectFrom('idempotencyKeys')
     .select(['requestHash', 'resultIds'])
     .where((eb) => eb.and({ userId, key }))
     .executeTakeFirstOrThrow();
   if (stored.requestHash !== requestHash) throw new Refusal('idempotency_key_reused');
-  return stored.resultIds;
+  return {
+    isRepeat: true,
+    rowId: stored.resultIds[0] ?? rowId,
+    createRowsOnce: () => Promise.resolve(stored.resultIds),
+  };
 }
 
-async function storeResultIds(
-  tx: Transaction,
-  { userId, key }: IdempotencyKey,
-  resultIds: string[],
-): Promise<void> {
-  await tx
-    .updateTable('idempotencyKeys')
-    .set({ resultIds })
-    .where((eb) => eb.and({ userId, key }))
-    .execute();
+function createFirstRequest(tx: Transaction, { userId, key, rowId }: KeyValues): IdempotentRequest {
+  return {
+    isRepeat: false,
+    rowId,
+    async createRowsOnce(create) {
+      const resultIds = await create();
+      await tx
+        .updateTable('idempotencyKeys')
+        .set({ resultIds })
+        .where((eb) => eb.and({ userId, key }))
+        .execute();
+      return resultIds;
+    },
+  };
 }
 
 /**
- * Like `runTransaction`, for `work` that does its writes inside one call of `createOnce`.
+ * Like `runTransaction`, for a request that the client may send again with the same key.
  * A concurrent repeat blocks on the key's row until the first transaction ends. A refusal rolls
  * the key back, so the corrected request may reuse it.
  */
@@ -73,27 +82,24 @@ export function runIdempotentTransaction<Result>(
   deps: Deps,
   actor: Actor,
   idempotencyKey: IdempotencyKey | null,
-  work: (tx: Transaction, now: EpochMs, createOnce: CreateOnce) => Promise<Result>,
+  work: (tx: Transaction, now: EpochMs, request: IdempotentRequest) => Promise<Result>,
 ): Promise<Result> {
-  const reservedId = randomUUID();
+  const rowId = randomUUID();
   if (!idempotencyKey) {
-    return runTransaction(deps, actor, (tx, now) => work(tx, now, (create) => create(reservedId)));
+    return runTransaction(deps, actor, (tx, now) =>
+      work(tx, now, { isRepeat: false, rowId, createRowsOnce: (create) => create() }),
+    );
   }
 
-  return deps.db.transaction().execute(async (tx) => {
-    const values = { sessionId: actor.sessionId, reservedId, ...idempotencyKey };
-    const [session] = await lockSessionAndInsertKey(tx, values);
-    if (!session) throw new Refusal('unauthenticated');
-
-    return work(
-      tx,
-      deps.clock.now(),
-      async <Ids extends string[]>(create: (reservedId: string) => Promise<[...Ids]>) => {
-        if (session.isRepeat) return (await readResultIds(tx, idempotencyKey)) as Ids;
-        const resultIds = await create(reservedId);
-        if (resultIds.join() !== reservedId) await storeResultIds(tx, idempotencyKey, resultIds);
-        return resultIds;
-      },
-    );
-  });
+  const values = { sessionId: actor.sessionId, rowId, ...idempotencyKey };
+  return runWithSessionLock(
+    deps,
+    (tx) => lockSessionAndInsertKey(tx, values),
+    async (tx, now, { isRepeat }) => {
+      const request = isRepeat
+        ? await loadRepeatedRequest(tx, values)
+        : createFirstRequest(tx, values);
+      return work(tx, now, request);
+    },
+  );
 }

@@ -14,6 +14,19 @@ export function buildSessionLock(
   return db.selectFrom('sessions').select('id').where('id', '=', sessionId).forKeyShare();
 }
 
+/** `runLockQuery` must contain `buildSessionLock`, and return a row only if that does. */
+export function runWithSessionLock<Row, Result>(
+  deps: Deps,
+  runLockQuery: (tx: Transaction) => Promise<Row[]>,
+  work: (tx: Transaction, now: EpochMs, row: Row) => Promise<Result>,
+): Promise<Result> {
+  return deps.db.transaction().execute(async (tx) => {
+    const [row] = await runLockQuery(tx);
+    if (!row) throw new Refusal('unauthenticated');
+    return work(tx, deps.clock.now(), row);
+  });
+}
+
 const lockSession = precompileQuery((db, { id }: Placeholders<{ id: string }>) =>
   buildSessionLock(db, id),
 );
@@ -30,9 +43,5 @@ export function runTransaction<Result>(
   actor: Actor,
   work: (tx: Transaction, now: EpochMs) => Promise<Result>,
 ): Promise<Result> {
-  return deps.db.transaction().execute(async (tx) => {
-    const [session] = await lockSession(tx, { id: actor.sessionId });
-    if (!session) throw new Refusal('unauthenticated');
-    return work(tx, deps.clock.now());
-  });
+  return runWithSessionLock(deps, (tx) => lockSession(tx, { id: actor.sessionId }), work);
 }

@@ -60,7 +60,7 @@ export function applyToSalons(
   { salonIds }: ApplyInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<ApplyResult[]> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
     const salons = await tx
       .selectFrom('salons')
       .select([
@@ -78,7 +78,7 @@ export function applyToSalons(
       .execute();
     const availableIds = salons.filter((salon) => salon.isAvailable).map((salon) => salon.id);
 
-    const applicationIds = await createOnce(() =>
+    const applicationIds = await request.createRowsOnce(() =>
       insertApplications(tx, actor.userId, availableIds, now),
     );
     const applications = await tx

@@ -108,8 +108,8 @@ export function issueInvoices(
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<InvoiceSummary[]> {
   const { salonId } = actor;
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    const invoiceIds = await createOnce(async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const invoiceIds = await request.createRowsOnce(async () => {
       const salon = await lockSalon(tx, salonId);
       // No booking can change between being listed and being marked as invoiced.
       await lockAllSeats(tx, salonId);

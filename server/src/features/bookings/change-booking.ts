@@ -79,11 +79,8 @@ export function changeBooking(
   patch: BookingPatch,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Booking> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    await createOnce(async () => {
-      await applyPatch(tx, actor, bookingId, patch, now);
-      return [bookingId];
-    });
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    if (!request.isRepeat) await applyPatch(tx, actor, bookingId, patch, now);
     return getBooking(tx, actor, bookingId, now);
   });
 }

@@ -27,22 +27,20 @@ export function createBooking(
 ): Promise<Booking> {
   const { seatId, slots } = input;
   const range = createSlotRange(Date.parse(input.startAt), slots);
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    let booking: Booking | undefined;
-    const [bookingId] = await createOnce(async (id) => {
-      const hairdresserId = getRenterId(actor, input);
-      const rental = await lockRental(tx, actor, { hairdresserId, seatId, range });
-      booking = await insertBooking(tx, rental, { id, range }, toChangeAuthor(actor, now));
-      assertExpectedTerms(input, booking, { start: range.start, slots });
-      await notify(tx, {
-        kind: actor.role === 'hairdresser' ? 'booking_created' : 'booking_entered_by_salon',
-        subject: booking,
-        audience: getOtherSide(actor),
-        now,
-      });
-      return [id];
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const id = request.rowId;
+    if (request.isRepeat) return getBooking(tx, actor, id, now);
+
+    const hairdresserId = getRenterId(actor, input);
+    const rental = await lockRental(tx, actor, { hairdresserId, seatId, range });
+    const booking = await insertBooking(tx, rental, { id, range }, toChangeAuthor(actor, now));
+    assertExpectedTerms(input, booking, { start: range.start, slots });
+    await notify(tx, {
+      kind: actor.role === 'hairdresser' ? 'booking_created' : 'booking_entered_by_salon',
+      subject: booking,
+      audience: getOtherSide(actor),
+      now,
     });
-    // `booking` is undefined if the request is a repeat.
-    return booking ?? getBooking(tx, actor, bookingId, now);
+    return booking;
   });
 }

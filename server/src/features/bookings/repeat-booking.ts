@@ -123,9 +123,9 @@ export function repeatBooking(
   input: RepeatInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Booking[]> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
     const booking = await getBooking(tx, actor, bookingId, now);
-    const ids = await createOnce(() => insertRepeats(tx, actor, booking, input, now));
+    const ids = await request.createRowsOnce(() => insertRepeats(tx, actor, booking, input, now));
     const rows = await selectBookings(tx).where(isAnyOf('id', ids)).orderBy('startAt').execute();
     return rows.map((row) => toBooking(row, now));
   });

@@ -17,38 +17,34 @@ export function offerContract(
   { terms }: OfferInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Contract> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    const [contractId] = await createOnce(async () => {
-      const { salonId, hairdresserId } = await lockApplication(tx, actor, applicationId);
-      assertPrintable({ terms });
-      await transitionApplication(tx, applicationId, 'offered', now);
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const id = request.rowId;
+    if (request.isRepeat) return getContract(tx, actor, id);
 
-      const salon = await tx
-        .selectFrom('salons')
-        .select(['name', 'prefecture', 'city', 'addressText', 'contractTerms'])
-        .where('id', '=', salonId)
-        .executeTakeFirstOrThrow();
-      const contract = await tx
-        .insertInto('contracts')
-        .values({
-          applicationId,
-          salonId,
-          hairdresserId,
-          salonName: salon.name,
-          salonAddress: formatAddress(salon),
-          termsSnapshot: terms ?? salon.contractTerms,
-          offeredAt: toInstant(now),
-        })
-        .returning(['id', 'salonId', 'hairdresserId'])
-        .executeTakeFirstOrThrow();
-      await notify(tx, {
-        kind: 'contract_offered',
-        subject: contract,
-        audience: 'hairdresser',
-        now,
-      });
-      return [contract.id];
-    });
-    return getContract(tx, actor, contractId);
+    const { salonId, hairdresserId } = await lockApplication(tx, actor, applicationId);
+    assertPrintable({ terms });
+    await transitionApplication(tx, applicationId, 'offered', now);
+
+    const salon = await tx
+      .selectFrom('salons')
+      .select(['name', 'prefecture', 'city', 'addressText', 'contractTerms'])
+      .where('id', '=', salonId)
+      .executeTakeFirstOrThrow();
+    await tx
+      .insertInto('contracts')
+      .values({
+        id,
+        applicationId,
+        salonId,
+        hairdresserId,
+        salonName: salon.name,
+        salonAddress: formatAddress(salon),
+        termsSnapshot: terms ?? salon.contractTerms,
+        offeredAt: toInstant(now),
+      })
+      .execute();
+    const subject = { id, salonId, hairdresserId };
+    await notify(tx, { kind: 'contract_offered', subject, audience: 'hairdresser', now });
+    return getContract(tx, actor, id);
   });
 }

@@ -63,11 +63,8 @@ export function signContract(
   input: SignatureInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Contract> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    await createOnce(async () => {
-      await recordSignature(tx, actor, contractId, input, now);
-      return [contractId];
-    });
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    if (!request.isRepeat) await recordSignature(tx, actor, contractId, input, now);
     return getContract(tx, actor, contractId);
   });
 }

@@ -16,30 +16,30 @@ export function scheduleInterview(
   input: InterviewInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Interview> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    const [interviewId] = await createOnce(async () => {
-      const { salonId, hairdresserId, status } = await lockApplication(tx, actor, applicationId);
-      assertNoFieldErrors(findPastStartErrors(input, now));
-      if (!canScheduleInterview(status, await findPendingInterview(tx, applicationId, now))) {
-        throw new Refusal('application_status_conflict');
-      }
-      await transitionApplication(tx, applicationId, 'interview_scheduled', now);
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const id = request.rowId;
+    if (request.isRepeat) return getInterview(tx, actor, id, now);
 
-      // An earlier interview whose room has closed is still stored as scheduled.
-      await tx
-        .updateTable('interviews')
-        .set({ status: 'done' })
-        .where((eb) => eb.and({ applicationId, status: 'scheduled' }))
-        .execute();
-      const interview = await tx
-        .insertInto('interviews')
-        .values({ ...input, applicationId, salonId, hairdresserId })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      await notifyOfInterview(tx, interview, 'scheduled', now);
-      await enqueueInterviewMail(tx, interview.id);
-      return [interview.id];
-    });
-    return getInterview(tx, actor, interviewId, now);
+    const { salonId, hairdresserId, status } = await lockApplication(tx, actor, applicationId);
+    assertNoFieldErrors(findPastStartErrors(input, now));
+    if (!canScheduleInterview(status, await findPendingInterview(tx, applicationId, now))) {
+      throw new Refusal('application_status_conflict');
+    }
+    await transitionApplication(tx, applicationId, 'interview_scheduled', now);
+
+    // An earlier interview whose room has closed is still stored as scheduled.
+    await tx
+      .updateTable('interviews')
+      .set({ status: 'done' })
+      .where((eb) => eb.and({ applicationId, status: 'scheduled' }))
+      .execute();
+    const interview = await tx
+      .insertInto('interviews')
+      .values({ ...input, id, applicationId, salonId, hairdresserId })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await notifyOfInterview(tx, interview, 'scheduled', now);
+    await enqueueInterviewMail(tx, interview.id);
+    return getInterview(tx, actor, id, now);
   });
 }

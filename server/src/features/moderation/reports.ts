@@ -16,21 +16,19 @@ export function createReport(
   { pairId, ...report }: ReportInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<void> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
     // Refuses a pair that `actor` is not part of or has no contact with.
     await getContactStatus(tx, actor, pairId);
-    await createOnce(async () => {
-      await tx
-        .insertInto('reports')
-        .values({
-          ...report,
-          ...parsePairId(pairId),
-          reporterId: actor.userId,
-          createdAt: toInstant(now),
-        })
-        .execute();
-      return [];
-    });
+    if (request.isRepeat) return;
+    await tx
+      .insertInto('reports')
+      .values({
+        ...report,
+        ...parsePairId(pairId),
+        reporterId: actor.userId,
+        createdAt: toInstant(now),
+      })
+      .execute();
   });
 }
 

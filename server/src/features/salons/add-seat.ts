@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '@stylist/domain/refusals';
 import { MAX_SEATS, type Seat, type SeatInput } from '@stylist/domain/salons/schema';
 import type { SalonActor } from '../../core/actor';
@@ -15,20 +14,19 @@ export function addSeat(
   { label }: SeatInput,
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Seat> {
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, _now, createOnce) => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, _now, request) => {
     assertOwnSalon(actor, salonId);
-    const [seatId] = await createOnce(async () => {
-      await lockSalon(tx, salonId);
-      const seats = await tx
-        .selectFrom('seats')
-        .select('id')
-        .where('salonId', '=', salonId)
-        .execute();
-      if (seats.length >= MAX_SEATS) throw new Refusal('seat_limit_reached');
-      const id = randomUUID();
-      await saveSeat(tx, { id, salonId, label, active: true });
-      return [id];
-    });
-    return lockSeat(tx, salonId, seatId);
+    if (request.isRepeat) return lockSeat(tx, salonId, request.rowId);
+
+    await lockSalon(tx, salonId);
+    const seats = await tx
+      .selectFrom('seats')
+      .select('id')
+      .where('salonId', '=', salonId)
+      .execute();
+    if (seats.length >= MAX_SEATS) throw new Refusal('seat_limit_reached');
+    const seat = { id: request.rowId, salonId, label, active: true };
+    await saveSeat(tx, seat);
+    return seat;
   });
 }

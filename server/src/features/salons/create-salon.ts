@@ -37,24 +37,24 @@ export function createSalon(
   idempotencyKey: IdempotencyKey | null = null,
 ): Promise<Salon> {
   const { photos = [], cancelCutoffHours = DEFAULT_CANCEL_CUTOFF_HOURS, ...fields } = input;
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    assertSalonPrintable(input);
-    const [salonId] = await createOnce(async () => {
-      const { id } = await tx
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const salonId = request.rowId;
+    if (!request.isRepeat) {
+      assertSalonPrintable(input);
+      await tx
         .insertInto('salons')
         .values({
           ...fields,
+          id: salonId,
           cancelCutoffHours,
           hours: JSON.stringify(fields.hours),
           photoIds: await resolvePhotoIds(tx, actor, photos, []),
           ownerId: actor.userId,
           createdAt: toInstant(now),
         })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await addStaffToSalon(tx, actor.userId, id);
-      return [id];
-    });
+        .execute();
+      await addStaffToSalon(tx, actor.userId, salonId);
+    }
     const user = await getUser(tx, actor.userId);
     return getSalon(tx, { ...actor, salonId: user.salonId }, salonId, now);
   });

@@ -21,10 +21,10 @@ export function createBlock(
   const { salonId } = actor;
   const { seatId, slots, note = '' } = input;
   const { startAt, endAt } = serializeRange(createSlotRange(Date.parse(input.startAt), slots));
-  const block = { seatId, startAt, endAt, note };
 
-  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, createOnce) => {
-    const [id] = await createOnce(async () => {
+  return runIdempotentTransaction(deps, actor, idempotencyKey, async (tx, now, request) => {
+    const block = { id: request.rowId, seatId, startAt, endAt, note };
+    if (!request.isRepeat) {
       await lockSeat(tx, salonId, seatId);
       const conflicts = await selectBookings(tx)
         .where((eb) => eb.and({ salonId, seatId }))
@@ -33,9 +33,8 @@ export function createBlock(
         .execute();
       await resolveConflicts(tx, actor, conflicts, input.cancelBookings, now);
       await publishSalonChange(tx, salonId);
-      const createdAt = toInstant(now);
-      return [await claimSeatTime(tx, { ...block, kind: 'block', salonId, createdAt })];
-    });
-    return { ...block, id, slots };
+      await claimSeatTime(tx, { ...block, kind: 'block', salonId, createdAt: toInstant(now) });
+    }
+    return { ...block, slots };
   });
 }
