@@ -1,7 +1,7 @@
 import type { BookingEvent } from '@stylist/domain/bookings/change-schema';
 import type { Side } from '@stylist/domain/parties';
 import { toInstant, type EpochMs, type Instant } from '@stylist/domain/time/jst';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { getSide, type PartyActor } from '../../core/actor';
 import type { Transaction } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
@@ -27,8 +27,9 @@ export interface EventValues {
   createdAt: Instant;
 }
 
-/** Records the current state of every row of `seat_times`, which the caller must narrow. */
+/** Records the current state of the rows of `seat_times` that match `condition`. */
 export function buildEventInsert(
+  condition: Expression<SqlBool>,
   kind: BookingEvent['kind'],
   { side, actorId, createdAt }: EventValues | Placeholders<EventValues>,
 ): RawBuilder<never> {
@@ -37,7 +38,7 @@ export function buildEventInsert(
       (booking_id, version, kind, side, actor_id, seat_id, start_at, end_at, price_yen, created_at)
     select id, version, ${kind}, ${side}, ${actorId}, seat_id, start_at, end_at,
       slots * price_per_slot_yen, ${createdAt}
-    from seat_times`;
+    from seat_times where ${condition}`;
 }
 
 /** Records the current state of `bookingIds`. Call it after the write. */
@@ -47,8 +48,8 @@ export async function recordBookingEvents(
   kind: BookingEvent['kind'],
   { side, userId, now }: ChangeAuthor,
 ): Promise<void> {
-  const insert = buildEventInsert(kind, { side, actorId: userId, createdAt: toInstant(now) });
-  await sql`${insert} where ${isAnyOf('id', bookingIds)}`.execute(tx);
+  const values = { side, actorId: userId, createdAt: toInstant(now) };
+  await buildEventInsert(isAnyOf('id', bookingIds), kind, values).execute(tx);
 }
 
 export async function listBookingEvents(

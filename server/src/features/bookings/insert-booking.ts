@@ -26,7 +26,7 @@ type BookingValues = Insertable<SeatTimes> & EventValues;
 const insertBookingWithEvent = precompileQuery(
   (db, { side, actorId, ...row }: Placeholders<BookingValues>) => sql<BookingRow>`
     with seat_times as (${buildSeatTimeInsert(db, row).returningAll()}),
-      event as (${buildEventInsert('created', { side, actorId, createdAt: row.createdAt })})
+      event as (${buildEventInsert(sql`true`, 'created', { side, actorId, createdAt: row.createdAt })})
     ${selectBookings(db)}`,
 );
 

@@ -8,6 +8,7 @@ import type { Transaction } from '../../core/db/database';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { isPairActive } from '../salons/pair-status';
 import { selectOpeningCalendar } from '../salons/salon-columns';
+import { buildSeatLock } from '../salons/seats';
 
 /** A hairdresser's standing to take time on one seat, with the salon's current conditions. */
 export interface Rental extends Parties, SalonConditions {
@@ -33,8 +34,7 @@ type LockValues = RentalKey & { previousSeatId: string; salonId?: string };
 // PostgreSQL locks a row after joining it, so the contract is locked before the seats.
 const lockContractAndSeats = precompileQuery(
   (db, { hairdresserId, seatId, previousSeatId, salonId }: Placeholders<LockValues>) =>
-    db
-      .selectFrom('seats')
+    buildSeatLock(db)
       .leftJoinLateral(
         (eb) =>
           eb
@@ -48,11 +48,9 @@ const lockContractAndSeats = precompileQuery(
             .as('contract'),
         (join) => join.onTrue(),
       )
-      .select(['id', 'salonId', 'contractId'])
+      .select('contractId')
       .where('id', 'in', [seatId, previousSeatId])
-      .where((eb) => eb.and({ salonId }))
-      .orderBy('id')
-      .forNoKeyUpdate('seats'),
+      .where((eb) => eb.and({ salonId })),
 );
 
 const selectConditions = precompileQuery(

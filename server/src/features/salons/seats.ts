@@ -1,20 +1,30 @@
 import { Refusal, requireFound } from '@stylist/domain/refusals';
 import type { Seat } from '@stylist/domain/salons/schema';
-import type { Transaction } from '../../core/db/database';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database, Transaction } from '../../core/db/database';
+import type { DB } from '../../core/db/db-types.gen';
 import { isConstraintViolation } from '../../core/db/errors';
 import { isAnyOf } from '../../core/db/expressions';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { assertPrintable } from '../../core/pdf/font';
 import { publishSalonChange } from './publish-salon-change';
 
-// Every write to a row of `seat_times` holds the lock of its seat. That prevents the deadlocks of
-// concurrent writes on an exclusion constraint, and orders bookings against deactivation.
+/**
+ * Every write to a row of `seat_times` holds the lock of its seat. That prevents the deadlocks of
+ * concurrent writes on an exclusion constraint, and orders bookings against deactivation.
+ */
+export function buildSeatLock(
+  db: Database,
+): SelectQueryBuilder<DB, 'seats', Pick<Seat, 'id' | 'salonId'>> {
+  return db.selectFrom('seats').select(['id', 'salonId']).orderBy('id').forNoKeyUpdate('seats');
+}
+
 const lockMatchingSeats = precompileQuery(
   (db, { salonId, seatIds }: Placeholders<{ salonId?: string; seatIds?: string[] }>) => {
-    let query = db.selectFrom('seats').select(['id', 'salonId', 'label', 'active']);
+    let query = buildSeatLock(db).select(['label', 'active']);
     if (salonId) query = query.where('salonId', '=', salonId);
     if (seatIds) query = query.where(isAnyOf('id', seatIds));
-    return query.orderBy('id').forNoKeyUpdate();
+    return query;
   },
 );
 
