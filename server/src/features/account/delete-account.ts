@@ -8,6 +8,7 @@ import { logSecurityEvent } from '../../core/security-log';
 import { closeApplication } from '../applications/close-application';
 import { confirmPassword } from '../auth/confirm-password';
 import { endUserSessions } from '../auth/end-sessions';
+import { findUser } from '../auth/get-user';
 import { cancelFutureBookings } from '../bookings/cancel-future-bookings';
 import { endContract } from '../contracts/void-contract';
 import { lockSalon } from '../salons/lock-salon';
@@ -39,16 +40,23 @@ async function closeOpenApplications(
   }
 }
 
+type LockedUser = Pick<Actor, 'userId' | 'salonId'>;
+
+/** Waits for the writes of the user and for changes of their team, and holds back later ones. */
+export async function lockUserForDeletion(tx: Transaction, userId: string): Promise<LockedUser> {
+  await endUserSessions(tx, userId);
+  const salonId = (await findUser(tx, userId))?.salonId ?? null;
+  if (salonId) await lockSalon(tx, salonId);
+  return { userId, salonId };
+}
+
 /** Ends the user's applications, contracts and future bookings, then erases the account. */
 export async function deleteUser(
   deps: Pick<Deps, 'files'>,
   tx: Transaction,
-  { userId, salonId }: Pick<Actor, 'userId' | 'salonId'>,
+  { userId, salonId }: LockedUser,
   now: EpochMs,
 ): Promise<void> {
-  // Waits for the user's writes in progress, and refuses any later ones.
-  await endUserSessions(tx, userId);
-  if (salonId) await lockSalon(tx, salonId);
   const { requiresHandover, party } = await getDeletionScope(tx, userId);
   if (requiresHandover) throw new Refusal('handover_required');
 
@@ -65,6 +73,9 @@ export async function deleteUser(
 
 export async function deleteAccount(deps: Deps, actor: Actor, password: string): Promise<void> {
   await confirmPassword(deps, actor, password);
-  await deps.db.transaction().execute((tx) => deleteUser(deps, tx, actor, deps.clock.now()));
+  await deps.db.transaction().execute(async (tx) => {
+    const user = await lockUserForDeletion(tx, actor.userId);
+    await deleteUser(deps, tx, user, deps.clock.now());
+  });
   logSecurityEvent(deps.log, 'account_deleted', { userId: actor.userId });
 }

@@ -6,7 +6,7 @@ import type { EpochMs } from '@stylist/domain/time/jst';
 import type { Transaction } from '../../core/db/database';
 import type { Deps } from '../../core/deps';
 import { SetupError } from '../../core/setup-error';
-import { deleteUser } from '../account/delete-account';
+import { deleteUser, lockUserForDeletion } from '../account/delete-account';
 import { previewDeletion } from '../account/preview-deletion';
 import { endUserSessions } from '../auth/end-sessions';
 import { findUser } from '../auth/get-user';
@@ -64,24 +64,21 @@ export async function deleteUnconfirmedUser(
   userId: string,
   now: EpochMs,
 ): Promise<void> {
-  // Sessions come before users in the lock order. A refusal below rolls this back.
-  await endUserSessions(tx, userId);
-  const { salonId } = requireFound(await findUser(tx, userId));
-  // Every change of a team locks the salon before it updates a member.
-  if (salonId) await lockSalon(tx, salonId);
+  // Sessions come before users in the lock order. A refusal below restores them.
+  const user = await lockUserForDeletion(tx, userId);
   // The lock waits for a confirmation in progress, and holds back any later one.
-  const user = await tx
+  const { emailConfirmedAt } = await tx
     .selectFrom('users')
-    .select(['salonId', 'emailConfirmedAt'])
+    .select('emailConfirmedAt')
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirst()
     .then(requireFound);
-  if (user.emailConfirmedAt) {
+  if (emailConfirmedAt) {
     throw new SetupError(
-      `User ${userId} was not deleted: the email was confirmed at ${user.emailConfirmedAt}.`,
+      `User ${userId} was not deleted: the email was confirmed at ${emailConfirmedAt}.`,
     );
   }
-  await deleteUser(deps, tx, { userId, salonId: user.salonId }, now);
+  await deleteUser(deps, tx, user, now);
 }
