@@ -24,7 +24,19 @@ export function createChangeEvent(channels: Channel[], ...topics: Topic[]): Real
   return { channels, frame: { type: 'changed', topics } };
 }
 
-/** Publishes `payload`, the JSON of a short list of events, as part of another statement. */
+/** Returns the payload for `events`. If NOTIFY cannot carry them, it refers to a stored copy. */
+export async function createPayload(db: Database, events: RealtimeEvent[]): Promise<string> {
+  const payload = JSON.stringify(events);
+  if (Buffer.byteLength(payload) <= MAX_NOTIFY_BYTES) return payload;
+  const reference = await db
+    .insertInto('oversizedEvents')
+    .values({ payload })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return JSON.stringify(reference);
+}
+
+/** Publishes the result of `createPayload` as part of another statement. */
 export function buildPublishCall(payload: string | Expression<string>): RawBuilder<void> {
   return sql`pg_notify(${POSTGRES_CHANNEL}, ${payload})`;
 }
@@ -34,19 +46,10 @@ export function buildPublishCall(payload: string | Expression<string>): RawBuild
  * them on commit and in commit order, and drops them on rollback.
  */
 export async function publishEvents(db: Database, ...events: RealtimeEvent[]): Promise<void> {
-  let payload = JSON.stringify(events);
-  if (Buffer.byteLength(payload) > MAX_NOTIFY_BYTES) {
-    const reference = await db
-      .insertInto('oversizedEvents')
-      .values({ payload })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    payload = JSON.stringify(reference);
-  }
-  await sql`select ${buildPublishCall(payload)}`.execute(db);
+  await sql`select ${buildPublishCall(await createPayload(db, events))}`.execute(db);
 }
 
-/** The inverse of `publishEvents`. */
+/** The inverse of `createPayload`. */
 export async function readEvents(db: Database, payload: string): Promise<RealtimeEvent[]> {
   const content = JSON.parse(payload) as RealtimeEvent[] | { id: string };
   if (Array.isArray(content)) return content;

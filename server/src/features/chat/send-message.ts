@@ -7,7 +7,7 @@ import { getOtherSide, type PartyActor } from '../../core/actor';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { runTransaction } from '../../core/db/transaction';
 import type { Deps } from '../../core/deps';
-import { getPartyChannels, publishEvents } from '../../core/realtime/publish';
+import { getPartyChannels } from '../../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import { selectMessages, SENDER_NAME } from './list-messages';
 import { advanceReadMark } from './mark-thread-read';
@@ -76,15 +76,18 @@ export function sendMessage(deps: Deps, actor: PartyActor, input: MessageInput):
     });
     const message = requireFound(inserted);
     await advanceReadMark(tx, actor.userId, threadId, message.sequence);
-    await publishEvents(tx, {
-      channels: getPartyChannels(parties),
-      frame: { type: 'message', message },
-    });
 
     // The notification list shows only the latest message of each thread.
     await deleteMessageNotifications(tx, parties);
-    const subject = { id, ...parties };
-    await notify(tx, { kind: 'message_received', subject, audience: getOtherSide(actor), now });
+    await notify(tx, {
+      kind: 'message_received',
+      subject: { id, ...parties },
+      audience: getOtherSide(actor),
+      now,
+      realtimeEvents: [
+        { channels: getPartyChannels(parties), frame: { type: 'message', message } },
+      ],
+    });
     return message;
   });
 }

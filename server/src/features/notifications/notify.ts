@@ -15,6 +15,7 @@ import { enqueueJob } from '../../core/jobs/job';
 import {
   buildPublishCall,
   createChangeEvent,
+  createPayload,
   getPartyChannels,
   type RealtimeEvent,
 } from '../../core/realtime/publish';
@@ -36,6 +37,8 @@ interface NotificationEvent {
   /** `salon` means every staff member. */
   audience: Side | 'both';
   now: EpochMs;
+  /** Published before the events that refresh the screens. */
+  realtimeEvents?: RealtimeEvent[];
 }
 
 interface NotificationValues extends Parties {
@@ -46,7 +49,7 @@ interface NotificationValues extends Parties {
   createdAt: Instant;
   recipientId?: string;
   recipientSalonId?: string;
-  eventsJson: string;
+  payload: string;
 }
 
 const insertAndPublish = precompileQuery((_db, values: Placeholders<NotificationValues>) => {
@@ -64,7 +67,7 @@ const insertAndPublish = precompileQuery((_db, values: Placeholders<Notification
       from users where deleted_at is null and ${isRecipient}
       returning id, exists (select from devices where user_id = notifications.user_id) as has_device)
     select array(select id from inserted where has_device) as pushable_ids,
-      ${buildPublishCall(values.eventsJson)}`;
+      ${buildPublishCall(values.payload)}`;
 });
 
 function listChangeEvents({ kind, subject }: NotificationEvent): RealtimeEvent[] {
@@ -80,7 +83,7 @@ function listChangeEvents({ kind, subject }: NotificationEvent): RealtimeEvent[]
  * Everything is written in `tx`, so a rollback sends nothing and a crash loses nothing.
  */
 export async function notify(tx: Transaction, event: NotificationEvent): Promise<void> {
-  const { kind, subject, audience, now } = event;
+  const { kind, subject, audience, now, realtimeEvents = [] } = event;
   const { salonId, hairdresserId, startAt = null, endAt = null } = subject;
   const rows = await insertAndPublish(tx, {
     kind,
@@ -92,7 +95,7 @@ export async function notify(tx: Transaction, event: NotificationEvent): Promise
     createdAt: toInstant(now),
     recipientId: audience === 'salon' ? undefined : hairdresserId,
     recipientSalonId: audience === 'hairdresser' ? undefined : salonId,
-    eventsJson: JSON.stringify(listChangeEvents(event)),
+    payload: await createPayload(tx, [...realtimeEvents, ...listChangeEvents(event)]),
   });
   const notificationIds = rows.flatMap((row) => row.pushableIds);
   if (notificationIds.length > 0) await enqueueJob(tx, sendPushJob, { notificationIds });
