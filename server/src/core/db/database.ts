@@ -14,7 +14,12 @@ import { isConnectionUnusable } from './errors';
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
-export const CONNECTION_TIMEOUT_MS = 3000;
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 3000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+} satisfies pg.ClientConfig;
+
 const QUEUE_POOL_SIZE = 5;
 const STATEMENT_TIMEOUT_MS = 15_000;
 /** Measured by the client, for a server that is frozen or cut off and so enforces no timeout. */
@@ -44,11 +49,12 @@ export function createPool(
   types = typeParsers,
 ): pg.Pool {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: size,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, because a new one has to prepare every statement again.
+    idleTimeoutMillis: 0,
     query_timeout: QUERY_TIMEOUT_MS,
-    keepAlive: true,
     types,
     options: Object.entries(SESSION_SETTINGS)
       .map(([name, value]) => `-c ${name}=${value}`)

@@ -1,10 +1,8 @@
 import { CLOSE_CODES } from '@stylist/domain/realtime/frames';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../db/database';
+import { CONNECTION_OPTIONS } from '../db/database';
 import type { Deps } from '../deps';
 import { POSTGRES_CHANNEL, readEvents, type Channel, type RealtimeEvent } from './publish';
-
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export interface Subscriber {
   sendJson: (json: string) => void;
@@ -24,10 +22,8 @@ export class Hub {
   async ensureListening(): Promise<void> {
     if (!this.listener) {
       const client = new pg.Client({
+        ...CONNECTION_OPTIONS,
         connectionString: this.deps.config.databaseUrl,
-        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       });
       const handleFailure = (error: unknown): void => this.dropListener(client, error);
       client.on('error', handleFailure);
