@@ -1,5 +1,6 @@
+import type { Language } from '@stylist/domain/text/language';
 import { createInstance, type Namespace, type TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useStore, type ReadonlyStore } from '../store';
 
 export const i18n = createInstance();
 void i18n.init({
@@ -10,6 +11,14 @@ void i18n.init({
   // React renders every translation as text, so HTML escaping would only corrupt it.
   interpolation: { escapeValue: false },
 });
+
+export const languageStore: ReadonlyStore<Language> = {
+  getState: () => (i18n.language === 'ja' ? 'ja' : 'en'),
+  subscribe(listener) {
+    i18n.on('languageChanged', listener);
+    return () => i18n.off('languageChanged', listener);
+  },
+};
 
 /**
  * The keys of `Japanese`, no more and no fewer. A key that takes `count` may additionally have an
@@ -28,7 +37,8 @@ export function registerTranslations<Name extends Namespace & string>(
 ): () => TFunction<Name> {
   i18n.addResourceBundle('ja', namespace, ja);
   i18n.addResourceBundle('en', namespace, en);
+  const translators = { ja: i18n.getFixedT('ja', namespace), en: i18n.getFixedT('en', namespace) };
   return function useNamespaceTranslation() {
-    return useTranslation(namespace, { i18n }).t as TFunction<Name>;
+    return translators[useStore(languageStore)] as TFunction<Name>;
   };
 }

@@ -1,8 +1,8 @@
 import { Language } from '@stylist/domain/text/language';
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
 import type { KeyValueStorage } from '../services';
-import { i18n } from './i18n';
+import { useStore } from '../store';
+import { i18n, languageStore } from './i18n';
 
 const STORAGE_KEY = 'language';
 
@@ -25,5 +25,5 @@ export function chooseLanguage(storage: KeyValueStorage, language: Language): vo
 }
 
 export function useLanguage(): Language {
-  return useTranslation('common', { i18n }).i18n.language === 'ja' ? 'ja' : 'en';
+  return useStore(languageStore);
 }
