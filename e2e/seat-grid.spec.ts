@@ -1,6 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+import { createBooking } from '@stylist/server/test/support/builders';
 import { buildDailyHours } from '@stylist/server/test/support/sample-inputs';
-import { TODAY, toJst } from '@stylist/server/test/support/test-clock';
+import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
 import { test } from './support/picker-fixture';
 import { getCell, getSummary } from './support/seat-grid';
 
@@ -10,15 +11,55 @@ const LARGE_SALON = {
   seatLabels: Array.from({ length: 30 }, (_label, index) => `Seat ${index + 1}`),
 };
 
-async function getHandleCenter(page: Page) {
-  const { x, y, width, height } = (await page.getByTestId('resize-handle').boundingBox())!;
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+async function swipeUp(locator: Locator, rowCount: number) {
+  const { x, y } = await getCenter(locator);
+  const devTools = await locator.page().context().newCDPSession(locator.page());
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let step = 1; step <= rowCount; step++) {
+    const touchPoints = [{ x, y: y - step * ROW_HEIGHT }];
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a touch selects a cell', async ({ openPicker }) => {
+  const { page } = await openPicker({ context: { hasTouch: true } });
+
+  await getCell(page, 'A', '9:30').tap();
+
+  await expect(getSummary(page)).toContainText('9:30–9:45');
+});
+
+test('a swipe that starts on a cell scrolls without selecting it', async ({ openPicker }) => {
+  const { page } = await openPicker({ context: { hasTouch: true } });
+
+  await swipeUp(getCell(page, 'A', '10:30'), 4);
+
+  await expect(getCell(page, 'A', '9:00')).not.toBeInViewport();
+  await expect(getCell(page, 'A', '10:30')).toHaveAccessibleName(/free$/i);
+});
+
+test('a cell below a booking is level with the same time of the next seat', async ({
+  openPicker,
+}) => {
+  const { page, salon, renter } = await openPicker();
+
+  await createBooking(renter, salon.seatId, `${TOMORROW} 09:30`);
+
+  await expect(getCell(page, 'A', '9:30')).toHaveAccessibleName(/9:30–10:30/);
+  const { y } = await getCenter(getCell(page, 'B', '10:30'));
+  expect(await getCenter(getCell(page, 'A', '10:30'))).toMatchObject({ y });
+});
 
 test('dragging the handle with a mouse extends the selection', async ({ openPicker }) => {
   const { page } = await openPicker();
   await getCell(page, 'A', '9:30').click();
-  const { x, y } = await getHandleCenter(page);
+  const { x, y } = await getCenter(page.getByTestId('resize-handle'));
 
   await page.mouse.move(x, y);
   await page.mouse.down();
@@ -35,15 +76,8 @@ test('dragging the handle by touch shortens the selection without scrolling', as
     params: { start: '09:00', slots: '8' },
     context: { hasTouch: true },
   });
-  const { x, y } = await getHandleCenter(page);
-  const devTools = await page.context().newCDPSession(page);
 
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (const rowCount of [1, 2, 3, 4]) {
-    const touchPoints = [{ x, y: y - rowCount * ROW_HEIGHT }];
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await swipeUp(page.getByTestId('resize-handle'), 4);
 
   await expect(getSummary(page)).toContainText('9:00–10:00');
   await expect(getCell(page, 'A', '9:00')).toBeInViewport({ ratio: 1 });

@@ -5,7 +5,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { TEXT_STYLES, useColors, type ColorName } from './theme';
+import { createThemedStyles, createTokenStyles, TEXT_STYLES, type ColorName } from './theme';
 
 export const MAX_FONT_SCALE = 2;
 const MAX_PINNED_FONT_SCALE = 1.4;
@@ -38,7 +38,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
@@ -48,21 +48,30 @@ export function Text({
       {...props}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        colorStyles[color],
+        styles.text,
         !breaksAnywhere && styles.phraseBreaks,
-        align === 'center' && styles.balanced,
-        bold && { fontWeight: '700' },
-        fill && { flex: 1 },
+        align && styles[align],
+        bold && styles.bold,
+        fill && styles.fill,
         style,
       ]}
     />
   );
 }
 
+const useColorStyles = createThemedStyles((colors) =>
+  createTokenStyles(colors, (color) => ({ color })),
+);
+
 const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0 },
   // Japanese has no spaces, so a browser otherwise breaks short texts inside words.
   phraseBreaks: {
     ...Platform.select<object>({ web: { overflowWrap: 'anywhere', wordBreak: 'auto-phrase' } }),
   },
-  balanced: { ...Platform.select<object>({ web: { textWrap: 'balance' } }) },
+  center: { textAlign: 'center', ...Platform.select<object>({ web: { textWrap: 'balance' } }) },
+  right: { textAlign: 'right' },
+  bold: { fontWeight: '700' },
+  fill: { flex: 1 },
 });

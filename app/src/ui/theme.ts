@@ -131,6 +131,26 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 }
 
+/**
+ * Creates one style for each design token. react-native-web compiles a style sheet once, but an
+ * inline style on every render.
+ */
+export function createTokenStyles<Name extends string, Value, Style extends TextStyle>(
+  tokens: Record<Name, Value>,
+  defineStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, defineStyle(value)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, Style>);
+}
+
+/**
+ * For views that a screen has hundreds of. react-native-web positions every view, which gives it a
+ * paint layer that the browser visits in each hit test and each frame.
+ */
+export const WITHOUT_PAINT_LAYER = Platform.select<object>({
+  web: { position: 'static', zIndex: 'auto' },
+});
+
 /** Whether tabs become a side rail and lists show their detail beside them. */
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;

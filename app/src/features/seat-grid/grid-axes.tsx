@@ -3,7 +3,7 @@ import { HOUR_MS, type IsoDate } from '@stylist/domain/time/jst';
 import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../core/i18n/language';
-import { createThemedStyles, SPACE } from '../../ui/theme';
+import { createThemedStyles, SPACE, WITHOUT_PAINT_LAYER } from '../../ui/theme';
 import type { GridSeat } from './grid-day';
 import { HEADER_HEIGHT, ROW_HEIGHT, TIME_AXIS_WIDTH } from './grid-layout';
 import type { GridRow } from './grid-rows';
@@ -13,10 +13,10 @@ import { RowHeightContext } from './row-height-context';
 // Both axes are mounted whole, so that a fast scroll never outruns them. Screen readers skip
 // them, because the name of every cell includes its seat and time.
 
-export function GridCorner(): ReactNode {
+export const GridCorner = memo(function GridCorner(): ReactNode {
   const styles = useStyles();
   return <View style={[styles.header, styles.corner]} />;
-}
+});
 
 interface SeatAxisProps {
   seats: GridSeat[];
@@ -29,7 +29,7 @@ export const SeatAxis = memo(function SeatAxis({ seats, columnWidth }: SeatAxisP
     <View aria-hidden style={styles.header}>
       {seats.map(({ id, label }) => (
         <View key={id} style={[styles.seat, { width: columnWidth }]}>
-          <GridText bold align="center" numberOfLines={2}>
+          <GridText bold align="center" numberOfLines={2} style={styles.seatLabel}>
             {label}
           </GridText>
         </View>
@@ -79,7 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: HEADER_HEIGHT,
   },
   corner: { width: TIME_AXIS_WIDTH },
-  seat: { justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  seat: { ...WITHOUT_PAINT_LAYER, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  seatLabel: { ...WITHOUT_PAINT_LAYER },
   timeAxis: { backgroundColor: colors.surface, width: TIME_AXIS_WIDTH },
-  time: { paddingRight: 6, paddingTop: 2 },
+  time: { ...WITHOUT_PAINT_LAYER, paddingRight: 6, paddingTop: 2 },
 }));

@@ -4,7 +4,7 @@ import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../core/clock/use-now';
 import { useLanguage } from '../../core/i18n/language';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { createThemedStyles, RADIUS, WITHOUT_PAINT_LAYER } from '../../ui/theme';
 import { formatGridRange } from './format-grid-range';
 import type { GridRow } from './grid-rows';
 import { GridText } from './grid-text';
@@ -20,7 +20,7 @@ export const RowLines = memo(function RowLines({ rows }: { rows: GridRow[] }): R
       style={[
         styles.rowLine,
         end % HOUR_MS !== 0 && styles.minorLine,
-        { top: (index + 1) * rowHeight - 1 },
+        { marginTop: rowHeight - 1 },
       ]}
     />
   ));
@@ -75,7 +75,7 @@ export const NowLine = memo(function NowLine({ rows }: { rows: GridRow[] }): Rea
 const FULL_WIDTH = { left: 0, position: 'absolute', right: 0 } as const;
 
 const useStyles = createThemedStyles((colors) => ({
-  rowLine: { ...FULL_WIDTH, backgroundColor: colors.line, height: 1 },
+  rowLine: { ...WITHOUT_PAINT_LAYER, backgroundColor: colors.line, height: 1 },
   // A translucent color, because `opacity` would composite each line separately.
   minorLine: { backgroundColor: `${colors.line}73` },
   gap: {

@@ -80,13 +80,29 @@ export const SeatColumn = memo(function SeatColumn({
     [formatLabel, t],
   );
 
+  // An entry replaces the cells of its rows. The set keeps time order, which screen readers follow.
+  const elements = [
+    ...new Set(
+      rows
+        .filter(({ kind }) => kind === 'slot')
+        .filter(
+          ({ index }) =>
+            index === tabStopRow || (index >= firstMountedRow && index <= lastMountedRow),
+        )
+        .map((row) => seat.entries.find(({ range }) => overlapsRange(range, row)) ?? row),
+    ),
+  ];
+  const cellRows = elements.filter((element) => 'index' in element);
+
   function renderCell(row: GridRow): ReactNode {
+    const previousRowIndex = cellRows[cellRows.indexOf(row) - 1]?.index ?? -1;
     const obstacle = findObstacle(day, seat, row);
     const isSelected = selectedRange && containsTime(selectedRange, row.start);
     return (
       <SlotCell
         key={row.start}
         row={row}
+        skippedRowCount={row.index - previousRowIndex - 1}
         state={isSelected ? 'selected' : (obstacle ?? 'free')}
         formatLabel={formatCellLabel}
         tabStopRef={row.index === tabStopRow ? tabStopRef : undefined}
@@ -112,23 +128,11 @@ export const SeatColumn = memo(function SeatColumn({
     );
   }
 
-  // An entry replaces the cells of its rows. The set keeps time order, which screen readers follow.
-  const elements = new Set(
-    rows
-      .filter(({ kind }) => kind === 'slot')
-      .filter(
-        ({ index }) =>
-          index === tabStopRow || (index >= firstMountedRow && index <= lastMountedRow),
-      )
-      .map((row) => seat.entries.find(({ range }) => overlapsRange(range, row)) ?? row),
-  );
   return (
     <View
       style={[styles.column, { left: columnIndex * width, width, height: rows.length * rowHeight }]}
     >
-      {[...elements].map((element) =>
-        'id' in element ? renderEntry(element) : renderCell(element),
-      )}
+      {elements.map((element) => ('id' in element ? renderEntry(element) : renderCell(element)))}
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import { memo, use, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, WITHOUT_PAINT_LAYER } from '../../ui/theme';
 import type { Obstacle } from './grid-day';
 import type { GridRow } from './grid-rows';
 import { RowHeightContext } from './row-height-context';
@@ -11,6 +11,8 @@ export type SlotState = 'free' | 'selected' | Obstacle;
 
 interface SlotCellProps {
   row: GridRow;
+  /** The number of rows between this cell and the one above it, or the top of the column. */
+  skippedRowCount: number;
   state: SlotState;
   /** Called by the cell, so that a tap formats only the names of cells whose state changes. */
   formatLabel: (row: GridRow, state: SlotState) => string;
@@ -21,6 +23,7 @@ interface SlotCellProps {
 /** A cell that is not free can be pressed too, so that the screen can say why it is unavailable. */
 export const SlotCell = memo(function SlotCell({
   row,
+  skippedRowCount,
   state,
   formatLabel,
   tabStopRef,
@@ -36,7 +39,7 @@ export const SlotCell = memo(function SlotCell({
       onPress={() => onPress(row)}
       style={[
         styles.cell,
-        { top: row.index * rowHeight, height: rowHeight },
+        { marginTop: skippedRowCount * rowHeight, height: rowHeight },
         !isFree && styles.unavailable,
       ]}
     >
@@ -46,12 +49,12 @@ export const SlotCell = memo(function SlotCell({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { left: 0, position: 'absolute', right: 0 },
+  cell: { ...WITHOUT_PAINT_LAYER },
+  // Translucent colors, because `opacity` would create a paint layer.
   unavailable: {
     alignItems: 'center',
-    backgroundColor: colors.sunken,
+    backgroundColor: `${colors.sunken}B3`,
     justifyContent: 'center',
-    opacity: 0.7,
   },
-  dash: { backgroundColor: colors.muted, height: 1.5, width: 10 },
+  dash: { ...WITHOUT_PAINT_LAYER, backgroundColor: `${colors.muted}B3`, height: 1.5, width: 10 },
 }));

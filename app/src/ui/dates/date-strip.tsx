@@ -13,7 +13,7 @@ import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useLanguage } from '../../core/i18n/language';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text';
-import { createThemedStyles, RADIUS, SPACE } from '../theme';
+import { createThemedStyles, RADIUS, SPACE, WITHOUT_PAINT_LAYER } from '../theme';
 import { getDayColor, isPublicHoliday } from './day-color';
 
 const TARGET_DAY_WIDTH = 52;
@@ -96,10 +96,15 @@ export const DateStrip = memo(function DateStrip({
             onPress={() => onChange(date)}
             style={[styles.day, { width: dayWidth }, isSelected && styles.selected]}
           >
-            <Text variant="caption" color={color ?? 'muted'} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color={color ?? 'muted'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {getCaption(date)}
             </Text>
-            <Text variant="heading" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="heading" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
               {getDateParts(date).day}
             </Text>
           </Touchable>
@@ -113,10 +118,12 @@ const useStyles = createThemedStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACE.md },
   content: { paddingBottom: SPACE.sm },
   day: {
+    ...WITHOUT_PAINT_LAYER,
     alignItems: 'center',
     borderRadius: RADIUS.control,
     paddingBottom: 2,
     paddingTop: 6,
   },
+  label: { ...WITHOUT_PAINT_LAYER },
   selected: { backgroundColor: colors.primary },
 }));

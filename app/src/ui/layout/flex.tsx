@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { SPACE, type SpaceName } from '../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { createTokenStyles, SPACE, type SpaceName } from '../theme';
 
 interface FlexProps extends ViewProps {
   gap?: SpaceName;
   padding?: SpaceName;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of the parent. */
   fill?: boolean;
 }
@@ -20,14 +20,19 @@ export function Column({
   style,
   ...props
 }: FlexProps): ReactNode {
-  const flexStyle: ViewStyle = {
-    gap: gap && SPACE[gap],
-    padding: padding && SPACE[padding],
-    alignItems: align,
-    justifyContent: justify,
-    flex: fill ? 1 : undefined,
-  };
-  return <View {...props} style={[flexStyle, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        gap && gapStyles[gap],
+        padding && paddingStyles[padding],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({
@@ -36,6 +41,28 @@ export function Row({
   style,
   ...props
 }: FlexProps & { wrap?: boolean }): ReactNode {
-  const rowStyle: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <Column {...props} align={align} style={[rowStyle, style]} />;
+  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const gapStyles = createTokenStyles(SPACE, (gap) => ({ gap }));
+const paddingStyles = createTokenStyles(SPACE, (padding) => ({ padding }));
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
