@@ -9,11 +9,15 @@ import { Refusal } from '@stylist/domain/refusals';
 import { useErrorFormatter } from '../../core/i18n/error-translations';
 import { useBookingChangesTranslation } from './translations';
 
+export interface ChangeConditions extends ChangeContext {
+  isContractEnded: boolean;
+}
+
 /** Says why `booking` cannot be changed to `target`. Undefined if it can, or if either is absent. */
 export function useChangeDisabledReason(
   booking: Booking | undefined,
   target: SeatRange | null,
-  context: ChangeContext & { isContractEnded: boolean },
+  context: ChangeConditions,
 ): string | undefined {
   const t = useBookingChangesTranslation();
   const formatError = useErrorFormatter();

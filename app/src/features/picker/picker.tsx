@@ -16,28 +16,20 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Screen } from '../../ui/layout/screen';
 import { useBookingChangesTranslation } from '../booking-changes/translations';
-import { useChangeDisabledReason } from '../booking-changes/use-change-disabled-reason';
 import { CalendarButton } from '../seat-grid/calendar-button';
-import type { GridEntry } from '../seat-grid/grid-day';
-import { SeatGrid, SeatGridSkeleton } from '../seat-grid/seat-grid';
-import type { Selection } from '../seat-grid/selection';
-import { SelectionSummary } from '../seat-grid/selection-summary';
-import { useSelection } from '../seat-grid/use-selection';
-import { WatchSheet } from '../seat-watches/watch-sheet';
-import { findWatchableRange } from '../seat-watches/watchable-range';
-import { ConfirmButton } from './confirm-button';
+import { SeatGridSkeleton } from '../seat-grid/seat-grid';
+import { DraftProvider } from './draft-context';
 import { buildPickerDay } from './picker-day';
-import { PickerNotice } from './picker-notice';
+import { PickerFooter } from './picker-footer';
+import { PickerGrid } from './picker-grid';
 import { useAvailability } from './queries';
 import {
   clampToBookableDate,
-  findSearchedSelection,
   getInitialTime,
   getSearchedRange,
   type SearchedTime,
 } from './searched-time';
 import { usePickerTranslation } from './translations';
-import { useBookingDraft } from './use-booking-draft';
 
 interface PickerProps {
   salon: Salon;
@@ -64,7 +56,6 @@ export function Picker({
   const today = getJstDate(now);
   const lastDate = getLastBookableDate(now);
   const [chosenDate, setChosenDate] = useState(searchedTime.date);
-  const [timeToWatch, setTimeToWatch] = useState<Selection | null>(null);
   const date = clampToBookableDate(chosenDate, now);
 
   const query = useAvailability(salon.id, date);
@@ -78,44 +69,17 @@ export function Picker({
   );
   // A moved booking keeps its time of day on whichever date is chosen.
   const preselectedTime = movedBooking ? { ...searchedTime, date } : searchedTime;
-  const controls = useSelection(day, (loadedDay) =>
-    findSearchedSelection(loadedDay, preselectedTime),
-  );
   const conditions = { ...(availability ?? salon), calendar: salon };
-  const draft = useBookingDraft({ day, conditions, movedBooking, controls, mutation });
-  const { selection, dispatch } = draft;
   const isContractEnded = salon.application?.status !== 'contracted';
-  const disabledReason = useChangeDisabledReason(movedBooking, selection, {
-    side: 'hairdresser',
-    calendar: salon,
-    now,
-    isContractEnded,
-  });
-  const { isPending } = mutation;
+  const { error, isPending, reset } = mutation;
 
   const changeDate = useCallback(
     (newDate: IsoDate) => {
       if (isPending || newDate === date) return;
-      dispatch({ type: 'replace', selection: null });
+      if (error) reset();
       setChosenDate(newDate);
     },
-    [date, dispatch, isPending],
-  );
-
-  const pressEntry = useCallback(
-    ({ id, kind, seatId, range }: GridEntry) => {
-      const watchableRange = day && findWatchableRange(day, range);
-      if (kind === 'booking') router.push(`/bookings/${id}`);
-      else if (watchableRange) setTimeToWatch({ seatId, range: watchableRange });
-      else dispatch({ type: 'tap', seatId, time: range.start });
-    },
-    [day, dispatch, setTimeToWatch],
-  );
-
-  // Memoized, so that a change of the selection does not render the header.
-  const calendarButton = useMemo(
-    () => <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />,
-    [date, today, lastDate, changeDate],
+    [date, error, isPending, reset],
   );
 
   function getHeading(): { title: string; subtitle: string } {
@@ -139,14 +103,12 @@ export function Picker({
       onPress: () => changeDate(addDays(date, 1)),
     };
     return (
-      <SeatGrid
+      <PickerGrid
         key={day.date}
         day={day}
-        initialTime={selection?.range.start ?? getInitialTime(day, searchedTime)}
-        selection={selection}
-        onSelectionAction={dispatch}
-        onEntryPress={pressEntry}
-        notice={<PickerNotice draft={draft} error={mutation.error} />}
+        initialTime={getInitialTime(day, searchedTime)}
+        searchedRange={getSearchedRange(preselectedTime)}
+        error={error}
         closedState={
           <EmptyState
             icon={CalendarOff}
@@ -160,39 +122,34 @@ export function Picker({
   }
 
   return (
-    <Screen
-      {...getHeading()}
-      layout="full"
-      offlineMessage={t('offline')}
-      actions={calendarButton}
-      footer={
-        <>
-          <SelectionSummary
+    <DraftProvider
+      day={day}
+      conditions={conditions}
+      movedBooking={movedBooking}
+      preselectedTime={preselectedTime}
+      mutation={mutation}
+    >
+      <Screen
+        {...getHeading()}
+        layout="full"
+        offlineMessage={t('offline')}
+        actions={
+          <CalendarButton value={date} minDate={today} maxDate={lastDate} onSelect={changeDate} />
+        }
+        footer={
+          <PickerFooter
             date={date}
             seats={day?.seats}
-            selection={selection}
-            onSelectionAction={dispatch}
-          />
-          <ConfirmButton
-            quote={draft.quote}
-            isChange={movedBooking !== undefined}
-            disabledReason={disabledReason}
+            movedBooking={movedBooking}
+            changeConditions={{ side: 'hairdresser', calendar: salon, now, isContractEnded }}
             isLoading={isPending || mutation.isSuccess}
             onConfirm={(input) => mutation.mutate(input, { onSuccess })}
           />
-        </>
-      }
-    >
-      <DateStrip firstDate={today} lastDate={lastDate} value={date} onChange={changeDate} />
-      {renderGrid()}
-      {day && timeToWatch && (
-        <WatchSheet
-          day={day}
-          takenTime={timeToWatch}
-          searchedRange={getSearchedRange(preselectedTime)}
-          onClose={() => setTimeToWatch(null)}
-        />
-      )}
-    </Screen>
+        }
+      >
+        <DateStrip firstDate={today} lastDate={lastDate} value={date} onChange={changeDate} />
+        {renderGrid()}
+      </Screen>
+    </DraftProvider>
   );
 }

@@ -16,7 +16,7 @@ export interface BookingDraft extends SelectionControls {
   ownOverlap: 'same_seat' | 'other_seat' | null;
 }
 
-interface BookingDraftOptions {
+export interface BookingDraftOptions {
   /** Undefined while it loads. */
   day: GridDay | undefined;
   conditions: SalonConditions;
