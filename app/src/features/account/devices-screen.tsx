@@ -2,6 +2,7 @@ import type { SessionInfo } from '@stylist/domain/auth/recovery-schema';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { CardList } from '../../ui/layout/card';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -15,7 +16,7 @@ export function DevicesScreen(): ReactNode {
   const t = useAccountTranslation();
   const query = useSessions();
   return (
-    <QueryScreen title={t('devices.title')} query={query}>
+    <QueryScreen title={t('devices.title')} query={query} skeleton={<ListSkeleton />}>
       {({ items: sessions }) => (
         <Screen title={t('devices.title')} onRefresh={query.refetch}>
           <Section title={t('devices.current')}>

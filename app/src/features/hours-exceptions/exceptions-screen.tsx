@@ -9,6 +9,7 @@ import { useLanguage } from '../../core/i18n/language';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { Screen } from '../../ui/layout/screen';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { OutsideHoursNotice } from '../salon-setup/outside-hours-notice';
@@ -23,7 +24,9 @@ import { useHoursExceptionsTranslation } from './translations';
 export function ExceptionsScreen(): ReactNode {
   const title = useSalonsTranslation()('exceptions.title');
   return (
-    <OwnSalon title={title}>{(salon) => <SalonExceptions title={title} salon={salon} />}</OwnSalon>
+    <OwnSalon title={title} skeleton={<ListSkeleton />}>
+      {(salon) => <SalonExceptions title={title} salon={salon} />}
+    </OwnSalon>
   );
 }
 

@@ -8,6 +8,7 @@ import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { useLanguage } from '../../core/i18n/language';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { Notice } from '../../ui/feedback/notice';
+import { FormSkeleton } from '../../ui/feedback/skeleton';
 import { showToast } from '../../ui/feedback/toast';
 import { Select, usePickerBinding } from '../../ui/forms/select';
 import { SubmitButton } from '../../ui/forms/submit-button';
@@ -37,7 +38,7 @@ export function BillingDetailsScreen(): ReactNode {
   const t = useIssuingTranslation();
   const { isOwner } = useCurrentUser();
   return (
-    <QueryScreen title={t('details.title')} query={useBillingDetails()}>
+    <QueryScreen title={t('details.title')} query={useBillingDetails()} skeleton={<FormSkeleton />}>
       {(details) =>
         isOwner ? (
           <DetailsEditor details={details ?? BLANK_DETAILS} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../core/session/user-scope';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryView } from '../../ui/feedback/query-view';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { CardList } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
@@ -18,7 +19,9 @@ export function BlockedContactsScreen(): ReactNode {
   const query = useBlockedContacts();
   return (
     <Screen title={t(`list.title.${role}`)} onRefresh={query.refetch}>
-      <QueryView query={query}>{({ items }) => <BlockedContactList contacts={items} />}</QueryView>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
+        {({ items }) => <BlockedContactList contacts={items} />}
+      </QueryView>
     </Screen>
   );
 }

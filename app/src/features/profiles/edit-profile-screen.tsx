@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { FormSkeleton } from '../../ui/feedback/skeleton';
 import { showToast } from '../../ui/feedback/toast';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { goBack } from '../../ui/layout/screen-header';
@@ -11,7 +12,7 @@ export function EditProfileScreen(): ReactNode {
   const t = useProfilesTranslation();
   const tCommon = useCommonTranslation();
   return (
-    <QueryScreen title={t('editor.editTitle')} query={useProfile()}>
+    <QueryScreen title={t('editor.editTitle')} query={useProfile()} skeleton={<FormSkeleton />}>
       {(profile) => (
         <ProfileEditor
           profile={profile}

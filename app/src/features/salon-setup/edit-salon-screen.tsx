@@ -2,6 +2,7 @@ import type { Salon, SalonInput } from '@stylist/domain/salons/schema';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
+import { FormSkeleton } from '../../ui/feedback/skeleton';
 import { showToast } from '../../ui/feedback/toast';
 import { OwnSalon } from './own-salon';
 import { useBookingsOutsideHours, useUpdateSalon } from './queries';
@@ -12,7 +13,9 @@ import { useSalonSetupTranslation } from './translations';
 export function EditSalonScreen(): ReactNode {
   const t = useSalonSetupTranslation();
   return (
-    <OwnSalon title={t('edit.title')}>{(salon) => <ExistingSalonEditor salon={salon} />}</OwnSalon>
+    <OwnSalon title={t('edit.title')} skeleton={<FormSkeleton />}>
+      {(salon) => <ExistingSalonEditor salon={salon} />}
+    </OwnSalon>
   );
 }
 

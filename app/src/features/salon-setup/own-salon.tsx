@@ -6,6 +6,7 @@ import { SalonRequired } from './salon-required';
 
 interface OwnSalonProps {
   title: string;
+  skeleton: ReactNode;
   /** Renders the whole `Screen`. */
   children: (salon: Salon) => ReactNode;
 }

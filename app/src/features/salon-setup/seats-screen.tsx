@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { CardList } from '../../ui/layout/card';
 import { Screen } from '../../ui/layout/screen';
 import { OwnSalon } from './own-salon';
@@ -14,7 +15,11 @@ import { useSalonSetupTranslation } from './translations';
 
 export function SeatsScreen(): ReactNode {
   const t = useSalonSetupTranslation();
-  return <OwnSalon title={t('seats.title')}>{(salon) => <SeatList salon={salon} />}</OwnSalon>;
+  return (
+    <OwnSalon title={t('seats.title')} skeleton={<ListSkeleton />}>
+      {(salon) => <SeatList salon={salon} />}
+    </OwnSalon>
+  );
 }
 
 function SeatList({ salon }: { salon: Salon }): ReactNode {

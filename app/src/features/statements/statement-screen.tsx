@@ -11,6 +11,7 @@ import { MonthSwitcher } from '../../ui/dates/month-switcher';
 import { useMonthParam } from '../../ui/dates/use-month-param';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryView } from '../../ui/feedback/query-view';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { Card, CardList } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
@@ -31,7 +32,7 @@ export function StatementScreen({ pairId }: { pairId: string }): ReactNode {
       onRefresh={query.refetch}
     >
       <MonthSwitcher {...selection} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
         {(statement) => <StatementContent statement={statement} month={selection.month} />}
       </QueryView>
     </Screen>

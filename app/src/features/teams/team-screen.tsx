@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../core/session/user-scope';
+import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { CardList } from '../../ui/layout/card';
 import { QueryScreen } from '../../ui/layout/query-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -16,7 +17,11 @@ import { useTeamsTranslation } from './translations';
 
 export function TeamScreen(): ReactNode {
   const t = useTeamsTranslation();
-  return <OwnSalon title={t('title')}>{({ name }) => <SalonTeam salonName={name} />}</OwnSalon>;
+  return (
+    <OwnSalon title={t('title')} skeleton={<ListSkeleton />}>
+      {({ name }) => <SalonTeam salonName={name} />}
+    </OwnSalon>
+  );
 }
 
 function SalonTeam({ salonName }: { salonName: string }): ReactNode {
@@ -24,7 +29,7 @@ function SalonTeam({ salonName }: { salonName: string }): ReactNode {
   const { isOwner } = useCurrentUser();
   const query = useTeam();
   return (
-    <QueryScreen title={t('title')} query={query}>
+    <QueryScreen title={t('title')} query={query} skeleton={<ListSkeleton />}>
       {({ members, invitations }) => (
         <Screen
           title={t('title')}

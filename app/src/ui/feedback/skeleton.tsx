@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
-import { Card } from '../layout/card';
+import { Card, CardList } from '../layout/card';
 import { Column, Row } from '../layout/flex';
-import { RADIUS, useColors } from '../theme';
+import { CONTROL_HEIGHT, RADIUS, useColors } from '../theme';
 
 const LINE_HEIGHT = 14;
+const ROW_COUNT = 4;
 
 /** Stacks placeholder shapes, which assistive technology reads as one progress indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
@@ -61,6 +62,34 @@ export function CardSkeleton({
             </Column>
           </Row>
         </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function ListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <CardList>
+        {Array.from({ length: ROW_COUNT }, (_row, index) => (
+          <Row key={index} padding="lg" justify="space-between">
+            <SkeletonBlock width="45%" height={LINE_HEIGHT} />
+            <SkeletonBlock width="15%" height={2 * LINE_HEIGHT} />
+          </Row>
+        ))}
+      </CardList>
+    </Skeleton>
+  );
+}
+
+export function FormSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {Array.from({ length: ROW_COUNT }, (_field, index) => (
+        <Column key={index} gap="sm">
+          <SkeletonBlock width="30%" height={LINE_HEIGHT} />
+          <SkeletonBlock height={CONTROL_HEIGHT} borderRadius={RADIUS.field} />
+        </Column>
       ))}
     </Skeleton>
   );
