@@ -1,14 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import {
   createBooking,
-  createRenter,
   createSalon,
   signUpUser,
   type TestUser,
 } from '@stylist/server/test/support/builders';
 import { buildDailyHours } from '@stylist/server/test/support/sample-inputs';
 import { TOMORROW } from '@stylist/server/test/support/test-clock';
-import { test } from './support/fixtures';
+import { test } from './support/rental-fixture';
 import { selectOption } from './support/select-option';
 
 async function fetchOwnSalon(staff: TestUser) {
@@ -96,10 +95,9 @@ test.describe('salon form', () => {
   });
 
   test('a refetch keeps edited hours and updates unedited fields', async ({
-    server,
+    salon: { id, staff },
     openAppAs,
   }) => {
-    const { id, staff } = await createSalon(server);
     const page = await openAppAs(staff, '/salon/edit');
     await setDayMode(page, 'Sat', 'Closed');
     await page.context().setOffline(true);
@@ -115,8 +113,7 @@ test.describe('salon form', () => {
     );
   });
 
-  test('photos are saved with the chosen cover first', async ({ server, openAppAs }) => {
-    const { staff } = await createSalon(server);
+  test('photos are saved with the chosen cover first', async ({ salon: { staff }, openAppAs }) => {
     const page = await openAppAs(staff, '/salon/edit');
     const photoUrls = [await addPhoto(page), await addPhoto(page), await addPhoto(page)];
     await page.getByRole('button', { name: 'Remove photo 2' }).click();
@@ -127,8 +124,7 @@ test.describe('salon form', () => {
     expect((await fetchOwnSalon(staff)).photos).toEqual([photoUrls[2], photoUrls[0]]);
   });
 
-  test('the preview pages through the photos with a mouse', async ({ server, openAppAs }) => {
-    const salon = await createSalon(server);
+  test('the preview pages through the photos with a mouse', async ({ salon, openAppAs }) => {
     const page = await openAppAs(salon.staff, '/salon/edit');
     await addPhoto(page);
     await addPhoto(page);
@@ -140,13 +136,12 @@ test.describe('salon form', () => {
     await expect(page.getByText('Photo 2 of 2')).toBeVisible();
   });
 
-  test('shortening the hours lists the bookings outside them', async ({ server, openAppAs }) => {
-    const salon = await createSalon(server);
-    const booking = await createBooking(
-      await createRenter(server, salon),
-      salon.seatId,
-      `${TOMORROW} 20:00`,
-    );
+  test('shortening the hours lists the bookings outside them', async ({
+    salon,
+    renter,
+    openAppAs,
+  }) => {
+    const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 20:00`);
     const page = await openAppAs(salon.staff, '/salon');
     await page.getByRole('button', { name: 'Edit salon' }).click();
     await page.getByRole('button', { name: 'Fri' }).click();
@@ -173,8 +168,7 @@ test.describe('seats', () => {
     await expect(page.getByRole('switch', { name: '窓側' })).toBeChecked();
   });
 
-  test('a seat is renamed only to an unused name', async ({ server, openAppAs }) => {
-    const { staff } = await createSalon(server);
+  test('a seat is renamed only to an unused name', async ({ salon: { staff }, openAppAs }) => {
     const page = await openAppAs(staff, '/salon/seats');
     await page.getByRole('button', { name: 'Rename A' }).click();
     await page.getByLabel('Seat name').fill('B');
@@ -188,11 +182,10 @@ test.describe('seats', () => {
   });
 
   test('deactivating a booked seat cancels its bookings with one reason', async ({
-    server,
+    salon,
+    renter,
     openAppAs,
   }) => {
-    const salon = await createSalon(server);
-    const renter = await createRenter(server, salon);
     const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
     const page = await openAppAs(salon.staff, '/salon/seats');
     await page.getByRole('switch', { name: 'A' }).click();

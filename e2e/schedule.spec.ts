@@ -7,7 +7,7 @@ import {
 } from '@stylist/server/test/support/builders';
 import { buildDailyHours } from '@stylist/server/test/support/sample-inputs';
 import { TODAY, toJst, TOMORROW } from '@stylist/server/test/support/test-clock';
-import { test } from './support/fixtures';
+import { test } from './support/rental-fixture';
 import { getCell } from './support/seat-grid';
 import { DESKTOP } from './support/viewports';
 
@@ -26,11 +26,10 @@ async function submitMorningBlock(page: Page) {
 }
 
 test('the wide layout shows the day’s totals and opens a booking beside the grid', async ({
-  server,
+  salon,
+  renter,
   openAppAs,
 }) => {
-  const salon = await createSalon(server);
-  const renter = await createRenter(server, salon);
   for (const seatId of salon.seatIds) await createBooking(renter, seatId, `${TOMORROW} 10:00`);
   const page = await openAppAs(salon.staff, SCHEDULE_PATH, { viewport: DESKTOP });
 
@@ -40,9 +39,7 @@ test('the wide layout shows the day’s totals and opens a booking beside the gr
   await expect(page.getByText('2 bookings · ¥4,000')).toBeVisible();
 });
 
-test('a front desk’s date strip shows the coming week', async ({ server, openAppAs }) => {
-  const salon = await createSalon(server);
-
+test('a front desk’s date strip shows the coming week', async ({ salon, openAppAs }) => {
   const page = await openAppAs(salon.staff, '/schedule', {
     viewport: { width: 1440, height: 900 },
   });
@@ -60,8 +57,8 @@ test('a schedule without seats leads to the list of seats', async ({ server, ope
   await expect(page).toHaveURL('/salon/seats');
 });
 
-test('Clear removes the selection and its actions', async ({ server, openAppAs }) => {
-  const page = await openAppAs((await createSalon(server)).staff, SCHEDULE_PATH);
+test('Clear removes the selection and its actions', async ({ salon, openAppAs }) => {
+  const page = await openAppAs(salon.staff, SCHEDULE_PATH);
   await getCell(page, 'A', '10:00').click();
 
   await page.getByRole('button', { name: 'Clear' }).click();
@@ -70,11 +67,10 @@ test('Clear removes the selection and its actions', async ({ server, openAppAs }
 });
 
 test('a booking shows its renter’s bookings this month, and follows new ones', async ({
-  server,
+  salon,
+  renter,
   openAppAs,
 }) => {
-  const salon = await createSalon(server);
-  const renter = await createRenter(server, salon);
   const booking = await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
   const page = await openAppAs(salon.staff, `/bookings/${booking.id}`);
   await expect(page.getByText('Contracted · 1 booking this month')).toBeVisible();
@@ -84,9 +80,13 @@ test('a booking shows its renter’s bookings this month, and follows new ones',
   await expect(page.getByText('Contracted · 2 bookings this month')).toBeVisible();
 });
 
-test('the calendar reaches a booking of a past month', async ({ server, openAppAs }) => {
-  const salon = await createSalon(server);
-  await createBooking(await createRenter(server, salon), salon.seatId, `${TODAY} 18:00`);
+test('the calendar reaches a booking of a past month', async ({
+  server,
+  salon,
+  renter,
+  openAppAs,
+}) => {
+  await createBooking(renter, salon.seatId, `${TODAY} 18:00`);
   server.clock.setTime(toJst('2027-02-10 09:00'));
   const page = await openAppAs(salon.staff, '/schedule');
 
@@ -97,9 +97,12 @@ test('the calendar reaches a booking of a past month', async ({ server, openAppA
   await expect(page.getByRole('button', { name: 'A, 18:00–19:00, 見本 花子' })).toBeInViewport();
 });
 
-test('a booking outside shortened hours stays on the grid', async ({ server, openAppAs }) => {
-  const salon = await createSalon(server);
-  await createBooking(await createRenter(server, salon), salon.seatId, `${TOMORROW} 10:00`);
+test('a booking outside shortened hours stays on the grid', async ({
+  salon,
+  renter,
+  openAppAs,
+}) => {
+  await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
   await salon.staff.patch(`/salons/${salon.id}`, {
     hours: [{ weekday: 5, open: '13:00', close: '21:00' }],
   });
@@ -110,8 +113,7 @@ test('a booking outside shortened hours stays on the grid', async ({ server, ope
   await expect(getCell(page, 'B', '10:00')).toHaveAccessibleName(/Closed$/);
 });
 
-test('removing a block frees its time', async ({ server, openAppAs }) => {
-  const salon = await createSalon(server);
+test('removing a block frees its time', async ({ salon, openAppAs }) => {
   await blockTenToEleven(salon);
   const page = await openAppAs(salon.staff, SCHEDULE_PATH);
 
@@ -121,8 +123,7 @@ test('removing a block frees its time', async ({ server, openAppAs }) => {
   await expect(getCell(page, 'A', '10:00')).toHaveAccessibleName(/Free$/);
 });
 
-test('a block over another block is refused with the cause', async ({ server, openAppAs }) => {
-  const salon = await createSalon(server);
+test('a block over another block is refused with the cause', async ({ salon, openAppAs }) => {
   await blockTenToEleven(salon);
   const page = await openAppAs(salon.staff, SCHEDULE_PATH);
 
@@ -132,11 +133,10 @@ test('a block over another block is refused with the cause', async ({ server, op
 });
 
 test('a block cancels bookings only after staff have seen every one', async ({
-  server,
+  salon,
+  renter,
   openAppAs,
 }) => {
-  const salon = await createSalon(server);
-  const renter = await createRenter(server, salon);
   await createBooking(renter, salon.seatId, `${TOMORROW} 10:00`);
   const page = await openAppAs(salon.staff, SCHEDULE_PATH);
   await submitMorningBlock(page);
