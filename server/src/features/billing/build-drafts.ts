@@ -9,7 +9,7 @@ import { getLastDateOfMonth, type EpochMs } from '@stylist/domain/time/jst';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../core/db/database';
 import { selectBookings } from '../bookings/select-bookings';
-import { isCompletedBooking, toBillingLine } from './completed-bookings';
+import { isCompletedBooking, listBillingRows, toBillingLine } from './completed-bookings';
 import { REPLACEMENT_ID } from './list-invoices';
 
 export type Draft = InvoiceDraft & { contractId: string };
@@ -41,13 +41,12 @@ export async function buildDrafts(
   if (month > getLastFinishedMonth(now)) throw new Refusal('month_not_finished');
   // `eb.and` ignores an undefined `hairdresserId`.
   const parties = { salonId, hairdresserId: scope.hairdresserId };
-  const bookings = await selectBookings(db)
+  const unbilledBookings = selectBookings(db)
     .where((eb) => eb.and(parties))
     .where('invoiceId', 'is', null)
     .where('businessDate', '<=', getLastDateOfMonth(month))
-    .where(isCompletedBooking(now))
-    .orderBy('startAt')
-    .execute();
+    .where(isCompletedBooking(now));
+  const bookings = await listBillingRows(db, unbilledBookings);
   const contracts = await db
     .selectFrom('contracts')
     .distinctOn('hairdresserId')

@@ -7,7 +7,9 @@ import {
   type EpochMs,
   type YearMonth,
 } from '@stylist/domain/time/jst';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../core/db/database';
+import type { DB } from '../../core/db/db-types.gen';
 import type { BookingRow } from '../bookings/select-bookings';
 
 export const TOTAL_PRICE_YEN = sql<number>`coalesce(sum(slots * price_per_slot_yen), 0)`;
@@ -29,7 +31,35 @@ export function isInBusinessMonths({ firstMonth, lastMonth }: MonthRange): RawBu
     and start_at between ${firstDate}::timestamptz and (${lastDate} + 3)::timestamptz)`;
 }
 
-export function toBillingLine(booking: BookingRow): BillingLine {
+/** `seat_times_salon` and `seat_times_unbilled` cover these, so the table itself is not read. */
+const BILLING_COLUMNS = [
+  'id',
+  'hairdresserId',
+  'hairdresserName',
+  'salonName',
+  'seatLabel',
+  'businessDate',
+  'startAt',
+  'endAt',
+  'slots',
+  'staffAddedSlots',
+  'pricePerSlotYen',
+] as const;
+
+export type BillingRow = Pick<BookingRow, (typeof BILLING_COLUMNS)[number]>;
+
+export function listBillingRows(
+  db: Database,
+  bookings: SelectQueryBuilder<DB, 'seatTimes', BookingRow>,
+): Promise<BillingRow[]> {
+  return db
+    .selectFrom(bookings.as('bookings'))
+    .select(BILLING_COLUMNS)
+    .orderBy('startAt')
+    .execute();
+}
+
+export function toBillingLine(booking: BillingRow): BillingLine {
   const { id, businessDate, startAt, endAt, seatLabel, slots, staffAddedSlots } = booking;
   const amountYen = calculatePriceYen(slots, booking.pricePerSlotYen);
   return {

@@ -15,9 +15,11 @@ import { selectBookings, type BookingRow } from '../bookings/select-bookings';
 import {
   isCompletedBooking,
   isInBusinessMonths,
+  listBillingRows,
   toBillingLine,
   toMonthRange,
   TOTAL_PRICE_YEN,
+  type BillingRow,
 } from './completed-bookings';
 
 function selectCompletedBookings(
@@ -36,8 +38,8 @@ export function listCompletedBookings(
   deps: Deps,
   actor: PartyActor,
   months: MonthRange,
-): Promise<BookingRow[]> {
-  return selectCompletedBookings(deps, actor, months).orderBy('startAt').execute();
+): Promise<BillingRow[]> {
+  return listBillingRows(deps.db, selectCompletedBookings(deps, actor, months));
 }
 
 export async function getStatement(

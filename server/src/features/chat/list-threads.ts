@@ -11,17 +11,16 @@ import { PAGE_QUERY_LIMIT, toPage } from '../../core/db/pagination';
 import { precompileQuery, type Placeholders } from '../../core/db/precompile-query';
 import { getContactStatus } from './thread-access';
 
-interface ThreadRow extends Parties {
-  id: string;
-  lastSequence: number;
-  lastMessageAt: string | null;
-}
+type ThreadRow = Pick<
+  Thread,
+  'id' | keyof Parties | 'lastSequence' | 'lastMessageAt' | 'lastMessageText'
+>;
 
 const SALON_PHOTO_URL = sql<
   string | null
 >`${sql.lit(toPhotoUrl('salon_photo', ''))} || salons.photo_ids[1]`;
 
-/** Adds names, the last message and the unread count of `userId` to the rows of `threadRows`. */
+/** Adds the names and the unread count of `userId` to the rows of `threadRows`. */
 function describeThreads(
   db: Database,
   threadRows: Expression<ThreadRow>,
@@ -33,14 +32,12 @@ function describeThreads(
     .select(['thread.id', 'thread.salonId', 'thread.hairdresserId', 'thread.lastMessageAt'])
     .select([
       'thread.lastSequence',
+      'thread.lastMessageText',
       'salons.name as salonName',
       SALON_PHOTO_URL.as('salonPhotoUrl'),
       sql<string | null>`(select name from profiles where user_id = thread.hairdresser_id)`.as(
         'hairdresserName',
       ),
-      sql<string | null>`(
-        select left(text, 200) from messages
-        where thread_id = thread.id and sequence = thread.last_sequence)`.as('lastMessageText'),
       sql<number>`thread.last_sequence - coalesce((
         select sequence from thread_reads where thread_id = thread.id and user_id = ${userId}), 0)`.as(
         'unreadCount',
@@ -94,7 +91,8 @@ const selectThread = precompileQuery(
     const row = sql<ThreadRow>`(
       select ${threadId}::text as id, ${salonId}::uuid as salon_id,
         ${hairdresserId}::uuid as hairdresser_id,
-        coalesce(max(last_sequence), 0) as last_sequence, max(last_message_at) as last_message_at
+        coalesce(max(last_sequence), 0) as last_sequence, max(last_message_at) as last_message_at,
+        max(last_message_text) as last_message_text
       from threads where id = ${threadId})`;
     return describeThreads(db, row, userId);
   },

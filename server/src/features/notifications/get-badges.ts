@@ -14,7 +14,8 @@ export function countUnreadNotifications(userId: string | Expression<string>): R
 export function getBadges(db: Database, { role, userId, salonId }: Actor): Promise<Badges> {
   const isParty =
     role === 'hairdresser' ? sql`hairdresser_id = ${userId}` : sql`salon_id = ${salonId}`;
-  const pendingStatus = role === 'hairdresser' ? 'offered' : 'sent';
+  // A literal, because a prepared plan cannot match a parameter to a partial index.
+  const pendingStatus = sql.lit(role === 'hairdresser' ? 'offered' : 'sent');
   return db
     .selectNoFrom([
       countUnreadNotifications(userId).as('unreadNotificationCount'),

@@ -22,8 +22,11 @@ export async function listBookingsOutsideHours(
     .select(selectOpeningCalendar(toInstant(now - DAY_MS), 'infinity').as('calendar'))
     .where('id', '=', salonId)
     .executeTakeFirstOrThrow();
-  const rows = await listUpcomingBookings(db, { salonId }, now);
-  return rows
-    .filter((row) => !isInsideOpeningHours(calendar, parseRange(row)))
-    .map((row) => toBooking(row, now));
+  const rows = await listUpcomingBookings(
+    db,
+    { salonId },
+    now,
+    (time) => !isInsideOpeningHours(calendar, parseRange(time)),
+  );
+  return rows.map((row) => toBooking(row, now));
 }

@@ -30,7 +30,7 @@ import { resolveConflicts } from './resolve-conflicts';
 import { listUpcomingBookings } from './upcoming-bookings';
 
 /** Lists the upcoming bookings that belong to one of `dates` or run into its opening hours. */
-async function listBookingsOnDates(
+function listBookingsOnDates(
   tx: Transaction,
   salonId: string,
   calendar: OpeningCalendar,
@@ -38,8 +38,10 @@ async function listBookingsOnDates(
   now: EpochMs,
 ): Promise<BookingRow[]> {
   const windows = dates.flatMap((date) => getDailyWindow(calendar, date) ?? []);
-  const upcoming = await listUpcomingBookings(tx, { salonId }, now);
-  return upcoming.filter(
+  return listUpcomingBookings(
+    tx,
+    { salonId },
+    now,
     (booking) =>
       dates.includes(booking.businessDate) ||
       windows.some((window) => overlapsRange(window, parseRange(booking))),
