@@ -1,8 +1,10 @@
 -- Rows are stored in order of time, so with many salons each row of one salon is on a page of its
 -- own. These indexes hold a salon's rows together, with the columns that its lists and totals read.
 
--- Taken first, because upgrading a lock later could deadlock with a request in progress.
-lock table applications, threads, seat_times;
+-- Taken first, because upgrading a lock later could deadlock with a request in progress. Reads of
+-- applications stay possible, because they can follow a read of either other table.
+lock table applications in exclusive mode;
+lock table threads, seat_times;
 
 create index applications_pending on applications (salon_id) where status = 'sent';
 
@@ -13,6 +15,7 @@ from messages where thread_id = threads.id and sequence = last_sequence;
 create index threads_salon on threads (salon_id, last_message_at, id)
   include (hairdresser_id, last_sequence, last_message_text);
 
+-- A writer must advance last_sequence before or within the statement that inserts the message.
 create function copy_last_message_text() returns trigger language plpgsql as $$
 begin
   update threads set last_message_text = left(text, 200)

@@ -52,6 +52,7 @@ async function loadRepeatedRequest(
   if (stored.requestHash !== requestHash) throw new Refusal('idempotency_key_reused');
   return {
     isRepeat: true,
+    // The list is empty only after `createRowsOnce`, whose callers do not use `rowId`.
     rowId: stored.resultIds[0] ?? rowId,
     createRowsOnce: () => Promise.resolve(stored.resultIds),
   };

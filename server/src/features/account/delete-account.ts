@@ -42,7 +42,7 @@ async function closeOpenApplications(
 
 type LockedUser = Pick<Actor, 'userId' | 'salonId'>;
 
-/** Waits for the writes of the user and for changes of their team, and holds back later ones. */
+/** Waits for the user's writes in progress, refuses any later ones, and locks the user's salon. */
 export async function lockUserForDeletion(tx: Transaction, userId: string): Promise<LockedUser> {
   await endUserSessions(tx, userId);
   const salonId = (await findUser(tx, userId))?.salonId ?? null;

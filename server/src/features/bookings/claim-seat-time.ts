@@ -27,12 +27,12 @@ const insertSeatTime = precompileQuery((db, values: Placeholders<Insertable<Seat
   buildSeatTimeInsert(db, values).returning('id'),
 );
 
-/** Inserts `seatTime` and returns its id. */
+/** Inserts `seatTime`, or throws `slot_taken`. */
 export async function claimSeatTime(
   tx: Transaction,
   seatTime: Insertable<SeatTimes>,
-): Promise<string> {
-  return requireClaimed(await insertSeatTime(tx, seatTime)).id;
+): Promise<void> {
+  requireClaimed(await insertSeatTime(tx, seatTime));
 }
 
 /** Changes a booking in one statement, so that it cannot clash with its own previous time. */

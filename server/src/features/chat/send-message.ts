@@ -30,6 +30,7 @@ const selectMessage = precompileQuery((db, { id }: Placeholders<{ id: string }>)
   selectMessages(db).where('id', '=', id),
 );
 
+/** The trigger `copy_last_message_text` then updates the thread's preview. */
 const appendMessage = precompileQuery(
   (db, message: Placeholders<MessageInput & { senderId: string; sentAt: Instant }>) =>
     db

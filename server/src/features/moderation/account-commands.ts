@@ -67,9 +67,9 @@ export async function deleteUnconfirmedUser(
   // Sessions come before users in the lock order. A refusal below restores them.
   const user = await lockUserForDeletion(tx, userId);
   // The lock waits for a confirmation in progress, and holds back any later one.
-  const { emailConfirmedAt } = await tx
+  const { salonId, emailConfirmedAt } = await tx
     .selectFrom('users')
-    .select('emailConfirmedAt')
+    .select(['salonId', 'emailConfirmedAt'])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
@@ -79,6 +79,9 @@ export async function deleteUnconfirmedUser(
     throw new SetupError(
       `User ${userId} was not deleted: the email was confirmed at ${emailConfirmedAt}.`,
     );
+  }
+  if (salonId && salonId !== user.salonId) {
+    throw new SetupError(`User ${userId} has just joined salon ${salonId}: run the command again.`);
   }
   await deleteUser(deps, tx, user, now);
 }
