@@ -39,6 +39,6 @@ test('a booking cancelled before the cutoff moves to the past bookings', async (
   await page.getByRole('button', { name: 'Cancel booking' }).click();
 
   await expect(page.getByText('No upcoming bookings')).toBeVisible();
-  await page.getByRole('radio', { name: 'Past' }).click();
+  await page.getByRole('radio', { name: 'History' }).click();
   await expect(page.getByRole('button', { name: '15:00–16:00' })).toContainText('Cancelled');
 });

@@ -32,7 +32,7 @@ test('staff move an interview, but not into the past', async ({ salon, openAppli
   await selectOption(page, 'Hour', '11');
   await page.getByRole('button', { name: 'Move interview' }).click();
   await expect(page.getByRole('list', { name: 'Progress' })).toContainText(
-    'Thu, Jan 7 11:05 · 30 min',
+    'Thu, Jan 7 11:05–11:35',
   );
 });
 

@@ -35,7 +35,7 @@ test('a salon is blocked from its page', async ({ hairdresser, salon, openAppAs 
   await chooseMenuItem(page, 'Block');
   await page.getByRole('button', { name: 'Block contact' }).click();
 
-  await expect(page.getByText('Chat and applications are off')).toBeVisible();
+  await expect(page.getByText('Messages and applications are off')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 

@@ -58,7 +58,7 @@ test.describe('filters', () => {
     await submitTimeFilter(page);
 
     await expect(getSalonCards(page)).toHaveText([/表参道/]);
-    await expect(page.getByText('Free 10:00–11:15')).toBeVisible();
+    await expect(page.getByText('Available 10:00–11:15')).toBeVisible();
     await expect(page.getByText('¥2,500 total')).toBeVisible();
   });
 

@@ -30,7 +30,7 @@ test('staff enter a renter’s past time in six taps, and the renter sees who en
 
   expect(tapCount).toBe(6);
   const renterPage = await openAppAs(renter, '/bookings');
-  await renterPage.getByRole('radio', { name: 'Past' }).click();
+  await renterPage.getByRole('radio', { name: 'History' }).click();
   await expect(renterPage.getByRole('button', { name: '10:00–10:45' })).toContainText(
     'Entered by salon',
   );

@@ -20,7 +20,7 @@ test('staff schedule an interview, and the hairdresser is notified of it', async
 
   await expect(staffPage.getByText('Interview scheduled', { exact: true })).toBeVisible();
   const card = hairdresserPage.getByRole('button', { name: /Interview scheduled/ });
-  await expect(card).toContainText('Fri, Jan 8 14:07 · 45 min');
+  await expect(card).toContainText('Fri, Jan 8 14:07–14:52');
 
   await hairdresserPage.goto('/notifications');
   await hairdresserPage.getByRole('button', { name: 'Video interview scheduled' }).click();

@@ -1,5 +1,6 @@
 import { CancelInput } from '@stylist/domain/bookings/schema';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSchemaForm } from '../../core/forms/use-schema-form';
 import { useCommonTranslation } from '../../core/i18n/common-translations';
 import { Button } from '../../ui/controls/button';
@@ -36,6 +37,7 @@ export function CancelReasonSheet({
 }: CancelReasonSheetProps): ReactNode {
   const t = useBookingsTranslation();
   const tCommon = useCommonTranslation();
+  const { fontScale } = useWindowDimensions();
   const form = useSchemaForm({
     schema: StaffCancelInput,
     defaultValues: { reason: '' },
@@ -62,7 +64,7 @@ export function CancelReasonSheet({
         hint={t('cancel.reasonHint')}
         placeholder={t('cancel.reasonPlaceholder')}
         multiline
-        style={{ height: REASON_HEIGHT }}
+        style={{ height: REASON_HEIGHT * fontScale }}
       />
     </Sheet>
   );

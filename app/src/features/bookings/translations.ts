@@ -9,13 +9,13 @@ const ja = {
     emptyBody: '契約したサロンの席を、15分単位で予約できます。',
   },
   past: {
-    label: '過去',
-    emptyTitle: '過去の予約はありません',
+    label: '履歴',
+    emptyTitle: '予約の履歴はありません',
     emptyBody: '利用した予約とキャンセルした予約が、ここに表示されます。',
   },
   findSeat: '席を探す',
   weeks: { last: '先週', this: '今週', next: '来週', dated: '{{date}}の週' },
-  nameAndSeat: '{{name}}・{{seat}}',
+  nameAndSeat: '{{name}} / {{seat}}',
   inProgress: '利用中・あと{{duration}}',
   statuses: {
     confirmed: '確定',
@@ -73,7 +73,7 @@ const en: EnglishTranslation<typeof ja> = {
     emptyBody: 'Book a seat in 15-minute slots at any salon you have a contract with.',
   },
   past: {
-    label: 'Past',
+    label: 'History',
     emptyTitle: 'No past bookings',
     emptyBody: 'Completed and cancelled bookings appear here.',
   },
@@ -110,7 +110,7 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Private memo',
     label: 'Memo',
     privacy: 'The salon never sees this',
-    placeholder: 'For example: Ms Mihon, cut and colour',
+    placeholder: 'e.g. Ms Mihon, cut and colour',
   },
   share: { action: 'Share time and place', copied: 'Time and place copied' },
   invoiced: {
@@ -126,7 +126,7 @@ const en: EnglishTranslation<typeof ja> = {
     title: 'Cancel this booking?',
     reason: 'Reason for cancelling',
     reasonHint: 'The hairdresser will see this.',
-    reasonPlaceholder: 'For example: Repairs',
+    reasonPlaceholder: 'e.g. Repairs',
     includeLaterRepeats: 'Also cancel the later weeks',
     confirm: 'Cancel booking',
     confirmSeries: 'Cancel this and the later weeks',

@@ -2,7 +2,7 @@ import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i
 
 const ja = {
   menu: '通報・ブロック',
-  blockedNotice: 'ブロック中のため、チャットと応募はできません。',
+  blockedNotice: 'ブロック中のため、メッセージの送信と応募はできません。',
   report: {
     action: '運営に通報',
     explanation: '「{{name}}」について、運営が確認します。通報したことは、相手には通知されません。',
@@ -48,7 +48,7 @@ const ja = {
 
 const en: EnglishTranslation<typeof ja> = {
   menu: 'Report or block',
-  blockedNotice: 'Chat and applications are off while you block this contact.',
+  blockedNotice: 'Messages and applications are off while you block this contact.',
   report: {
     action: 'Report a problem',
     explanation: 'The service’s operator reads your report. {{name}} isn’t told.',

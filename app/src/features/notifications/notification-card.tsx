@@ -8,7 +8,7 @@ import { formatRecentTime } from '@stylist/domain/text/format';
 import type { EpochMs } from '@stylist/domain/time/jst';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Calendar from 'lucide-react-native/icons/calendar';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -30,7 +30,7 @@ const ICON_DIAMETER = 40;
 const SUBJECT_ICONS: Partial<Record<SubjectType, LucideIcon>> = {
   application: FileText,
   contract: FilePenLine,
-  booking: CalendarCheck,
+  booking: Calendar,
   message: MessageCircle,
   invoice: ReceiptText,
 };

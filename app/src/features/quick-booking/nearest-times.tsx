@@ -11,10 +11,13 @@ import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/flex';
 import { Section } from '../../ui/layout/section';
+import { useWrappingStyle } from '../../ui/layout/use-wrapping-style';
 import { Text } from '../../ui/text';
 import { getPickerPath, type SearchedTimeParams } from '../salons/salon-paths';
 import type { SalonTime } from './quick-book-sheet';
 import { useQuickBookingTranslation } from './translations';
+
+const MIN_NAME_WIDTH = 120;
 
 interface NearestTimesProps {
   suggestions: TimeSuggestions[];
@@ -29,13 +32,14 @@ export function NearestTimes({
 }: NearestTimesProps): ReactNode {
   const t = useQuickBookingTranslation();
   const language = useLanguage();
+  const nameStyle = useWrappingStyle(MIN_NAME_WIDTH);
   return (
     <Section title={t('suggestions.title')} description={t('suggestions.description')}>
       {suggestions.map(({ salon, times, isWatchable }) => (
         <Card key={salon.id}>
-          <Row gap="sm">
+          <Row gap="sm" wrap>
             <Icon icon={Store} color="primary" />
-            <Text bold fill>
+            <Text bold numberOfLines={2} style={nameStyle}>
               {salon.name}
             </Text>
             {times[0] && <Text>{formatYen(times[0].priceYen)}</Text>}

@@ -2,7 +2,7 @@ import { registerTranslations, type EnglishTranslation } from '../../core/i18n/i
 
 const ja = {
   title: '利用者名簿',
-  subtitle: '保健所への従業者の届出に',
+  subtitle: '保健所への従業者の届出を記録',
   warning: '予約が入っているのに、保健所への届出が記録されていない方が{{count}}名います。',
   noticeDue: '未届出',
   noticeDueCount: '未届出 {{count}}名',

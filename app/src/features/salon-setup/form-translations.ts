@@ -99,12 +99,12 @@ const en: EnglishTranslation<typeof ja> = {
     description: 'Only hairdressers with a contract or an upcoming booking see this.',
     phone: 'Phone number',
     entryInstructions: 'Entry instructions',
-    entryPlaceholder: 'For example: Take the lift to the third floor. The key box is by the door.',
+    entryPlaceholder: 'e.g. Take the lift to the third floor. The key box is by the door.',
   },
   terms: {
     title: 'Rules and contract',
     rules: 'Rules',
-    rulesPlaceholder: 'For example: Bring your own products. Towels are provided.',
+    rulesPlaceholder: 'e.g. Bring your own products. Towels are provided.',
     contractTerms: 'Contract terms',
     contractTermsHint: 'You can adjust them for each offer.',
     sampleNotice:

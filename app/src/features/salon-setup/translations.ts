@@ -110,7 +110,7 @@ const en: EnglishTranslation<typeof ja> = {
     rename: 'Rename {{label}}',
     renameTitle: 'Rename seat',
     label: 'Seat name',
-    labelPlaceholder: 'For example: Window A',
+    labelPlaceholder: 'e.g. Window A',
     active: 'Active',
     inactive: 'Deactivated',
     limit: 'A salon can have {{max}} seats, including deactivated ones',

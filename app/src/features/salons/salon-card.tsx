@@ -108,6 +108,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   note: { paddingTop: SPACE.xs },
   summary: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  badge: { maxWidth: '50%' },
+  badge: { maxWidth: '100%' },
   footer: { gap: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
 }));

@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryFallback } from '../../ui/feedback/query-view';
 import { Row } from '../../ui/layout/flex';
 import { Screen } from '../../ui/layout/screen';
+import { ScrollArea } from '../../ui/layout/scroll-area';
 import { SPACE } from '../../ui/theme';
 import { EnterBookingSheet } from '../booking-changes/enter-booking-sheet';
 import { useBookingChangesTranslation } from '../booking-changes/translations';
@@ -195,12 +196,14 @@ export function DaySchedule({
 function NoSeatsState(): ReactNode {
   const t = useScheduleTranslation();
   return (
-    <EmptyState
-      icon={Armchair}
-      title={t('noSeats.title')}
-      body={t('noSeats.body')}
-      action={{ label: t('noSeats.action'), onPress: () => router.push('/salon/seats') }}
-    />
+    <ScrollArea>
+      <EmptyState
+        icon={Armchair}
+        title={t('noSeats.title')}
+        body={t('noSeats.body')}
+        action={{ label: t('noSeats.action'), onPress: () => router.push('/salon/seats') }}
+      />
+    </ScrollArea>
   );
 }
 

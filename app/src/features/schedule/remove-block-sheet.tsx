@@ -31,6 +31,7 @@ export function RemoveBlockSheet({ day, block, onClose }: RemoveBlockSheetProps)
       title={t('block.removeTitle')}
       message={t('block.removeBody')}
       confirmLabel={t('block.remove')}
+      variant="filled"
       onConfirm={removeBlock}
       onClose={onClose}
     >

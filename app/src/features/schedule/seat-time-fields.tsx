@@ -38,19 +38,17 @@ export function SeatTimeFields({ seats, value, error, onChange }: SeatTimeFields
 
   return (
     <>
-      <FieldRow>
-        <Select
-          label={t('fields.seat')}
-          options={seats.map(({ id, label }) => ({ value: id, label }))}
-          value={value.seatId}
-          onChange={(seatId) => onChange({ ...value, seatId })}
-        />
-        <DateSelect
-          label={t('fields.date')}
-          value={date}
-          onChange={(newDate) => changeRange(newDate, start, slots)}
-        />
-      </FieldRow>
+      <Select
+        label={t('fields.seat')}
+        options={seats.map(({ id, label }) => ({ value: id, label }))}
+        value={value.seatId}
+        onChange={(seatId) => onChange({ ...value, seatId })}
+      />
+      <DateSelect
+        label={t('fields.date')}
+        value={date}
+        onChange={(newDate) => changeRange(newDate, start, slots)}
+      />
       <FieldFrame error={error}>
         <FieldRow>
           <StartTimeSelect

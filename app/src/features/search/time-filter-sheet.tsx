@@ -72,6 +72,6 @@ export function TimeFilterSheet(props: FilterEditorProps<SearchTime>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // The strip has its own padding, and scrolls to the edges of the sheet.
-  dateStrip: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
+  // Offsets the strip's own spacing, so that it lines up with the other controls.
+  dateStrip: { marginHorizontal: -SPACE.md, marginVertical: -SPACE.sm },
 });

@@ -77,7 +77,11 @@ const en: EnglishTranslation<typeof ja> = {
     lengthen: '15 minutes longer',
     tooSoon: 'Choose a time at least 15 minutes from now',
   },
-  free: { from: 'Free from {{start}}', range: 'Free {{start}}–{{end}}', total: '{{price}} total' },
+  free: {
+    from: 'Available from {{start}}',
+    range: 'Available {{start}}–{{end}}',
+    total: '{{price}} total',
+  },
   multiSelect: {
     start: 'Apply to several',
     cancel: 'Cancel',

@@ -31,6 +31,7 @@ export function useNextStep(): NextStep | null {
     icon: Signature,
     title: t('nextStep.sign.title'),
     body: offer.salon.name,
+    maxBodyLines: 2,
     onPress: () => router.push(contractPath),
   };
 }

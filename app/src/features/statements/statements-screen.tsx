@@ -9,7 +9,6 @@ import { MonthSwitcher } from '../../ui/dates/month-switcher';
 import { useMonthParam } from '../../ui/dates/use-month-param';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { QueryView } from '../../ui/feedback/query-view';
-import { ListSkeleton } from '../../ui/feedback/skeleton';
 import { Icon } from '../../ui/icon';
 import { Card, CardList } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/flex';
@@ -41,7 +40,7 @@ export function StatementsScreen(): ReactNode {
           onRefresh={query.refetch}
         >
           <MonthSwitcher {...selection} />
-          <QueryView query={query} skeleton={<ListSkeleton />}>
+          <QueryView query={query}>
             {(monthly) => (
               <>
                 <TotalsCard monthly={monthly} month={month} />

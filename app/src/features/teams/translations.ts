@@ -57,7 +57,7 @@ const ja = {
     action: 'サロンから外す',
     title: '{{name}}さんをサロンから外しますか？',
     message:
-      '予約・応募・チャットをすぐに閲覧できなくなります。本人のアカウントと、送信済みのメッセージは残ります。',
+      'このスタッフは、外した時点で予約・応募・チャットを閲覧できなくなります。本人のアカウントと、送信済みのメッセージは残ります。',
     confirm: 'このスタッフを外す',
     done: '{{name}}さんをサロンから外しました',
   },
@@ -97,7 +97,7 @@ const en: EnglishTranslation<typeof ja> = {
     label: 'Display name',
     title: 'Set your display name',
     hint: 'Hairdressers and colleagues see it in chat',
-    placeholder: 'For example: Mihon',
+    placeholder: 'e.g. Mihon',
     missing: 'Not set',
     reason: 'Chat shows who wrote each message.',
   },

@@ -10,19 +10,21 @@ export interface NextStep {
   icon: LucideIcon;
   title: string;
   body: string;
+  /** Truncates `body`, if that is a name. */
+  maxBodyLines?: number;
   /** Omitted if the step is taken on the current screen. */
   onPress?: () => void;
 }
 
 /** Prompts a user who has not finished setting up to take the next step. */
-export function NextStepCard({ icon, title, body, onPress }: NextStep): ReactNode {
+export function NextStepCard({ icon, title, body, maxBodyLines, onPress }: NextStep): ReactNode {
   return (
     <Card flush highlighted={onPress !== undefined} onPress={onPress}>
       <Row gap="md" padding="md">
         <IconCircle icon={icon} diameter={40} />
         <Column fill>
           <Text bold>{title}</Text>
-          <Text variant="support" color="muted">
+          <Text variant="support" color="muted" numberOfLines={maxBodyLines}>
             {body}
           </Text>
         </Column>

@@ -85,7 +85,7 @@ export function FieldFrame({
       onBlur={() => scrollArea?.setFocusedView(null)}
     >
       {label !== undefined && (
-        <Row gap="sm">
+        <Row wrap style={{ columnGap: SPACE.sm }}>
           <Text variant="support" bold>
             {label}
           </Text>

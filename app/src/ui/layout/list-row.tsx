@@ -9,7 +9,7 @@ import { CONTROL_HEIGHT, SPACE } from '../theme';
 import { Column, Row } from './flex';
 import { useWrappingStyle } from './use-wrapping-style';
 
-const MIN_TEXT_WIDTH = 96;
+const MIN_TEXT_WIDTH = 112;
 
 interface ListRowProps {
   label: string;

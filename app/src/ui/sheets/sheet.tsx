@@ -63,9 +63,9 @@ export function Sheet({
             isWide ? styles.dialog : { paddingBottom: insets.bottom },
           ]}
         >
-          <Row style={styles.header}>
+          <Row align="flex-start" style={styles.header}>
             <PinnedTextScope>
-              <Text variant="heading" role="heading" aria-level={2} fill>
+              <Text variant="heading" role="heading" aria-level={2} fill style={styles.title}>
                 {title}
               </Text>
             </PinnedTextScope>
@@ -115,6 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
   list: { height: MAX_LIST_HEIGHT },
   dialog: { borderRadius: RADIUS.sheet, marginBottom: SPACE.xl },
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
+  title: { paddingVertical: SPACE.sm },
   scrollArea: { flexGrow: 0 },
   footer: {
     borderTopColor: colors.line,
