@@ -4,7 +4,6 @@ import type { Salon } from '@stylist/domain/salons/schema';
 import { formatDateTimeRange, formatMonth, formatYen } from '@stylist/domain/text/format';
 import { addDays, getJstDate, type IsoDate } from '@stylist/domain/time/jst';
 import { parseRange } from '@stylist/domain/time/ranges';
-import { router } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
