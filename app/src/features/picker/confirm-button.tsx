@@ -1,7 +1,8 @@
 import { hasCancelDeadlinePassed } from '@stylist/domain/bookings/rules';
 import type { BookingInput } from '@stylist/domain/bookings/schema';
 import { formatDateTime, formatYen } from '@stylist/domain/text/format';
-import type { ReactNode } from 'react';
+import type { Instant } from '@stylist/domain/time/jst';
+import { memo, type ReactNode } from 'react';
 import { useNow } from '../../core/clock/use-now';
 import { useLanguage } from '../../core/i18n/language';
 import { useIsOnline } from '../../core/query/use-is-online';
@@ -46,15 +47,20 @@ export function ConfirmButton({
           if (quote) onConfirm(quote);
         }}
       />
-      {quote && isOnline && disabledReason === undefined && <DeadlineText quote={quote} />}
+      {quote && isOnline && disabledReason === undefined && (
+        <DeadlineText cancelDeadlineAt={quote.expectedCancelDeadlineAt} />
+      )}
     </Column>
   );
 }
 
-function DeadlineText({ quote }: { quote: Quote }): ReactNode {
+const DeadlineText = memo(function DeadlineText({
+  cancelDeadlineAt,
+}: {
+  cancelDeadlineAt: Instant;
+}): ReactNode {
   const t = usePickerTranslation();
   const language = useLanguage();
-  const cancelDeadlineAt = quote.expectedCancelDeadlineAt;
   const hasPassed = hasCancelDeadlinePassed({ cancelDeadlineAt }, useNow());
   const deadline = formatDateTime(Date.parse(cancelDeadlineAt), language);
   return (
@@ -69,4 +75,4 @@ function DeadlineText({ quote }: { quote: Quote }): ReactNode {
       {hasPassed ? t('deadlinePassed') : t('deadline', { deadline })}
     </Text>
   );
-}
+});
