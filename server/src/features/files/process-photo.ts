@@ -9,6 +9,8 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
+// No photo is processed twice, so libvips's operation cache would only retain memory.
+sharp.cache(false);
 
 function refuseImage(): never {
   throw new Refusal('unsupported_image');
