@@ -5,9 +5,10 @@ import { isTransientError } from '../../core/api/errors';
 import type { ApiMutation } from '../../core/query/use-api-mutation';
 import type { GridDay } from '../seat-grid/grid-day';
 import type { Selection, SelectionAction } from '../seat-grid/selection';
-import type { SelectionControls } from '../seat-grid/use-selection';
+import { useSelection, type SelectionControls } from '../seat-grid/use-selection';
 import { listOwnBookings } from './picker-day';
 import { applyCurrentTerms, createQuote, type Quote } from './quote';
+import { findSearchedSelection, type SearchedTime } from './searched-time';
 
 export interface BookingDraft extends SelectionControls {
   /** Null without a selection. */
@@ -22,7 +23,7 @@ export interface BookingDraftOptions {
   conditions: SalonConditions;
   /** Undefined for a new booking. */
   movedBooking: Booking | undefined;
-  controls: SelectionControls;
+  preselectedTime: SearchedTime;
   mutation: ApiMutation<BookingInput, Booking>;
 }
 
@@ -37,9 +38,12 @@ export function useBookingDraft({
   day,
   conditions,
   movedBooking,
-  controls,
+  preselectedTime,
   mutation,
 }: BookingDraftOptions): BookingDraft {
+  const controls = useSelection(day, (loadedDay) =>
+    findSearchedSelection(loadedDay, preselectedTime),
+  );
   const { error, isPending, isSuccess, reset, variables } = mutation;
   const { dispatch: dispatchToSelection } = controls;
   const ownOverlap = day && controls.selection ? findOwnOverlap(day, controls.selection) : null;
