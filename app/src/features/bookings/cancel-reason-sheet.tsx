@@ -8,6 +8,7 @@ import { Notice } from '../../ui/feedback/notice';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { TextField } from '../../ui/forms/text-field';
 import { Sheet } from '../../ui/sheets/sheet';
+import { MAX_FONT_SCALE } from '../../ui/text';
 import { useBookingsTranslation } from './translations';
 
 const StaffCancelInput = CancelInput.pick('reason').required();
@@ -64,7 +65,7 @@ export function CancelReasonSheet({
         hint={t('cancel.reasonHint')}
         placeholder={t('cancel.reasonPlaceholder')}
         multiline
-        style={{ height: REASON_HEIGHT * fontScale }}
+        style={{ height: REASON_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
       />
     </Sheet>
   );

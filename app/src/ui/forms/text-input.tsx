@@ -6,7 +6,7 @@ import {
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { Text } from '../text';
+import { MAX_FONT_SCALE, Text } from '../text';
 import { createThemedStyles, SPACE, TEXT_STYLES, useColors } from '../theme';
 import { useFieldBoxStyle } from './field-frame';
 
@@ -77,7 +77,7 @@ export function TextInput({
         aria-invalid={hasError}
         autoFocus={isFocused}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoComplete={toPlatformAutoComplete(autoComplete)}
         {...props}
         defaultValue={mount.initialText}
